@@ -1,0 +1,1 @@
+export * from './pumps.terms';
