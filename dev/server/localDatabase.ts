@@ -1,0 +1,77 @@
+import {existsSync} from 'node:fs';
+import {userInfo} from 'node:os';
+import type pg from 'pg';
+import {environment} from '../../server/src/config';
+import {connect} from '../../server/src/db/connect';
+import {SetupError} from '../../server/src/setupError';
+
+const DEBIAN_SOCKETS = '/var/run/postgresql';
+const URL_PARTS = /^(postgres(?:ql)?:\/\/[^/?]*)\/?([^?]*)(.*)$/;
+
+/** DATABASE_URL, or `pumpsetu_dev` on the local server as the OS user. */
+export function localDatabaseUrl(): string {
+  // Debian asks for a password over TCP, but trusts the OS user on its socket.
+  const viaSocket = existsSync(DEBIAN_SOCKETS) ? `?host=${DEBIAN_SOCKETS}` : '';
+  return (
+    environment().DATABASE_URL ??
+    `postgres://${encodeURIComponent(userInfo().username)}@localhost/pumpsetu_dev${viaSocket}`
+  );
+}
+
+export function databaseNameOf(url: string): string {
+  const name = URL_PARTS.exec(url)?.[2];
+  if (!name) {
+    throw new SetupError(
+      'DATABASE_URL must look like postgres://user:password@host:5432/database.',
+    );
+  }
+  return decodeURIComponent(name);
+}
+
+/** Another database on the same server. */
+export function withDatabaseName(url: string, name: string): string {
+  return url.replace(
+    URL_PARTS,
+    (_, server, _name, options) =>
+      `${server}/${encodeURIComponent(name)}${options}`,
+  );
+}
+
+async function onServerOf(
+  url: string,
+  work: (client: pg.Client, quotedName: string) => Promise<unknown>,
+): Promise<void> {
+  const name = databaseNameOf(url);
+  const client = await connect(withDatabaseName(url, 'postgres'));
+  try {
+    await work(client, client.escapeIdentifier(name));
+  } finally {
+    await client.end();
+  }
+}
+
+export function createDatabaseIfMissing(url: string): Promise<void> {
+  return onServerOf(url, async (client, quotedName) => {
+    const {rowCount} = await client.query(
+      'select from pg_database where datname = $1',
+      [databaseNameOf(url)],
+    );
+    if (rowCount === 0) {
+      await client
+        .query(
+          `create database ${quotedName} template template0 encoding 'UTF8'`,
+        )
+        .catch((error: Error) => {
+          throw new SetupError(
+            `The database ${quotedName} could not be created (${error.message}); run \`sudo -u postgres psql -c 'alter role "${client.user}" createdb'\`.`,
+          );
+        });
+    }
+  });
+}
+
+export function dropDatabase(url: string): Promise<void> {
+  return onServerOf(url, (client, quotedName) =>
+    client.query(`drop database if exists ${quotedName} with (force)`),
+  );
+}

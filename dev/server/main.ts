@@ -1,0 +1,52 @@
+import {randomBytes} from 'node:crypto';
+import {parseArgs} from 'node:util';
+import {buildApp} from '../../server/src/app';
+import {environment, readConfig, ServerConfig} from '../../server/src/config';
+import {openDatabase} from '../../server/src/db/database';
+import {holdsTestLogins} from '../../server/src/features/settings/settings.service';
+import {users} from '../../server/src/features/users/users.tables';
+import {runCommand} from '../../server/src/setupError';
+import {
+  createDatabaseIfMissing,
+  databaseNameOf,
+  localDatabaseUrl,
+  withDatabaseName,
+} from './localDatabase';
+import {addTestLogins, TEST_LOGINS, TEST_PASSWORD} from './testLogins';
+import {watchWebApp} from './watchWebApp';
+
+await runCommand(async () => {
+  const {empty} = parseArgs({options: {empty: {type: 'boolean'}}}).values;
+  const usual = localDatabaseUrl();
+  const url = empty
+    ? withDatabaseName(usual, `${databaseNameOf(usual)}_empty`)
+    : usual;
+  const logins = TEST_LOGINS.filter(({role}) => !empty || role === 'ho');
+  const config = readConfig(ServerConfig, {
+    TOKEN_SECRET: randomBytes(32).toString('hex'),
+    ...environment(),
+  });
+
+  await createDatabaseIfMissing(url);
+  const database = await openDatabase(url);
+  if ((await database.db.$count(users)) === 0) {
+    await database.transaction(db =>
+      addTestLogins(db, logins, new Date().toISOString()),
+    );
+  }
+
+  const app = await buildApp({
+    database,
+    config,
+    clock: () => new Date(),
+    webRoot: await watchWebApp(),
+  });
+  const address = await app.listen({host: '127.0.0.1', port: config.PORT});
+  console.log(`PumpSetu is running at ${address}/app/`);
+  if (await holdsTestLogins(database.db)) {
+    console.log(
+      `Test logins: ${logins.map(({loginId}) => loginId).join(', ')}`,
+    );
+    console.log(`Password: ${TEST_PASSWORD}`);
+  }
+});

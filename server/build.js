@@ -1,0 +1,19 @@
+import {build} from 'esbuild';
+import {readFileSync} from 'node:fs';
+
+const {dependencies} = JSON.parse(readFileSync('server/package.json', 'utf8'));
+
+await build({
+  entryPoints: ['server/src/main.ts'],
+  outdir: 'dist/server',
+  outExtension: {'.js': '.mjs'},
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  // The domain is TypeScript source, so it goes into the bundle.
+  external: Object.keys(dependencies).filter(
+    name => name !== '@pumpsetu/domain',
+  ),
+});

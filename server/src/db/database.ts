@@ -1,0 +1,56 @@
+import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import {migrateDatabase} from './migrate';
+
+/** Runs queries, on the pool or inside one transaction. */
+export type Db = Omit<NodePgDatabase, 'transaction'>;
+
+export interface Database {
+  db: Db;
+  transaction<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  close(): Promise<void>;
+}
+
+// A lost connection fails its query and leaves the pool; unheard, it would end the process.
+function ignoreLostConnection(): void {}
+
+/** Migrates the database, then opens a pool on it. */
+export async function openDatabase(url: string): Promise<Database> {
+  await migrateDatabase(url);
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 10,
+    connectionTimeoutMillis: 15_000,
+  });
+  pool.on('error', ignoreLostConnection);
+  pool.on('connect', client => client.on('error', ignoreLostConnection));
+
+  // One Db per connection, so that prepared queries outlive a transaction.
+  const dbs = new WeakMap<pg.PoolClient, Db>();
+
+  async function transaction<T>(work: (db: Db) => Promise<T>): Promise<T> {
+    const client = await pool.connect();
+    const db = dbs.get(client) ?? drizzle(client, {casing: 'snake_case'});
+    dbs.set(client, db);
+    let broken: Error | undefined;
+    try {
+      await client.query('begin');
+      const result = await work(db);
+      await client.query('commit');
+      return result;
+    } catch (error) {
+      await client
+        .query('rollback')
+        .catch((failure: Error) => (broken = failure));
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  }
+
+  return {
+    db: drizzle(pool, {casing: 'snake_case'}),
+    transaction,
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,97 @@
+import {
+  addDays,
+  startOfDay,
+  type AppError,
+  type Day,
+  type Page,
+  type PageRequest,
+} from '@pumpsetu/domain';
+import {
+  and,
+  eq,
+  gte,
+  ilike,
+  lt,
+  or,
+  type Column,
+  type GetColumnData,
+  type SQL,
+} from 'drizzle-orm';
+import pg from 'pg';
+
+interface Pageable<Row> {
+  limit(count: number): {offset(count: number): PromiseLike<Row[]>};
+}
+
+/** A page from `size + 1` rows: the extra row says that there is more. */
+export function toPage<Row>(rows: Row[], {page, size}: PageRequest): Page<Row> {
+  return {items: rows.slice(0, size), page, size, hasMore: rows.length > size};
+}
+
+export async function readPage<Row>(
+  query: Pageable<Row>,
+  request: PageRequest,
+): Promise<Page<Row>> {
+  const {page, size} = request;
+  return toPage(await query.limit(size + 1).offset((page - 1) * size), request);
+}
+
+/** The row of a query that always gives one, such as an insert. */
+export async function onlyRow<Row>(query: PromiseLike<Row[]>): Promise<Row> {
+  const [row] = await query;
+  if (row === undefined) {
+    throw new Error('The query gave no row');
+  }
+  return row;
+}
+
+/** A LIKE pattern in which `%` and `_` are plain text. */
+export function containing(text: string): string {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+/** Each word of a search is in one of the columns. */
+export function matchesWords(
+  search: string,
+  columns: Column[],
+): SQL | undefined {
+  const words = search.split(/\s+/).filter(Boolean);
+  return and(
+    ...words.map(word =>
+      or(...columns.map(column => ilike(column, containing(word)))),
+    ),
+  );
+}
+
+/** A filter that applies only when its value was given. */
+export function eqIfGiven<C extends Column>(
+  column: C,
+  value: GetColumnData<C, 'raw'> | null | undefined,
+): SQL | undefined {
+  return value === undefined || value === null ? undefined : eq(column, value);
+}
+
+/** An instant falls on or between two Indian days, where they are given. */
+export function duringDays(
+  column: Column,
+  {from, to}: {from?: Day; to?: Day},
+): SQL | undefined {
+  return and(
+    from ? gte(column, startOfDay(from)) : undefined,
+    to ? lt(column, startOfDay(addDays(to, 1))) : undefined,
+  );
+}
+
+/** For `.catch()`: turns a broken constraint, by its name, into a refusal. */
+export function refusing(
+  refusals: Record<string, () => AppError>,
+): (error: unknown) => never {
+  return error => {
+    const cause = error instanceof Error ? error.cause : undefined;
+    const refusal =
+      cause instanceof pg.DatabaseError
+        ? refusals[cause.constraint ?? '']
+        : undefined;
+    throw refusal?.() ?? error;
+  };
+}

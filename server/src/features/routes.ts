@@ -1,0 +1,66 @@
+import type {FastifyInstance} from 'fastify';
+import {amcRoutes} from './amc/amc.routes';
+import {approvalsRoutes} from './approvals/approvals.routes';
+import {auditRoutes} from './audit/audit.routes';
+import {authRoutes} from './auth/auth.routes';
+import {branchesRoutes} from './branches/branches.routes';
+import {catalogRoutes} from './catalog/catalog.routes';
+import {complaintsRoutes} from './complaints/complaints.routes';
+import {correctionsRoutes} from './corrections/corrections.routes';
+import {documentsRoutes} from './documents/documents.routes';
+import {exportsRoutes} from './exports/exports.routes';
+import {flagsRoutes} from './flags/flags.routes';
+import {helpRoutes} from './help/help.routes';
+import {homeRoutes} from './home/home.routes';
+import {importsRoutes} from './imports/imports.routes';
+import {inboxRoutes} from './inbox/inbox.routes';
+import {invoicesRoutes} from './invoices/invoices.routes';
+import {jobsRoutes} from './jobs/jobs.routes';
+import {mediaRoutes} from './media/media.routes';
+import {newsRoutes} from './news/news.routes';
+import {payoutsRoutes} from './payouts/payouts.routes';
+import {profileRoutes} from './profile/profile.routes';
+import {pumpsRoutes} from './pumps/pumps.routes';
+import {reportsRoutes} from './reports/reports.routes';
+import {rewardsRoutes} from './rewards/rewards.routes';
+import {salesRoutes} from './sales/sales.routes';
+import {settingsRoutes} from './settings/settings.routes';
+import {sparesRoutes} from './spares/spares.routes';
+import {statementsRoutes} from './statements/statements.routes';
+import {stockRoutes} from './stock/stock.routes';
+import {usersRoutes} from './users/users.routes';
+import {warrantyRoutes} from './warranty/warranty.routes';
+
+export const FEATURE_ROUTES: ((app: FastifyInstance) => void)[] = [
+  amcRoutes,
+  approvalsRoutes,
+  auditRoutes,
+  authRoutes,
+  branchesRoutes,
+  catalogRoutes,
+  complaintsRoutes,
+  correctionsRoutes,
+  documentsRoutes,
+  exportsRoutes,
+  flagsRoutes,
+  helpRoutes,
+  homeRoutes,
+  importsRoutes,
+  inboxRoutes,
+  invoicesRoutes,
+  jobsRoutes,
+  mediaRoutes,
+  newsRoutes,
+  payoutsRoutes,
+  profileRoutes,
+  pumpsRoutes,
+  reportsRoutes,
+  rewardsRoutes,
+  salesRoutes,
+  settingsRoutes,
+  sparesRoutes,
+  statementsRoutes,
+  stockRoutes,
+  usersRoutes,
+  warrantyRoutes,
+];

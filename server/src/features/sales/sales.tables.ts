@@ -1,0 +1,34 @@
+import {ROLES} from '@pumpsetu/domain';
+import {sql} from 'drizzle-orm';
+import {index, pgTable, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
+import {day, id, instant} from '../../db/columns';
+import {serials} from '../pumps/pumps.tables';
+import {users} from '../users/users.tables';
+
+export const sales = pgTable(
+  'sales',
+  {
+    id: id(),
+    serial: text()
+      .notNull()
+      .references(() => serials.serial),
+    sellerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    sellerRole: text({enum: ROLES}).notNull(),
+    /** The mechanic who helped a dealer, or who made the sale. */
+    mechanicId: uuid().references(() => users.id),
+    customerName: text().notNull(),
+    customerMobile: text().notNull(),
+    saleDate: day().notNull(),
+    invoiceNo: text().notNull(),
+    createdAt: instant().notNull(),
+    reversedAt: instant(),
+  },
+  table => [
+    uniqueIndex('sales_one_live_per_serial')
+      .on(table.serial)
+      .where(sql`reversed_at is null`),
+    index('sales_by_seller').on(table.sellerId, table.createdAt),
+  ],
+);

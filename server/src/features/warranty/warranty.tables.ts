@@ -1,0 +1,42 @@
+import {sql} from 'drizzle-orm';
+import {
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {day, id, instant} from '../../db/columns';
+import {serials} from '../pumps/pumps.tables';
+import {users} from '../users/users.tables';
+
+export const warranties = pgTable(
+  'warranties',
+  {
+    id: id(),
+    serial: text()
+      .notNull()
+      .references(() => serials.serial),
+    customerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    registeredBy: uuid()
+      .notNull()
+      .references(() => users.id),
+    startDate: day().notNull(),
+    endDate: day().notNull(),
+    months: integer().notNull(),
+    billPhotoUrl: text(),
+    location: text().notNull(),
+    createdAt: instant().notNull(),
+    voidedAt: instant(),
+  },
+  table => [
+    uniqueIndex('warranties_one_live_per_serial')
+      .on(table.serial)
+      .where(sql`voided_at is null`),
+    index('warranties_by_customer').on(table.customerId, table.createdAt),
+    index('warranties_by_registrar').on(table.registeredBy, table.createdAt),
+  ],
+);

@@ -1,0 +1,40 @@
+import {AppError, fieldError, type FileReply} from '@pumpsetu/domain';
+import type {FastifyReply, FastifyRequest} from 'fastify';
+
+export interface Upload {
+  name: string;
+  bytes: Buffer;
+}
+
+export async function readUpload(
+  request: FastifyRequest,
+  maxBytes: number,
+): Promise<Upload> {
+  try {
+    const part = await request.file({
+      limits: {fileSize: maxBytes, files: 1, fields: 10},
+    });
+    if (part) {
+      return {name: part.filename, bytes: await part.toBuffer()};
+    }
+  } catch (error) {
+    throw error instanceof
+      request.server.multipartErrors.RequestFileTooLargeError
+      ? new AppError('file_too_large', {limit: maxBytes / 2 ** 20})
+      : new AppError('malformed_request');
+  }
+  throw fieldError('file', 'required');
+}
+
+export function sendFile(
+  reply: FastifyReply,
+  {name, type, bytes}: FileReply,
+): FastifyReply {
+  return reply
+    .type(type)
+    .header(
+      'content-disposition',
+      `attachment; filename="${name.replace(/[^\w.-]+/g, '-')}"`,
+    )
+    .send(bytes);
+}

@@ -1,0 +1,41 @@
+import fastifyStatic from '@fastify/static';
+import {AppError} from '@pumpsetu/domain';
+import type {FastifyInstance} from 'fastify';
+
+export async function serveWebApp(
+  app: FastifyInstance,
+  root: string,
+): Promise<void> {
+  for (const url of ['/', '/app']) {
+    app.get(url, {schema: {hide: true}}, (_, reply) => reply.redirect('/app/'));
+  }
+  await app.register(
+    async web => {
+      await web.register(fastifyStatic, {
+        root,
+        preCompressed: true,
+        cacheControl: false,
+      });
+      // Files under static/ carry their content's hash in their name.
+      web.addHook('onSend', async (request, reply) => {
+        const lasting =
+          request.url.startsWith('/app/static/') && reply.statusCode < 400;
+        reply.header(
+          'cache-control',
+          lasting ? 'public, max-age=31536000, immutable' : 'no-cache',
+        );
+      });
+      // Every screen has its own address, and all of them start from one page.
+      web.setNotFoundHandler((request, reply) => {
+        if (
+          request.method !== 'GET' ||
+          request.url.startsWith('/app/static/')
+        ) {
+          throw new AppError('not_found');
+        }
+        return reply.status(200).sendFile('index.html');
+      });
+    },
+    {prefix: '/app'},
+  );
+}

@@ -1,0 +1,126 @@
+import type {Role} from '@pumpsetu/domain';
+import {randomUUID} from 'node:crypto';
+import type {Db} from '../../server/src/db/database';
+import {hashPassword} from '../../server/src/features/auth/passwords';
+import {branches} from '../../server/src/features/branches/branches.tables';
+import {
+  models,
+  partFits,
+  parts,
+} from '../../server/src/features/catalog/catalog.tables';
+import {serials} from '../../server/src/features/pumps/pumps.tables';
+import {users} from '../../server/src/features/users/users.tables';
+import {caller, ok} from './caller';
+
+const password = randomUUID();
+const passwordHash = hashPassword(password);
+
+/** Makes the master data that a test starts from. Every call gives new records. */
+export function createWorld(url: string, db: Db) {
+  const anonymous = caller(url);
+  let made = 0;
+  let homeBranch: ReturnType<typeof branch> | undefined;
+
+  async function branch(values: Partial<typeof branches.$inferInsert> = {}) {
+    const [row] = await db
+      .insert(branches)
+      .values({
+        name: `Branch ${++made}`,
+        phone: '0281 2000000',
+        address: 'Gondal Road, Rajkot',
+        ...values,
+      })
+      .returning();
+    return row;
+  }
+
+  /** A signed-in user: their row, password and tokens, with `get`, `post` and so on. */
+  async function user(
+    role: Role,
+    values: Partial<typeof users.$inferInsert> = {},
+  ) {
+    const number = ++made;
+    homeBranch ??= branch();
+    const [row] = await db
+      .insert(users)
+      .values({
+        role,
+        loginId: `${role}${number}`,
+        name: `Test ${role} ${number}`,
+        mobile: String(9100000000 + number),
+        branchId: (await homeBranch).id,
+        passwordHash: await passwordHash,
+        passwordIssued: false,
+        createdAt: new Date(0).toISOString(),
+        ...values,
+      })
+      .returning();
+    const {accessToken, refreshToken} = await ok(
+      anonymous.post('/auth/login', {loginId: row.loginId, password}),
+    );
+    return {
+      ...row,
+      password,
+      accessToken,
+      refreshToken,
+      ...caller(url, accessToken),
+    };
+  }
+
+  async function model(values: Partial<typeof models.$inferInsert> = {}) {
+    const [row] = await db
+      .insert(models)
+      .values({
+        code: `V6-${++made}`,
+        name: 'V6 Borewell 7.5',
+        hp: 7.5,
+        stage: 10,
+        phase: 3,
+        category: 'Borewell',
+        ...values,
+      })
+      .returning();
+    return row;
+  }
+
+  async function part({
+    modelIds = [],
+    ...values
+  }: Partial<typeof parts.$inferInsert> & {modelIds?: string[]} = {}) {
+    const [row] = await db
+      .insert(parts)
+      .values({
+        code: `IMP-${6000 + ++made}`,
+        name: 'Impeller, V6 radial',
+        price: 500,
+        ...values,
+      })
+      .returning();
+    for (const modelId of modelIds) {
+      await db.insert(partFits).values({partId: row.id, modelId});
+    }
+    return row;
+  }
+
+  /** At the factory; with `dealerId`, received by that dealer. */
+  async function pump(values: Partial<typeof serials.$inferInsert> = {}) {
+    const serial = `PS20A${String(++made).padStart(6, '0')}`;
+    const modelId = values.modelId ?? (await model()).id;
+    const [row] = await db
+      .insert(serials)
+      .values({
+        serial,
+        modelId,
+        mfgDate: '2020-01-01',
+        status: values.dealerId ? 'with_dealer' : 'in_stock',
+        ...values,
+      })
+      .returning();
+    return row;
+  }
+
+  return {url, db, anonymous, branch, user, model, part, pump};
+}
+
+export type World = ReturnType<typeof createWorld>;
+export type TestUser = Awaited<ReturnType<World['user']>>;
