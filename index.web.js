@@ -1,0 +1,5 @@
+import {App} from './App';
+import {runInBrowser} from './src/app/runInBrowser';
+import {browserServices} from './src/services/device/browser';
+
+runInBrowser(App, browserServices());

@@ -1,0 +1,20 @@
+import type {Profile} from '@pumpsetu/domain';
+import {useEffect, type ReactElement} from 'react';
+import {SignedInUser} from '../services/session';
+import {hideToast} from '../shared';
+import {RoleNavigator} from './navigation/RoleNavigator';
+
+interface SignedInAppProps {
+  profile: Profile;
+}
+
+export function SignedInApp({profile}: SignedInAppProps): ReactElement {
+  // The next person on a shared phone must not read this one's last message.
+  useEffect(() => hideToast, []);
+
+  return (
+    <SignedInUser value={profile}>
+      <RoleNavigator />
+    </SignedInUser>
+  );
+}

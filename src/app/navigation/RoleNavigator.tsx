@@ -1,0 +1,109 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import {
+  getFocusedRouteNameFromRoute,
+  type NavigationAction,
+  type NavigationState,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {useProfile} from '../../services/session';
+import {Column, openTab, TabNames, TABS_SCREEN, useIsWide} from '../../shared';
+import {Addressed} from './Addressed';
+import {BottomBar} from './BottomBar';
+import {DETACHES_TABS, hideWhenCovered, STACK_OPTIONS} from './covered';
+import {NoSuchScreen} from './NoSuchScreen';
+import {NO_SUCH_SCREEN, screensFor} from './screensByRole';
+import {allTabs, tabsInBar} from './tabs';
+import {TopBar} from './TopBar';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+function PhoneBar({state, navigation}: BottomTabBarProps): ReactElement | null {
+  const {role} = useProfile();
+  return useIsWide() ? null : (
+    <BottomBar
+      tabs={tabsInBar(role, false)}
+      current={state.routes[state.index]?.name}
+      onOpen={navigation.navigate}
+    />
+  );
+}
+
+interface FrameProps {
+  state: NavigationState;
+  navigation: {dispatch(action: NavigationAction): void};
+  children: ReactNode;
+}
+
+/** On a desktop the bar stays above every screen, not only the tabs. */
+function Frame({state, navigation, children}: FrameProps): ReactElement {
+  const {role} = useProfile();
+  const current =
+    (state.routes[0] && getFocusedRouteNameFromRoute(state.routes[0])) ??
+    'Home';
+  return (
+    <Column grow>
+      {useIsWide() && (
+        <TopBar
+          tabs={tabsInBar(role, true)}
+          current={current}
+          onOpen={tab => navigation.dispatch(openTab(tab))}
+        />
+      )}
+      {children}
+    </Column>
+  );
+}
+
+const renderPhoneBar = (props: BottomTabBarProps): ReactElement => (
+  <PhoneBar {...props} />
+);
+const renderFrame = (props: FrameProps): ReactElement => <Frame {...props} />;
+
+function RoleTabs(): ReactElement {
+  const {inTabs} = screensFor(useProfile().role);
+  return (
+    <Tabs.Navigator
+      initialRouteName="Home"
+      backBehavior="fullHistory"
+      detachInactiveScreens={DETACHES_TABS}
+      tabBar={renderPhoneBar}
+      screenLayout={hideWhenCovered}
+      screenOptions={{headerShown: false}}>
+      {inTabs.map(({name, component}) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function RoleNavigator(): ReactElement {
+  const {role} = useProfile();
+  const wide = useIsWide();
+  const {onStack, addresses} = screensFor(role);
+  const tabNames = useMemo(
+    () => ({all: allTabs(role), inBar: tabsInBar(role, wide)}),
+    [role, wide],
+  );
+
+  return (
+    <TabNames value={tabNames}>
+      <Addressed addresses={addresses}>
+        <Stack.Navigator
+          layout={renderFrame}
+          screenOptions={STACK_OPTIONS}
+          screenLayout={hideWhenCovered}>
+          <Stack.Screen name={TABS_SCREEN} component={RoleTabs} />
+          {onStack.map(({name, component}) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+          <Stack.Screen name={NO_SUCH_SCREEN} component={NoSuchScreen} />
+        </Stack.Navigator>
+      </Addressed>
+    </TabNames>
+  );
+}

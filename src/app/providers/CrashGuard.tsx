@@ -1,0 +1,57 @@
+import {Component, type ReactElement, type ReactNode} from 'react';
+import {Platform, StyleSheet, View} from 'react-native';
+import {useWording} from '../../i18n';
+import {BlankState} from '../../shared';
+import {Colors} from '../../theme';
+
+interface CrashNoticeProps {
+  onRetry(): void;
+}
+
+function CrashNotice({onRetry}: CrashNoticeProps): ReactElement {
+  const {t} = useWording();
+  return (
+    <View style={styles.page}>
+      <BlankState
+        icon="alert-circle-outline"
+        tone="red"
+        title={t('common.crashTitle')}
+        hint={t('common.crashMessage')}
+        action={{label: t('common.retry'), onPress: onRetry}}
+      />
+    </View>
+  );
+}
+
+interface CrashGuardState {
+  crashed: boolean;
+}
+
+export class CrashGuard extends Component<
+  {children: ReactNode},
+  CrashGuardState
+> {
+  state = {crashed: false};
+
+  static getDerivedStateFromError(): CrashGuardState {
+    return {crashed: true};
+  }
+
+  // In a browser the cause may be a script that did not arrive, which only a reload cures.
+  retry = (): void =>
+    Platform.OS === 'web'
+      ? window.location.assign('/app/')
+      : this.setState({crashed: false});
+
+  render(): ReactNode {
+    return this.state.crashed ? (
+      <CrashNotice onRetry={this.retry} />
+    ) : (
+      this.props.children
+    );
+  }
+}
+
+const styles = StyleSheet.create({
+  page: {flex: 1, justifyContent: 'center', backgroundColor: Colors.page},
+});

@@ -1,0 +1,1 @@
+export {amcScreens} from './amc.screens';

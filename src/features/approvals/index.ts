@@ -1,0 +1,1 @@
+export {approvalsScreens} from './approvals.screens';

@@ -1,0 +1,22 @@
+import {LANGUAGE_NAMES, LANGUAGES, type Language} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {Segments} from '../../../shared';
+
+const OPTIONS = LANGUAGES.map(value => ({value, label: LANGUAGE_NAMES[value]}));
+
+interface LanguageSwitchProps {
+  onChange(language: Language): void;
+}
+
+export function LanguageSwitch({onChange}: LanguageSwitchProps): ReactElement {
+  const {t, language} = useWording();
+  return (
+    <Segments
+      label={t('profile.language')}
+      options={OPTIONS}
+      value={language}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export {LanguageSwitch} from './components/LanguageSwitch';
+export {SignInScreen} from './screens/SignInScreen';

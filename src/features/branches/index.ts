@@ -1,0 +1,2 @@
+export {branchesScreens} from './branches.screens';
+export {branchLookup} from './branchLookup';

@@ -1,0 +1,69 @@
+import {BranchInput, type Branch} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {useRecord} from '../../../services/api';
+import {branchesApi} from '../../../services/api/endpoints/branches.api';
+import {
+  FormScreen,
+  LoadFirst,
+  showToast,
+  TextField,
+  useGo,
+  useSchemaForm,
+} from '../../../shared';
+
+interface BranchFormProps {
+  branch?: Branch;
+}
+
+function BranchForm({branch}: BranchFormProps): ReactElement {
+  const {t} = useWording();
+  const go = useGo();
+  const form = useSchemaForm(BranchInput, {
+    defaults: branch ?? {name: '', phone: '', address: ''},
+    async onSubmit(body) {
+      await (branch
+        ? branchesApi.update({params: {id: branch.id}, body})
+        : branchesApi.create({body}));
+      showToast(t('branches.saved'));
+      go.back();
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(branch ? 'branches.edit' : 'branches.add')}
+      submitLabel={t('common.save')}>
+      <TextField form={form} name="name" kind="name" label={t('common.name')} />
+      <TextField
+        form={form}
+        name="phone"
+        kind="phone"
+        label={t('common.phone')}
+      />
+      <TextField
+        form={form}
+        name="address"
+        kind="paragraph"
+        label={t('common.address')}
+      />
+    </FormScreen>
+  );
+}
+
+export function BranchFormScreen({
+  id,
+}: ScreenParams['BranchForm']): ReactElement {
+  const {t} = useWording();
+  const stored = useRecord(branchesApi.get, id ? {params: {id}} : null, {
+    once: true,
+  });
+  return id ? (
+    <LoadFirst title={t('branches.edit')} source={stored}>
+      {branch => <BranchForm branch={branch} />}
+    </LoadFirst>
+  ) : (
+    <BranchForm />
+  );
+}

@@ -1,0 +1,1 @@
+export {complaintsScreens} from './complaints.screens';

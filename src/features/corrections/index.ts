@@ -1,0 +1,1 @@
+export {correctionsScreens} from './corrections.screens';

@@ -1,0 +1,9 @@
+import type {ScreenRoutes} from '../../shared';
+
+declare global {
+  interface ScreenParams {
+    Labels: {serials?: string};
+  }
+}
+
+export const documentsScreens = {} satisfies ScreenRoutes;

@@ -1,0 +1,106 @@
+import type {Profile, Role} from '@pumpsetu/domain';
+import {clamp} from 'lodash-es';
+import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWording} from '../../../i18n';
+import {useProfile} from '../../../services/session';
+import {
+  AppText,
+  DESTINATIONS,
+  openDestination,
+  outlineIcon,
+  Tappable,
+  TintedIcon,
+  useGo,
+  useIsWide,
+  type Destination,
+} from '../../../shared';
+import {Colors, Radius, Shadow, Spacing} from '../../../theme';
+
+const TILES: Record<Role, Destination[]> = {
+  customer: ['MyProducts', 'NewWarranty', 'Complaints', 'Catalog', 'News'],
+  dealer: [
+    'NewSale',
+    'NewWarranty',
+    'Stock',
+    'AmcContracts',
+    'Complaints',
+    'Rewards',
+    'Catalog',
+    'News',
+  ],
+  mechanic: ['NewSale', 'Stock', 'Rewards', 'Catalog', 'News'],
+  ss: [
+    'WorkQueue',
+    'SpareOrders',
+    'Invoices',
+    'AmcContracts',
+    'Catalog',
+    'News',
+  ],
+  ho: [
+    'Approvals',
+    'Complaints',
+    'Serials',
+    'Payouts',
+    'Reports',
+    'Catalog',
+    'News',
+    'Admin',
+  ],
+};
+
+const NARROWEST_TILE = 84;
+
+function tilesFor({role, dealerId}: Profile): Destination[] {
+  const hasStock = role !== 'mechanic' || dealerId !== null;
+  return TILES[role].filter(tile => tile !== 'Stock' || hasStock);
+}
+
+export function TileGrid(): ReactElement {
+  const {t} = useWording();
+  const go = useGo();
+  const wide = useIsWide();
+  const {width, fontScale} = useWindowDimensions();
+  const perRow = clamp(
+    Math.floor((width - Spacing.xxl) / (NARROWEST_TILE * fontScale)),
+    2,
+    wide ? 8 : 4,
+  );
+
+  return (
+    <View testID="tiles" style={styles.grid}>
+      {tilesFor(useProfile()).map(tile => (
+        <View key={tile} style={[styles.slot, {width: `${100 / perRow}%`}]}>
+          <Tappable
+            onPress={() => openDestination(go, tile)}
+            style={styles.tile}>
+            <TintedIcon
+              name={outlineIcon(tile)}
+              tone={DESTINATIONS[tile].tone}
+              size={44}
+            />
+            <AppText size={wide ? 'md' : 'xs'} bold align="center">
+              {t(`nav.${tile}`)}
+            </AppText>
+          </Tappable>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -Spacing.xs},
+  slot: {padding: Spacing.xs},
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: Spacing.xs,
+    paddingVertical: Spacing.md,
+    paddingHorizontal: 2,
+    backgroundColor: Colors.surface,
+    borderRadius: Radius.card,
+    ...Shadow.medium,
+  },
+});

@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {useProfile} from '../../../services/session';
+import {Callout, Screen, useGo} from '../../../shared';
+import {HomeHeader} from '../components/HomeHeader';
+import {TileGrid} from '../components/TileGrid';
+
+export function HomeScreen(): ReactElement {
+  const {t} = useWording();
+  const go = useGo();
+  const profile = useProfile();
+
+  return (
+    <Screen title={t('nav.Home')} layout="page" header={<HomeHeader />}>
+      {profile.passwordIssued && (
+        <Callout
+          tone="amber"
+          icon="key-outline"
+          message={t('home.passwordAdvice')}
+          action={{
+            label: t('home.changeIt'),
+            onPress: () => go.to('ChangePassword'),
+          }}
+        />
+      )}
+      <TileGrid />
+    </Screen>
+  );
+}

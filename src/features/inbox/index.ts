@@ -1,0 +1,1 @@
+export {inboxScreens} from './inbox.screens';

@@ -1,0 +1,9 @@
+import type {ScreenRoutes} from '../../shared';
+
+declare global {
+  interface ScreenParams {
+    JobCard: {complaintId: string};
+  }
+}
+
+export const jobsScreens = {} satisfies ScreenRoutes;

@@ -1,0 +1,1 @@
+export {newsScreens} from './news.screens';

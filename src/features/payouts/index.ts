@@ -1,0 +1,1 @@
+export {payoutsScreens} from './payouts.screens';

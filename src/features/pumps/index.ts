@@ -1,0 +1,1 @@
+export {pumpsScreens} from './pumps.screens';

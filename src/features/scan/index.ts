@@ -1,0 +1,1 @@
+export {scanScreens} from './scan.screens';

@@ -1,0 +1,1 @@
+export {sparesScreens} from './spares.screens';

@@ -1,0 +1,1 @@
+export {statementsScreens} from './statements.screens';

@@ -1,0 +1,9 @@
+import type {ScreenRoutes} from '../../shared';
+
+declare global {
+  interface ScreenParams {
+    Statements: {month?: string};
+  }
+}
+
+export const statementsScreens = {} satisfies ScreenRoutes;

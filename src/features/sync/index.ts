@@ -1,0 +1,1 @@
+export {syncScreens} from './sync.screens';

@@ -1,0 +1,1 @@
+export {usersScreens} from './users.screens';

@@ -1,0 +1,1 @@
+export {warrantyScreens} from './warranty.screens';

@@ -1,0 +1,74 @@
+import 'intl-pluralrules';
+import {
+  AppError,
+  describeProblem,
+  formatDay,
+  formatInstant,
+  formatMonth,
+  LANGUAGES,
+  type Day,
+  type Instant,
+  type Language,
+  type Problem,
+} from '@pumpsetu/domain';
+import i18next from 'i18next';
+import {mapValues} from 'lodash-es';
+import {useMemo} from 'react';
+import {initReactI18next, useTranslation} from 'react-i18next';
+import type {Translate} from './keys';
+import * as messages from './messages';
+import type {Messages} from './messageTypes';
+
+export type {TextKey, Translate} from './keys';
+
+const groups: Record<string, Messages> = {...messages};
+
+i18next.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  resources: Object.fromEntries(
+    LANGUAGES.map(language => [
+      language,
+      {translation: mapValues(groups, group => mapValues(group, language))},
+    ]),
+  ),
+  // React never reads text as markup.
+  interpolation: {escapeValue: false},
+});
+
+export function showLanguage(language: Language): void {
+  i18next.changeLanguage(language);
+}
+
+export interface Wording {
+  t: Translate;
+  language: Language;
+  dayText(day: Day): string;
+  monthText(month: string): string;
+  timeText(instant: Instant): string;
+  problemText(problem: Problem): string;
+  errorText(error: unknown): string;
+}
+
+/** Everything that follows the chosen language. */
+export function useWording(): Wording {
+  const {t, i18n} = useTranslation();
+  const language = i18n.language as Language;
+  return useMemo(
+    () => ({
+      t: t as unknown as Translate,
+      language,
+      dayText: day => formatDay(day, language),
+      monthText: month => formatMonth(month, language),
+      timeText: instant => formatInstant(instant, language),
+      problemText: problem => describeProblem(problem, language),
+      errorText: error =>
+        describeProblem(
+          error instanceof AppError ? error : {code: 'app_fault'},
+          language,
+        ),
+    }),
+    [t, language],
+  );
+}

@@ -1,0 +1,3 @@
+import type {Messages} from '../messageTypes';
+
+export const audit = {} as const satisfies Messages;

@@ -1,0 +1,3 @@
+import type {Messages} from '../messageTypes';
+
+export const flags = {} as const satisfies Messages;

@@ -1,0 +1,3 @@
+import type {Messages} from '../messageTypes';
+
+export const spares = {} as const satisfies Messages;

@@ -1,0 +1,3 @@
+import type {Messages} from '../messageTypes';
+
+export const spreadsheets = {} as const satisfies Messages;

@@ -1,0 +1,3 @@
+import type {Messages} from '../messageTypes';
+
+export const sync = {} as const satisfies Messages;

@@ -1,0 +1,4 @@
+import {authEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const authApi = connect(authEndpoints);

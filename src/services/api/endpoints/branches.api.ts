@@ -1,0 +1,4 @@
+import {branchEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const branchesApi = connect(branchEndpoints);

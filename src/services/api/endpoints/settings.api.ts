@@ -1,0 +1,4 @@
+import {settingsEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const settingsApi = connect(settingsEndpoints);

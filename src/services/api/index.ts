@@ -1,0 +1,2 @@
+export {usePages, type Pages} from './usePages';
+export {useRecord} from './useRecord';

@@ -1,0 +1,38 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {Platform} from 'react-native';
+import {useWording} from '../../../i18n';
+import {askFirst} from '../ui/Dialog';
+
+export function useAskToDiscard(): () => Promise<boolean> {
+  const {t} = useWording();
+  return () =>
+    askFirst({
+      icon: 'trash-outline',
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      yes: t('common.discard'),
+      no: t('common.keepEditing'),
+    });
+}
+
+/** Asks before a screen with unsaved typing is left. */
+export function useDiscardGuard(unsaved: boolean): void {
+  const navigation = useNavigation();
+  const askToDiscard = useAskToDiscard();
+
+  usePreventRemove(unsaved, async ({data}) => {
+    if (await askToDiscard()) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  useEffect(() => {
+    if (!unsaved || Platform.OS !== 'web') {
+      return undefined;
+    }
+    const holdPage = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', holdPage);
+    return () => window.removeEventListener('beforeunload', holdPage);
+  }, [unsaved]);
+}

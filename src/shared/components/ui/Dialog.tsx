@@ -1,0 +1,104 @@
+import type {ReactElement} from 'react';
+import {Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {create} from 'zustand';
+import {useWording} from '../../../i18n';
+import {Colors, Radius, Shadow, Spacing, type Tone} from '../../../theme';
+import {Row} from '../layout/Flex';
+import {AppText} from './AppText';
+import {Button} from './Button';
+import {TintedIcon, type IconName} from './Icon';
+
+interface Question {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  yes: string;
+  no?: string;
+}
+
+const useQuestion = create<{
+  open?: Question & {resolve(agreed: boolean): void};
+}>(() => ({}));
+
+function answer(agreed: boolean): void {
+  useQuestion.getState().open?.resolve(agreed);
+  useQuestion.setState({open: undefined});
+}
+
+/** Asks before something that cannot be undone. */
+export function askFirst(question: Question): Promise<boolean> {
+  answer(false);
+  return new Promise(resolve =>
+    useQuestion.setState({open: {...question, resolve}}),
+  );
+}
+
+export function DialogHost(): ReactElement | null {
+  const {t} = useWording();
+  const {open} = useQuestion();
+  if (!open) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={open.title}
+      onRequestClose={() => answer(false)}>
+      <ScrollView contentContainerStyle={styles.scrim}>
+        <View style={styles.dialog}>
+          <TintedIcon
+            name={open.icon}
+            tone={open.tone ?? 'amber'}
+            size={56}
+            round
+          />
+          <AppText role="heading" aria-level={2} size="lg" bold align="center">
+            {open.title}
+          </AppText>
+          <AppText soft align="center">
+            {open.message}
+          </AppText>
+          <Row gap="md" style={styles.buttons}>
+            <Button grow label={open.yes} onPress={() => answer(true)} />
+            <Button
+              grow
+              kind="outline"
+              label={open.no ?? t('common.cancel')}
+              onPress={() => answer(false)}
+            />
+          </Row>
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: Spacing.lg,
+    backgroundColor: Colors.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    alignItems: 'center',
+    gap: Spacing.sm,
+    padding: Spacing.xl,
+    backgroundColor: Colors.surface,
+    borderRadius: Radius.card,
+    ...Shadow.large,
+  },
+  // Yes comes first for the keyboard and last for the eye.
+  buttons: {
+    flexDirection: 'row-reverse',
+    alignSelf: 'stretch',
+    alignItems: 'stretch',
+    marginTop: Spacing.md,
+  },
+});

@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {Colors} from '../../../theme';
+import {
+  DESTINATIONS,
+  openDestination,
+  outlineIcon,
+  type Destination,
+} from '../../navigation/destinations';
+import {useGo} from '../../navigation/useGo';
+import {Icon} from './Icon';
+import {SummaryCard} from './Summary';
+
+interface MenuRowProps {
+  to: Destination;
+  subtitle?: string;
+}
+
+export function MenuRow({to, subtitle}: MenuRowProps): ReactElement {
+  const {t} = useWording();
+  const go = useGo();
+  return (
+    <SummaryCard
+      title={t(`nav.${to}`)}
+      subtitle={subtitle}
+      icon={outlineIcon(to)}
+      tone={DESTINATIONS[to].tone}
+      trailing={<Icon name="chevron-forward" color={Colors.textSoft} />}
+      onPress={() => openDestination(go, to)}
+    />
+  );
+}

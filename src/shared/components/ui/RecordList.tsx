@@ -1,0 +1,119 @@
+import {FlashList} from '@shopify/flash-list';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useWording} from '../../../i18n';
+import {Spacing} from '../../../theme';
+import {useAction} from '../../hooks/useAction';
+import {useIsWide} from '../../hooks/useIsWide';
+import type {LoadingRows} from '../../loading.types';
+import {BlankState, type BlankStateProps} from './BlankState';
+import {TableHead, TableRow, type TableColumn} from './Table';
+import {NotLoaded, Placeholder, StaleNotice} from './WhenLoaded';
+
+// New rows belong at the top, in view; the default would keep the old first row there.
+const NO_ANCHOR = {disabled: true};
+
+interface RecordListProps<Item> {
+  rows: LoadingRows<Item>;
+  keyOf(item: Item): string;
+  /** The row as a card. `open` is there when the list has `onOpen`. */
+  card(item: Item, open: (() => void) | undefined): ReactElement;
+  /** With these, a desktop shows a table in place of the cards. */
+  columns?: TableColumn<Item>[];
+  onOpen?(item: Item): void;
+  /** Search and filters, which stay in view. */
+  controls?: ReactNode;
+  /** Scrolls with the rows, above them. */
+  header?: ReactNode;
+  /** Null when the header already shows rows, such as ones that wait to sync. */
+  empty: BlankStateProps | null;
+  /** A search or filter is on, so an empty list means "no match". */
+  filtered?: boolean;
+}
+
+/** The app's one list: endless, refreshable, with every state that a list can be in. */
+export function RecordList<Item>({
+  rows,
+  keyOf,
+  card,
+  columns,
+  onOpen,
+  controls,
+  header,
+  empty,
+  filtered,
+}: RecordListProps<Item>): ReactElement {
+  const {t} = useWording();
+  const table = useIsWide() ? columns : undefined;
+  const refresh = useAction(rows.reload);
+  const blank: BlankStateProps | null = filtered
+    ? {
+        icon: 'search-outline',
+        title: t('common.noMatch'),
+        hint: t('common.noMatchHint'),
+      }
+    : empty;
+
+  function renderItem({item}: {item: Item}): ReactElement {
+    const open = onOpen && ((): void => onOpen(item));
+    return table ? (
+      <TableRow columns={table} item={item} onPress={open} />
+    ) : (
+      <View style={styles.card}>{card(item, open)}</View>
+    );
+  }
+
+  return (
+    <View style={styles.list}>
+      {controls ? <View style={styles.controls}>{controls}</View> : null}
+      <FlashList
+        data={rows.data}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        maxItemsInRecyclePool={20}
+        maintainVisibleContentPosition={NO_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={controls ? styles.underControls : styles.content}
+        refreshing={refresh.busy}
+        onRefresh={refresh.run}
+        onEndReached={rows.loadMore}
+        onEndReachedThreshold={2}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <StaleNotice source={rows} />
+            {header}
+            {table && rows.data?.length ? (
+              <TableHead columns={table} />
+            ) : (
+              <View />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          rows.data ? (
+            blank && <BlankState {...blank} />
+          ) : (
+            <NotLoaded source={rows} />
+          )
+        }
+        ListFooterComponent={
+          rows.hasMore && !rows.error ? <Placeholder rows={1} /> : null
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {flex: 1},
+  controls: {
+    gap: Spacing.xs,
+    paddingHorizontal: Spacing.lg,
+    paddingTop: Spacing.md,
+    paddingBottom: Spacing.xs,
+  },
+  content: {padding: Spacing.lg},
+  underControls: {padding: Spacing.lg, paddingTop: Spacing.xs},
+  header: {gap: Spacing.sm},
+  card: {paddingBottom: Spacing.sm},
+});

@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {Colors} from '../../../theme';
+import type {Search} from '../../hooks/useSearch';
+import {Icon} from './Icon';
+import {IconButton} from './IconButton';
+import {InputBox} from './InputBox';
+
+interface SearchBoxProps {
+  search: Search;
+  /** What can be searched for. */
+  placeholder: string;
+  autoFocus?: boolean;
+}
+
+export function SearchBox({search, ...rest}: SearchBoxProps): ReactElement {
+  const {t} = useWording();
+  return (
+    <InputBox
+      {...rest}
+      role="searchbox"
+      aria-label={t('common.search')}
+      value={search.typed}
+      onChangeText={search.setTyped}
+      maxLength={100}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      before={<Icon name="search-outline" color={Colors.textSoft} />}
+      after={
+        search.typed !== '' && (
+          <IconButton
+            icon="close-circle"
+            label={t('common.clearSearch')}
+            color={Colors.textSoft}
+            onPress={() => search.setTyped('')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,14 @@
+/** A record on its way from the server or the cache. */
+export interface Loading<Data> {
+  data: Data | undefined;
+  /** Why the last try failed. Older data may still be there. */
+  error: Error | null;
+  /** When the data was fetched, in milliseconds. */
+  updatedAt: number;
+  reload(): Promise<unknown>;
+}
+
+export interface LoadingRows<Item> extends Loading<Item[]> {
+  hasMore: boolean;
+  loadMore(): void;
+}

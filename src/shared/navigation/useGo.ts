@@ -1,0 +1,72 @@
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {createContext, useContext, useEffect, useMemo} from 'react';
+import type {NoParams, ScreenName} from './screens';
+
+export const TABS_SCREEN = 'Tabs';
+
+/** The user's tab screens, and those of them that the bar shows at this width. */
+export const TabNames = createContext<{
+  all: readonly string[];
+  inBar: readonly string[];
+}>({all: [], inBar: []});
+
+type Open = <Name extends ScreenName>(
+  name: Name,
+  ...params: NoParams extends ScreenParams[Name]
+    ? [ScreenParams[Name]?]
+    : [ScreenParams[Name]]
+) => void;
+
+export interface Go {
+  to: Open;
+  /** Opens a screen in place of this one, so that Back skips it. */
+  instead: Open;
+  back(): void;
+  /** Changes this screen's params, such as a filter that should survive a reload. */
+  setParams(params: Record<string, string | undefined>): void;
+}
+
+export function openTab(name: string, params?: object): NavigationAction {
+  return StackActions.popTo(TABS_SCREEN, {screen: name, params});
+}
+
+export function useIsTab(): boolean {
+  return useContext(TabNames).all.includes(useRoute().name);
+}
+
+/** Opens any screen by name, whether or not it is one of this user's tabs. */
+export function useGo(): Go {
+  const navigation = useNavigation();
+  const tabs = useContext(TabNames).all;
+  const onTab = useIsTab();
+
+  return useMemo(() => {
+    const opener =
+      (onStack: typeof StackActions.push | typeof StackActions.replace) =>
+      (name: string, params?: object): void =>
+        navigation.dispatch(
+          tabs.includes(name) ? openTab(name, params) : onStack(name, params),
+        );
+    return {
+      to: opener(StackActions.push) as Open,
+      instead: opener(onTab ? StackActions.push : StackActions.replace) as Open,
+      back: () =>
+        navigation.dispatch(
+          navigation.canGoBack() ? CommonActions.goBack() : openTab('Home'),
+        ),
+      setParams: params => navigation.dispatch(CommonActions.setParams(params)),
+    };
+  }, [navigation, tabs, onTab]);
+}
+
+/** Names the browser's tab and history entry. */
+export function useScreenTitle(title: string): void {
+  const navigation = useNavigation();
+  useEffect(() => navigation.setOptions({title}), [navigation, title]);
+}

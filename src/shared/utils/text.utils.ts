@@ -1,0 +1,6 @@
+/** "Dealer · Rajkot", leaving out what is missing. */
+export function dotted(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,81 @@
+import {test as base, expect, type Page} from '@playwright/test';
+import {openDatabase} from '../../../server/src/db/database';
+import {startBuiltServer} from '../../support/builtServer';
+import {throwawayDatabase} from '../../support/database';
+import {createWorld, type World} from '../../support/world';
+
+export {expect};
+
+export const DESKTOP = {width: 1366, height: 768};
+
+/** Each test gets the production build on an empty database of its own. */
+export const test = base.extend<{world: World; watchful: void}>({
+  world: async ({}, provide) => {
+    const throwaway = await throwawayDatabase();
+    const server = await startBuiltServer(throwaway.url);
+    const database = await openDatabase(throwaway.url);
+    await provide(createWorld(server.url, database.db));
+    await Promise.all([server.stop('SIGKILL'), database.close()]);
+    await throwaway.drop();
+  },
+
+  baseURL: ({world}, provide) => provide(world.url),
+
+  // Every test also shows that the app throws nothing and calls no other host.
+  watchful: [
+    async ({context, baseURL}, provide) => {
+      const faults: string[] = [];
+      context.on('weberror', fault => faults.push(String(fault.error().stack)));
+      context.on('request', request => {
+        if (
+          /^(http|ws)/.test(request.url()) &&
+          new URL(request.url()).origin !== baseURL
+        ) {
+          faults.push(`Request to ${request.url()}`);
+        }
+      });
+      await provide();
+      expect(faults).toEqual([]);
+    },
+    {auto: true},
+  ],
+});
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', {name, exact: true});
+
+export const tab = (page: Page, name: string) =>
+  page.getByRole('tab', {name, exact: true});
+
+export const tile = (page: Page, name: string) =>
+  page.getByTestId('tiles').getByRole('button', {name, exact: true});
+
+// Covered screens stay in the page, so these two look only at what is in view.
+export const field = (page: Page, label: string) =>
+  page.getByLabel(label, {exact: true}).filter({visible: true});
+
+export const text = (page: Page, words: string | RegExp) =>
+  page.getByText(words).filter({visible: true}).first();
+
+export async function signIn(
+  page: Page,
+  {loginId, password}: {loginId: string | null; password: string},
+  path = '',
+) {
+  await page.goto(`/app/${path}`);
+  await page.locator('[autocomplete=username]').fill(loginId!);
+  await page.locator('[type=password]').fill(password);
+  await page.keyboard.press('Enter');
+  await expect(page.locator('[autocomplete=username]')).toBeHidden();
+  await expect(page.getByRole('main')).toBeVisible();
+}
+
+export async function signOut(page: Page) {
+  await page.goto('/app/profile');
+  await button(page, 'Sign out').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Sign out'})
+    .click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+}
