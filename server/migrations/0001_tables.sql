@@ -230,7 +230,11 @@ CREATE INDEX "sales_by_seller" ON "sales" USING btree ("seller_id","created_at")
 CREATE UNIQUE INDEX "users_one_per_login" ON "users" USING btree ("login_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_one_customer_per_mobile" ON "users" USING btree ("mobile") WHERE role = 'customer';--> statement-breakpoint
 CREATE INDEX "users_by_mobile" ON "users" USING btree ("mobile");--> statement-breakpoint
-CREATE INDEX "users_by_role" ON "users" USING btree ("role","name");--> statement-breakpoint
+CREATE INDEX "users_by_role" ON "users" USING btree ("role","name","id");--> statement-breakpoint
+CREATE INDEX "users_by_name" ON "users" USING btree ("name","id");--> statement-breakpoint
+CREATE INDEX "users_by_branch" ON "users" USING btree ("branch_id","name","id");--> statement-breakpoint
+CREATE INDEX "users_deactivated" ON "users" USING btree ("name","id") WHERE not active;--> statement-breakpoint
+CREATE INDEX "users_search" ON "users" USING gin ("name" gin_trgm_ops,"login_id" gin_trgm_ops,"mobile" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "warranties_one_live_per_serial" ON "warranties" USING btree ("serial") WHERE voided_at is null;--> statement-breakpoint
 CREATE INDEX "warranties_by_customer" ON "warranties" USING btree ("customer_id","created_at");--> statement-breakpoint
 CREATE INDEX "warranties_by_registrar" ON "warranties" USING btree ("registered_by","created_at");

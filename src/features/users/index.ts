@@ -1,1 +1,2 @@
+export {userLookup} from './userLookup';
 export {usersScreens} from './users.screens';

@@ -1,8 +1,11 @@
 import argon2 from 'argon2';
-import {randomUUID} from 'node:crypto';
+import {randomInt, randomUUID} from 'node:crypto';
 
 // OWASP's smallest recommended Argon2id cost.
 const COST = {memoryCost: 19_456, timeCost: 2, parallelism: 1};
+
+// No i, l, o, 0 or 1, which are mistaken for each other on paper.
+const CLEAR_CHARACTERS = 'abcdefghjkmnpqrstuvwxyz23456789';
 
 let decoyHash: Promise<string> | undefined;
 
@@ -17,4 +20,13 @@ export async function passwordMatches(
 ): Promise<boolean> {
   decoyHash ??= hashPassword(randomUUID());
   return argon2.verify(hash ?? (await decoyHash), password.normalize('NFC'));
+}
+
+/** Like `k7mp-x3ra-9wdt`: 59 random bits that can be read out over the phone. */
+export function generatePassword(): string {
+  const group = (): string =>
+    Array.from({length: 4}, () =>
+      CLEAR_CHARACTERS.charAt(randomInt(CLEAR_CHARACTERS.length)),
+    ).join('');
+  return Array.from({length: 3}, group).join('-');
 }

@@ -40,6 +40,17 @@ export const users = pgTable(
       .on(table.mobile)
       .where(sql`role = 'customer'`),
     index('users_by_mobile').on(table.mobile),
-    index('users_by_role').on(table.role, table.name),
+    index('users_by_role').on(table.role, table.name, table.id),
+    index('users_by_name').on(table.name, table.id),
+    index('users_by_branch').on(table.branchId, table.name, table.id),
+    index('users_deactivated')
+      .on(table.name, table.id)
+      .where(sql`not active`),
+    index('users_search').using(
+      'gin',
+      table.name.op('gin_trgm_ops'),
+      table.loginId.op('gin_trgm_ops'),
+      table.mobile.op('gin_trgm_ops'),
+    ),
   ],
 );

@@ -1,0 +1,4 @@
+import {userEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const usersApi = connect(userEndpoints);
