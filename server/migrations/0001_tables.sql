@@ -12,7 +12,8 @@ CREATE TABLE "amc_contracts" (
 	"end_date" date NOT NULL,
 	"payment_mode" text NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	"cancelled_at" timestamp with time zone
+	"cancelled_at" timestamp with time zone,
+	"cancel_reason" text
 );
 --> statement-breakpoint
 CREATE TABLE "amc_plans" (
@@ -102,6 +103,20 @@ CREATE TABLE "notices" (
 	"read_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payouts_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"amc_contract_id" uuid NOT NULL,
+	"partner_id" uuid NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"status" text DEFAULT 'due' NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"paid_at" timestamp with time zone,
+	"paid_on" date,
+	"paid_by" uuid,
+	"reference" text
+);
+--> statement-breakpoint
 CREATE TABLE "pump_events" (
 	"position" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "pump_events_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"serial" text NOT NULL,
@@ -122,6 +137,56 @@ CREATE TABLE "serials" (
 	"customer_id" uuid,
 	"sale_date" date,
 	"mfg_date" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "redemptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "redemptions_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"points" integer NOT NULL,
+	"note" text,
+	"status" text DEFAULT 'open' NOT NULL,
+	"remark" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"decided_by" uuid,
+	"decided_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reward_entries" (
+	"position" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "reward_entries_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"points" integer NOT NULL,
+	"reason" text NOT NULL,
+	"cause" text,
+	"ref_id" uuid NOT NULL,
+	"scheme_id" uuid,
+	"serial" text,
+	"note" text,
+	"adjusted_by" uuid,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reward_rules" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event" text NOT NULL,
+	"role" text NOT NULL,
+	"model_category" text,
+	"points" integer NOT NULL,
+	"active" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reward_schemes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"event" text NOT NULL,
+	"role" text,
+	"model_category" text,
+	"points" integer NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "reward_schemes_dates_in_order" CHECK (start_date <= end_date)
 );
 --> statement-breakpoint
 CREATE TABLE "sales" (
@@ -197,12 +262,20 @@ ALTER TABLE "flags" ADD CONSTRAINT "flags_serial_serials_serial_fk" FOREIGN KEY 
 ALTER TABLE "flags" ADD CONSTRAINT "flags_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flags" ADD CONSTRAINT "flags_cleared_by_users_id_fk" FOREIGN KEY ("cleared_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_amc_contract_id_amc_contracts_id_fk" FOREIGN KEY ("amc_contract_id") REFERENCES "public"."amc_contracts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_paid_by_users_id_fk" FOREIGN KEY ("paid_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pump_events" ADD CONSTRAINT "pump_events_serial_serials_serial_fk" FOREIGN KEY ("serial") REFERENCES "public"."serials"("serial") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pump_events" ADD CONSTRAINT "pump_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "serials" ADD CONSTRAINT "serials_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "serials" ADD CONSTRAINT "serials_dealer_id_users_id_fk" FOREIGN KEY ("dealer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "serials" ADD CONSTRAINT "serials_sold_by_users_id_fk" FOREIGN KEY ("sold_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "serials" ADD CONSTRAINT "serials_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reward_entries" ADD CONSTRAINT "reward_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reward_entries" ADD CONSTRAINT "reward_entries_scheme_id_reward_schemes_id_fk" FOREIGN KEY ("scheme_id") REFERENCES "public"."reward_schemes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reward_entries" ADD CONSTRAINT "reward_entries_adjusted_by_users_id_fk" FOREIGN KEY ("adjusted_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sales" ADD CONSTRAINT "sales_serial_serials_serial_fk" FOREIGN KEY ("serial") REFERENCES "public"."serials"("serial") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sales" ADD CONSTRAINT "sales_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sales" ADD CONSTRAINT "sales_mechanic_id_users_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -213,6 +286,10 @@ ALTER TABLE "warranties" ADD CONSTRAINT "warranties_customer_id_users_id_fk" FOR
 ALTER TABLE "warranties" ADD CONSTRAINT "warranties_registered_by_users_id_fk" FOREIGN KEY ("registered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "amc_contracts_by_serial" ON "amc_contracts" USING btree ("serial","end_date");--> statement-breakpoint
 CREATE INDEX "amc_contracts_by_seller" ON "amc_contracts" USING btree ("seller_id","created_at");--> statement-breakpoint
+CREATE INDEX "amc_contracts_by_time" ON "amc_contracts" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "amc_contracts_by_end" ON "amc_contracts" USING btree ("end_date");--> statement-breakpoint
+CREATE INDEX "amc_contracts_cancelled" ON "amc_contracts" USING btree ("created_at") WHERE cancelled_at is not null;--> statement-breakpoint
+CREATE INDEX "amc_contracts_search" ON "amc_contracts" USING gin ("serial" gin_trgm_ops,"customer_name" gin_trgm_ops,"customer_mobile" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "audit_entries_by_subject" ON "audit_entries" USING btree ("subject","position");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "branches_one_per_name" ON "branches" USING btree (lower("name"));--> statement-breakpoint
@@ -222,9 +299,23 @@ CREATE INDEX "flags_open_by_record" ON "flags" USING btree ("record_id") WHERE c
 CREATE INDEX "flags_open" ON "flags" USING btree ("created_at") WHERE cleared_at is null;--> statement-breakpoint
 CREATE INDEX "notices_by_user" ON "notices" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "payouts_one_per_contract" ON "payouts" USING btree ("amc_contract_id",(amount < 0));--> statement-breakpoint
+CREATE INDEX "payouts_by_partner" ON "payouts" USING btree ("partner_id","created_at","position");--> statement-breakpoint
+CREATE INDEX "payouts_by_time" ON "payouts" USING btree ("created_at","position");--> statement-breakpoint
+CREATE INDEX "payouts_by_status" ON "payouts" USING btree ("status","created_at","position");--> statement-breakpoint
+CREATE INDEX "payouts_due" ON "payouts" USING btree ("partner_id","amount") WHERE status = 'due';--> statement-breakpoint
 CREATE INDEX "pump_events_by_serial" ON "pump_events" USING btree ("serial","position");--> statement-breakpoint
 CREATE INDEX "serials_by_dealer" ON "serials" USING btree ("dealer_id","status","serial");--> statement-breakpoint
 CREATE INDEX "serials_by_customer" ON "serials" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "redemptions_in_order" ON "redemptions" USING btree ("position");--> statement-breakpoint
+CREATE INDEX "redemptions_by_user" ON "redemptions" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "redemptions_by_status" ON "redemptions" USING btree ("status","position");--> statement-breakpoint
+CREATE INDEX "reward_entries_by_user" ON "reward_entries" USING btree ("user_id","created_at","position","points");--> statement-breakpoint
+CREATE INDEX "reward_entries_by_time" ON "reward_entries" USING btree ("created_at","position");--> statement-breakpoint
+CREATE INDEX "reward_entries_by_record" ON "reward_entries" USING btree ("ref_id");--> statement-breakpoint
+CREATE INDEX "reward_entries_by_scheme" ON "reward_entries" USING btree ("scheme_id","created_at","position") WHERE scheme_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "reward_rules_one_active" ON "reward_rules" USING btree ("event","role",lower(coalesce(model_category, ''))) WHERE active;--> statement-breakpoint
+CREATE UNIQUE INDEX "reward_schemes_one_per_name" ON "reward_schemes" USING btree (lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "sales_one_live_per_serial" ON "sales" USING btree ("serial") WHERE reversed_at is null;--> statement-breakpoint
 CREATE INDEX "sales_by_seller" ON "sales" USING btree ("seller_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_one_per_login" ON "users" USING btree ("login_id");--> statement-breakpoint

@@ -1,1 +1,4 @@
-export {};
+export * from './amc.contract';
+export * from './amc.rules';
+export * from './amc.terms';
+export * from './amcPlans.contract';

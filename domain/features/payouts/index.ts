@@ -1,1 +1,2 @@
-export {};
+export * from './netByPartner';
+export * from './payouts.contract';

@@ -1,3 +1,5 @@
+import {PAYMENT_MODES} from '@pumpsetu/domain';
+import {sql} from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -40,12 +42,24 @@ export const amcContracts = pgTable(
     customerMobile: text().notNull(),
     startDate: day().notNull(),
     endDate: day().notNull(),
-    paymentMode: text({enum: ['cash', 'upi', 'other']}).notNull(),
+    paymentMode: text({enum: PAYMENT_MODES}).notNull(),
     createdAt: instant().notNull(),
     cancelledAt: instant(),
+    cancelReason: text(),
   },
   table => [
     index('amc_contracts_by_serial').on(table.serial, table.endDate),
     index('amc_contracts_by_seller').on(table.sellerId, table.createdAt),
+    index('amc_contracts_by_time').on(table.createdAt, table.id),
+    index('amc_contracts_by_end').on(table.endDate),
+    index('amc_contracts_cancelled')
+      .on(table.createdAt)
+      .where(sql`cancelled_at is not null`),
+    index('amc_contracts_search').using(
+      'gin',
+      table.serial.op('gin_trgm_ops'),
+      table.customerName.op('gin_trgm_ops'),
+      table.customerMobile.op('gin_trgm_ops'),
+    ),
   ],
 );

@@ -1,0 +1,13 @@
+import {sumRupees, type Rupees} from '../../values/money';
+import type {Payout} from './payouts.contract';
+
+/** What each partner gets from these lines, once offsetting ones are taken off. */
+export function netByPartner(
+  lines: readonly Pick<Payout, 'partnerId' | 'amount'>[],
+): Map<string, Rupees> {
+  const nets = new Map<string, Rupees>();
+  for (const {partnerId, amount} of lines) {
+    nets.set(partnerId, sumRupees([nets.get(partnerId) ?? 0, amount]));
+  }
+  return nets;
+}

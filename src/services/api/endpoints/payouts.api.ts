@@ -1,0 +1,4 @@
+import {payoutEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const payoutsApi = connect(payoutEndpoints);
