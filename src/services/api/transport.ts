@@ -15,10 +15,8 @@ import axios, {
 import {pickBy} from 'lodash-es';
 import * as v from 'valibot';
 import {REQUEST_TIMEOUT_MS} from '../../config';
+import type {FormFile} from '../device/localFile';
 import {services} from '../services';
-
-/** A file as each platform's FormData takes it. */
-export type FormFile = File | {uri: string; name: string; type: string};
 
 export interface CallOptions {
   idempotencyKey?: string;

@@ -2,7 +2,10 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import type {Services} from '../../services';
 import type {Keystore} from '../device.types';
-import {netInfoConnectivity} from '../netInfoConnectivity';
+import {browserConnectivity} from './browserConnectivity';
+import {browserFiles} from './browserFiles';
+import {browserPhotos} from './browserPhotos';
+import {BrowserViewfinder} from './BrowserViewfinder';
 
 // The page never sees the token, so there is nothing to read, write or clear.
 const cookieKeystore: Keystore = {
@@ -13,12 +16,14 @@ const cookieKeystore: Keystore = {
 };
 
 export function browserServices(): Services {
-  const serverUrl = window.location.origin;
   return {
-    serverUrl,
+    serverUrl: window.location.origin,
     transport: axios.getAdapter('xhr'),
     storage: createAsyncStorage('pumpsetu'),
     keystore: cookieKeystore,
-    connectivity: netInfoConnectivity(serverUrl),
+    connectivity: browserConnectivity,
+    photos: browserPhotos,
+    files: browserFiles,
+    camera: {Viewfinder: BrowserViewfinder},
   };
 }

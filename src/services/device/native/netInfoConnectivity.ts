@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import type {Connectivity} from './device.types';
+import type {Connectivity} from '../device.types';
 
 export function netInfoConnectivity(serverUrl: string): Connectivity {
   // Left alone, NetInfo would probe a Google address.
