@@ -1,1 +1,13 @@
-export function mediaRoutes(): void {}
+import {mediaEndpoints} from '@pumpsetu/domain';
+import type {FastifyInstance} from 'fastify';
+import {route} from '../../http/route';
+import {storePhoto} from './media.service';
+
+export function mediaRoutes(app: FastifyInstance): void {
+  route(
+    app,
+    mediaEndpoints.upload,
+    (context, {file}) => storePhoto(context, file.bytes),
+    {ownTransaction: true},
+  );
+}
