@@ -9,7 +9,8 @@ const PERMISSIONS = {
   administer: ['ho'],
   approve: ['ho'],
 
-  readStock: ['dealer', 'mechanic', 'ho'],
+  listPumps: ['customer', 'dealer', 'mechanic', 'ho'],
+  readStock: ['dealer', 'mechanic'],
   receiveStock: ['dealer'],
   readSales: ['dealer', 'mechanic', 'ho'],
   recordSale: ['dealer', 'mechanic'],

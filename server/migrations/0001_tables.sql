@@ -145,6 +145,7 @@ CREATE TABLE "pump_events" (
 	"record_id" uuid,
 	"reason" text,
 	"details" jsonb,
+	"changes" jsonb,
 	"at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -156,7 +157,10 @@ CREATE TABLE "serials" (
 	"sold_by" uuid,
 	"customer_id" uuid,
 	"sale_date" date,
-	"mfg_date" date NOT NULL
+	"mfg_date" date NOT NULL,
+	"left_from" text,
+	"replaced_by" text,
+	"replacement_for" text
 );
 --> statement-breakpoint
 CREATE TABLE "redemptions" (
@@ -259,7 +263,8 @@ CREATE TABLE "warranties" (
 	"bill_photo_url" text,
 	"location" text NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	"voided_at" timestamp with time zone
+	"voided_at" timestamp with time zone,
+	"origin_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
@@ -329,7 +334,11 @@ CREATE INDEX "payouts_by_status" ON "payouts" USING btree ("status","created_at"
 CREATE INDEX "payouts_due" ON "payouts" USING btree ("partner_id","amount") WHERE status = 'due';--> statement-breakpoint
 CREATE INDEX "pump_events_by_serial" ON "pump_events" USING btree ("serial","position");--> statement-breakpoint
 CREATE INDEX "serials_by_dealer" ON "serials" USING btree ("dealer_id","status","serial");--> statement-breakpoint
-CREATE INDEX "serials_by_customer" ON "serials" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "serials_by_customer" ON "serials" USING btree ("customer_id") WHERE customer_id is not null;--> statement-breakpoint
+CREATE INDEX "serials_by_status" ON "serials" USING btree ("status","serial");--> statement-breakpoint
+CREATE INDEX "serials_by_model" ON "serials" USING btree ("model_id","serial");--> statement-breakpoint
+CREATE INDEX "serials_dispatched" ON "serials" USING btree ("serial") WHERE status = 'in_stock' and dealer_id is not null;--> statement-breakpoint
+CREATE INDEX "serials_search" ON "serials" USING gin ("serial" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "redemptions_in_order" ON "redemptions" USING btree ("position");--> statement-breakpoint
 CREATE INDEX "redemptions_by_user" ON "redemptions" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "redemptions_by_status" ON "redemptions" USING btree ("status","position");--> statement-breakpoint
@@ -340,7 +349,12 @@ CREATE INDEX "reward_entries_by_scheme" ON "reward_entries" USING btree ("scheme
 CREATE UNIQUE INDEX "reward_rules_one_active" ON "reward_rules" USING btree ("event","role",lower(coalesce(model_category, ''))) WHERE active;--> statement-breakpoint
 CREATE UNIQUE INDEX "reward_schemes_one_per_name" ON "reward_schemes" USING btree (lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "sales_one_live_per_serial" ON "sales" USING btree ("serial") WHERE reversed_at is null;--> statement-breakpoint
-CREATE INDEX "sales_by_seller" ON "sales" USING btree ("seller_id","created_at");--> statement-breakpoint
+CREATE INDEX "sales_by_serial" ON "sales" USING btree ("serial");--> statement-breakpoint
+CREATE INDEX "sales_by_date" ON "sales" USING btree ("sale_date","created_at");--> statement-breakpoint
+CREATE INDEX "sales_by_seller" ON "sales" USING btree ("seller_id","sale_date");--> statement-breakpoint
+CREATE INDEX "sales_by_mechanic" ON "sales" USING btree ("mechanic_id","sale_date") WHERE mechanic_id is not null;--> statement-breakpoint
+CREATE INDEX "sales_by_buyer_mobile" ON "sales" USING btree ("customer_mobile");--> statement-breakpoint
+CREATE INDEX "sales_by_buyer_name" ON "sales" USING gin ("customer_name" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "users_one_per_login" ON "users" USING btree ("login_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_one_customer_per_mobile" ON "users" USING btree ("mobile") WHERE role = 'customer';--> statement-breakpoint
 CREATE INDEX "users_by_mobile" ON "users" USING btree ("mobile");--> statement-breakpoint
@@ -350,5 +364,7 @@ CREATE INDEX "users_by_branch" ON "users" USING btree ("branch_id","name","id");
 CREATE INDEX "users_deactivated" ON "users" USING btree ("name","id") WHERE not active;--> statement-breakpoint
 CREATE INDEX "users_search" ON "users" USING gin ("name" gin_trgm_ops,"login_id" gin_trgm_ops,"mobile" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "warranties_one_live_per_serial" ON "warranties" USING btree ("serial") WHERE voided_at is null;--> statement-breakpoint
+CREATE INDEX "warranties_by_serial" ON "warranties" USING btree ("serial");--> statement-breakpoint
+CREATE INDEX "warranties_by_start" ON "warranties" USING btree ("start_date","created_at");--> statement-breakpoint
 CREATE INDEX "warranties_by_customer" ON "warranties" USING btree ("customer_id","created_at");--> statement-breakpoint
 CREATE INDEX "warranties_by_registrar" ON "warranties" USING btree ("registered_by","created_at");

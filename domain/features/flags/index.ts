@@ -1,1 +1,3 @@
+export * from './flagRules';
+export * from './flags.contract';
 export * from './flags.terms';

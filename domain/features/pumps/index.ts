@@ -1,1 +1,6 @@
+export * from './cover';
+export * from './personalDetails';
+export * from './pumpActions';
+export * from './pumps.contract';
 export * from './pumps.terms';
+export * from './whereabouts';

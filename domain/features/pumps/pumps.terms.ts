@@ -6,6 +6,16 @@ export const SERIAL_STATUSES = [
 ] as const;
 export type SerialStatus = (typeof SERIAL_STATUSES)[number];
 
+/** The status, with `in_stock` told apart by whether a dealer awaits the pump. */
+export const WHEREABOUTS = [
+  'at_factory',
+  'dispatched',
+  'with_dealer',
+  'sold',
+  'registered',
+] as const;
+export type Whereabouts = (typeof WHEREABOUTS)[number];
+
 /** What can stand in a pump's history, beside its complaints' own steps. */
 export const PUMP_EVENTS = [
   'dispatched',
@@ -25,3 +35,15 @@ export const PUMP_EVENTS = [
   'amc_cancelled',
 ] as const;
 export type PumpEventKind = (typeof PUMP_EVENTS)[number];
+
+/** What head office can change on a sale or a warranty. */
+export const CORRECTED_FIELDS = [
+  'customerName',
+  'customerMobile',
+  'saleDate',
+  'invoiceNo',
+  'startDate',
+  'endDate',
+  'location',
+] as const;
+export type CorrectedField = (typeof CORRECTED_FIELDS)[number];

@@ -19,7 +19,7 @@ import {
 } from 'drizzle-orm';
 import pg from 'pg';
 
-interface Pageable<Row> {
+export interface Pageable<Row> {
   limit(count: number): {offset(count: number): PromiseLike<Row[]>};
 }
 

@@ -29,6 +29,16 @@ export const sales = pgTable(
     uniqueIndex('sales_one_live_per_serial')
       .on(table.serial)
       .where(sql`reversed_at is null`),
-    index('sales_by_seller').on(table.sellerId, table.createdAt),
+    index('sales_by_serial').on(table.serial),
+    index('sales_by_date').on(table.saleDate, table.createdAt),
+    index('sales_by_seller').on(table.sellerId, table.saleDate),
+    index('sales_by_mechanic')
+      .on(table.mechanicId, table.saleDate)
+      .where(sql`mechanic_id is not null`),
+    index('sales_by_buyer_mobile').on(table.customerMobile),
+    index('sales_by_buyer_name').using(
+      'gin',
+      table.customerName.op('gin_trgm_ops'),
+    ),
   ],
 );

@@ -31,11 +31,18 @@ export const warranties = pgTable(
     location: text().notNull(),
     createdAt: instant().notNull(),
     voidedAt: instant(),
+    /**
+     * A transfer or replacement voids one row and adds another, so that a row
+     * holds one owner's details. Points and flags stay with this first row.
+     */
+    originId: uuid(),
   },
   table => [
     uniqueIndex('warranties_one_live_per_serial')
       .on(table.serial)
       .where(sql`voided_at is null`),
+    index('warranties_by_serial').on(table.serial),
+    index('warranties_by_start').on(table.startDate, table.createdAt),
     index('warranties_by_customer').on(table.customerId, table.createdAt),
     index('warranties_by_registrar').on(table.registeredBy, table.createdAt),
   ],

@@ -1,0 +1,4 @@
+import {flagEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const flagsApi = connect(flagEndpoints);

@@ -1,0 +1,4 @@
+import {pumpEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const pumpsApi = connect(pumpEndpoints);

@@ -1,0 +1,4 @@
+import {saleEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const salesApi = connect(saleEndpoints);
