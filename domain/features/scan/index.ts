@@ -1,1 +1,2 @@
-export {};
+export * from './codeGate';
+export * from './scannedCode';

@@ -1,1 +1,2 @@
+export {SerialScanner} from './components/SerialScanner';
 export {scanScreens} from './scan.screens';
