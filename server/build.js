@@ -4,7 +4,10 @@ import {readFileSync} from 'node:fs';
 const {dependencies} = JSON.parse(readFileSync('server/package.json', 'utf8'));
 
 await build({
-  entryPoints: ['server/src/main.ts'],
+  entryPoints: {
+    main: 'server/src/main.ts',
+    tasks: 'server/src/workers/tasks.ts',
+  },
   outdir: 'dist/server',
   outExtension: {'.js': '.mjs'},
   bundle: true,

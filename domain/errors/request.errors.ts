@@ -43,6 +43,12 @@ export const requestErrors = {
     hi: 'फ़ाइल {{limit}} MB से बड़ी है।',
     gu: 'ફાઇલ {{limit}} MB કરતાં મોટી છે.',
   },
+  too_much_data: {
+    status: 413,
+    en: 'This is too much data for one file. Split it into smaller parts.',
+    hi: 'एक फ़ाइल के लिए यह डेटा बहुत ज़्यादा है। इसे छोटे हिस्सों में बाँटें।',
+    gu: 'એક ફાઇલ માટે આ ડેટા બહુ વધારે છે. તેને નાના ભાગોમાં વહેંચો.',
+  },
   key_reused: {
     en: 'This form was already sent with other details.',
     hi: 'यह फ़ॉर्म दूसरी जानकारी के साथ पहले भेजा जा चुका है।',
