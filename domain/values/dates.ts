@@ -41,6 +41,12 @@ export function addDays(day: Day, days: number): Day {
   return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
+/** The first and last day of a month, given as YYYY-MM. */
+export function daysOfMonth(month: string): {from: Day; to: Day} {
+  const from = `${month}-01`;
+  return {from, to: addDays(addMonths(from, 1), -1)};
+}
+
 export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {IdParams, SerialParams, type Endpoints} from '../../http/endpoint';
+import {IdParams, type Endpoints} from '../../http/endpoint';
 import {pageOf, pageQuery, periodQuery, searchQuery} from '../../http/paging';
 import * as field from '../../input/field';
 import {Payout} from '../payouts';
@@ -48,18 +48,6 @@ export const AmcContractQuery = v.object({
 });
 export type AmcContractQuery = v.InferOutput<typeof AmcContractQuery>;
 
-/** What a partner may sell on a pump today. */
-export const AmcOffer = v.object({
-  today: v.string(),
-  /** The first day of an extended warranty, while there is a warranty to extend. */
-  extendedStart: v.nullable(v.string()),
-  /** The last day of the contract that stands in the way. */
-  blockedUntil: v.nullable(v.string()),
-  /** Null unless the partner may see the customer's details. */
-  customer: v.nullable(v.object({name: v.string(), mobile: v.string()})),
-});
-export type AmcOffer = v.InferOutput<typeof AmcOffer>;
-
 export const AmcLead = v.object({
   serial: v.string(),
   modelName: v.string(),
@@ -106,14 +94,6 @@ export const amcEndpoints = {
     params: IdParams,
     body: v.object({reason: field.remark}),
     response: AmcContract,
-  },
-  offer: {
-    method: 'GET',
-    path: '/serials/:serial/amc-offer',
-    summary: 'Read when a contract on this pump may start, and for whom',
-    access: 'sellAmc',
-    params: SerialParams,
-    response: AmcOffer,
   },
   leads: {
     method: 'GET',

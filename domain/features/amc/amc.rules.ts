@@ -1,5 +1,6 @@
 import {addDays, addMonths, type Day, type Instant} from '../../values/dates';
 import {percentOf, type Rupees} from '../../values/money';
+import {coverStatus, type CoverPeriod} from '../pumps';
 import type {AmcStatus} from './amc.terms';
 import type {AmcPlan} from './amcPlans.contract';
 
@@ -25,13 +26,9 @@ export function extendedWarrantyStart(
   return warrantyEnd && warrantyEnd >= today ? addDays(warrantyEnd, 1) : null;
 }
 
-/** An extended warranty is active from its sale, though it covers only from its start. */
 export function amcContractStatus(
-  {endDate, cancelledAt}: {endDate: Day; cancelledAt: Instant | null},
+  contract: CoverPeriod & {cancelledAt: Instant | null},
   today: Day,
 ): AmcStatus {
-  if (cancelledAt) {
-    return 'cancelled';
-  }
-  return endDate < today ? 'expired' : 'active';
+  return contract.cancelledAt ? 'cancelled' : coverStatus(contract, today);
 }

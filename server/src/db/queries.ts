@@ -13,6 +13,7 @@ import {
   ilike,
   lt,
   or,
+  sql,
   type Column,
   type GetColumnData,
   type SQL,
@@ -79,6 +80,18 @@ export function duringDays(
   return and(
     from ? gte(column, startOfDay(from)) : undefined,
     to ? lt(column, startOfDay(addDays(to, 1))) : undefined,
+  );
+}
+
+/** An instant's month in India, as YYYY-MM. */
+export function monthInIndia(column: Column): SQL<string> {
+  return sql`to_char(${column} at time zone 'Asia/Kolkata', 'YYYY-MM')`;
+}
+
+/** A column's sum over the rows that meet the condition; 0 over none. */
+export function sumWhere(column: Column, condition = sql`true`): SQL<number> {
+  return sql`coalesce(sum(${column}) filter (where ${condition}), 0)`.mapWith(
+    Number,
   );
 }
 

@@ -5,7 +5,7 @@ import {
 } from '@pumpsetu/domain';
 import {and, eq, exists, isNull, sql, type SQL} from 'drizzle-orm';
 import type {Db} from '../../db/database';
-import {onlyRow} from '../../db/queries';
+import {onlyRow, sumWhere} from '../../db/queries';
 import type {Context} from '../../http/context';
 import {flags} from '../flags/flags.tables';
 import {notify} from '../inbox/notify';
@@ -13,7 +13,7 @@ import {redemptions, rewardEntries} from './rewards.tables';
 
 /** The sum of the selected ledger entries. */
 export function totalPoints(): SQL<number> {
-  return sql`coalesce(sum(${rewardEntries.points}), 0)`.mapWith(Number);
+  return sumWhere(rewardEntries.points);
 }
 
 /**
@@ -42,7 +42,7 @@ export function readStanding(db: Db, userId: string): Promise<PointsStanding> {
     .from(rewardEntries)
     .where(and(own, exists(openFlags)));
   const requested = db
-    .select({points: sql`coalesce(sum(${redemptions.points}), 0)`})
+    .select({points: sumWhere(redemptions.points)})
     .from(redemptions)
     .where(openRequestsOf(userId));
   return onlyRow(

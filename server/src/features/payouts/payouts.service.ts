@@ -1,0 +1,157 @@
+import {
+  AppError,
+  formatRupees,
+  found,
+  netByPartner,
+  sumRupees,
+  type Page,
+  type PaidPayouts,
+  type PartnerDue,
+  type PartnerDueQuery,
+  type PayoutLine,
+  type PayoutPayment,
+  type PayoutQuery,
+  type PayoutTotals,
+} from '@pumpsetu/domain';
+import {and, desc, eq, getTableColumns, inArray, ne, sql} from 'drizzle-orm';
+import {
+  duringDays,
+  eqIfGiven,
+  matchesWords,
+  readPage,
+  sumWhere,
+} from '../../db/queries';
+import type {Context} from '../../http/context';
+import {ownScope} from '../../http/ownScope';
+import {amcContracts} from '../amc/amc.tables';
+import {branches} from '../branches/branches.tables';
+import {notify} from '../inbox/notify';
+import {users} from '../users/users.tables';
+import {paymentRecord} from './paymentRecord';
+import {payouts} from './payouts.tables';
+
+const isDue = eq(payouts.status, 'due');
+
+export function listPayouts(
+  {db, user}: Context,
+  query: PayoutQuery,
+): Promise<Page<PayoutLine>> {
+  return readPage(
+    db
+      .select({
+        ...getTableColumns(payouts),
+        partnerName: users.name,
+        serial: amcContracts.serial,
+        planName: amcContracts.planName,
+      })
+      .from(payouts)
+      .innerJoin(users, eq(users.id, payouts.partnerId))
+      .innerJoin(amcContracts, eq(amcContracts.id, payouts.amcContractId))
+      .where(
+        and(
+          eqIfGiven(payouts.partnerId, ownScope(user, query.partnerId)),
+          eqIfGiven(payouts.status, query.status) ??
+            ne(payouts.status, 'withdrawn'),
+          eqIfGiven(users.branchId, query.branchId),
+          duringDays(payouts.createdAt, query),
+        ),
+      )
+      .orderBy(desc(payouts.createdAt), desc(payouts.position)),
+    query,
+  );
+}
+
+export async function readPayoutTotals(
+  {db, user}: Context,
+  partnerId: string | undefined,
+): Promise<PayoutTotals> {
+  const [totals] = await db
+    .select({
+      partnerName: users.name,
+      due: sumWhere(payouts.amount, isDue),
+      paid: sumWhere(payouts.amount, eq(payouts.status, 'paid')),
+    })
+    .from(users)
+    .leftJoin(payouts, eq(payouts.partnerId, users.id))
+    .where(eq(users.id, ownScope(user, partnerId) ?? user.id))
+    .groupBy(users.id);
+  return found(totals);
+}
+
+export function listPartnerDues(
+  {db}: Context,
+  query: PartnerDueQuery,
+): Promise<Page<PartnerDue>> {
+  // Summed partner by partner, so that a page reads only its own partners' lines.
+  const due = db
+    .select({
+      amount: sumWhere(payouts.amount).as('amount'),
+      ids: sql<
+        string[]
+      >`array_agg(${payouts.id} order by ${payouts.position})`.as('ids'),
+    })
+    .from(payouts)
+    .where(and(eq(payouts.partnerId, users.id), isDue))
+    .as('due');
+  return readPage(
+    db
+      .select({
+        partnerId: users.id,
+        partnerName: users.name,
+        role: users.role,
+        branchName: branches.name,
+        amount: due.amount,
+        ids: due.ids,
+      })
+      .from(users)
+      .innerJoin(branches, eq(branches.id, users.branchId))
+      .innerJoinLateral(due, sql`${due.ids} is not null`)
+      .where(
+        and(
+          inArray(users.role, ['dealer', 'ss']),
+          eqIfGiven(users.branchId, query.branchId),
+          matchesWords(query.q, [users.name, users.mobile]),
+        ),
+      )
+      .orderBy(users.role, users.name, users.id),
+    query,
+  );
+}
+
+export async function payPayouts(
+  context: Context,
+  payment: PayoutPayment,
+): Promise<PaidPayouts> {
+  const {db} = context;
+  const paid = paymentRecord(context, payment);
+  const ids = [...new Set(payment.ids)];
+  const named = inArray(payouts.id, ids);
+  // Locked in one order, so that two payments which share lines take turns.
+  const lines = await db
+    .select()
+    .from(payouts)
+    .where(named)
+    .orderBy(payouts.id)
+    .for('update');
+  if (lines.length < ids.length) {
+    throw new AppError('not_found');
+  }
+  if (lines.some(line => line.status !== 'due')) {
+    throw new AppError('payout_not_due');
+  }
+  for (const [partnerId, net] of netByPartner(lines)) {
+    if (net < 0) {
+      throw new AppError('payout_net_negative');
+    }
+    await notify(context, [partnerId], {
+      kind: 'payout_paid',
+      label: formatRupees(net),
+    });
+  }
+  const items = await db
+    .update(payouts)
+    .set({...paid, status: 'paid'})
+    .where(named)
+    .returning();
+  return {items, total: sumRupees(items.map(line => line.amount))};
+}
