@@ -99,6 +99,17 @@ export const month = v.pipe(
   v.check(typed => isDay(`${typed}-01`), packProblem('invalid_date')),
 );
 
+/** An ISO timestamp with its offset, given back in UTC. */
+export const instant = v.pipe(
+  v.string(),
+  v.isoTimestamp(packProblem('invalid_date')),
+  v.check(
+    typed => isDay(typed.slice(0, 10)) && !Number.isNaN(Date.parse(typed)),
+    packProblem('invalid_date'),
+  ),
+  v.transform(typed => new Date(typed).toISOString()),
+);
+
 export const mobile = v.pipe(
   text(30),
   v.transform(readMobile),

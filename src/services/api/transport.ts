@@ -20,6 +20,8 @@ import {services} from '../services';
 
 export interface CallOptions {
   idempotencyKey?: string;
+  /** The ETag of a copy in hand. If it is still current, the call fails with `not_modified`. */
+  ifNoneMatch?: string;
   signal?: AbortSignal;
   timeoutMs?: number;
   onUploadProgress?(fraction: number): void;
@@ -99,6 +101,7 @@ export async function exchange<E extends Endpoint>(
     body,
     file,
     idempotencyKey,
+    ifNoneMatch,
     signal,
     timeoutMs,
     onUploadProgress,
@@ -118,6 +121,7 @@ export async function exchange<E extends Endpoint>(
           : (body ?? {}),
       headers: {
         'Idempotency-Key': idempotencyKey,
+        'If-None-Match': ifNoneMatch,
         ...(file && {'Content-Type': 'multipart/form-data'}),
       },
       responseType: endpoint.response === 'file' ? 'arraybuffer' : undefined,
@@ -134,6 +138,9 @@ export async function exchange<E extends Endpoint>(
         : error;
     });
 
+  if (response.status === 304) {
+    throw new AppError('not_modified');
+  }
   if (response.status >= 300) {
     throw await readRefusal(response);
   }

@@ -22,6 +22,7 @@ export interface Pages<E extends Endpoint> extends LoadingRows<ItemOf<E>> {
 export function usePages<E extends Endpoint>(
   api: ApiCall<E>,
   request: RequestOf<E> & {query: object},
+  {enabled = true}: {enabled?: boolean} = {},
 ): Pages<E> {
   const query = useInfiniteQuery({
     queryKey: ['pages', api.endpoint.path, request],
@@ -33,6 +34,7 @@ export function usePages<E extends Endpoint>(
     initialPageParam: 1,
     getNextPageParam: last => (last.hasMore ? last.page + 1 : undefined),
     placeholderData: keepPreviousData,
+    enabled,
     subscribed: useIsFocused(),
   });
   const pages = query.data?.pages;
