@@ -12,3 +12,12 @@ $$;
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON reward_entries EXECUTE FUNCTION refuse_change();
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON pump_events EXECUTE FUNCTION refuse_change();
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON audit_entries EXECUTE FUNCTION refuse_change();
+
+-- Servers keep the catalog in memory and compare this stamp on every request.
+-- It is taken before the write, so that writers queue here and cannot deadlock on rows.
+INSERT INTO catalog_state DEFAULT VALUES;
+CREATE FUNCTION restamp_catalog() RETURNS trigger LANGUAGE plpgsql AS
+  $$ BEGIN UPDATE catalog_state SET stamp = DEFAULT; RETURN NULL; END $$;
+CREATE TRIGGER restamp BEFORE INSERT OR UPDATE OR DELETE OR TRUNCATE ON models EXECUTE FUNCTION restamp_catalog();
+CREATE TRIGGER restamp BEFORE INSERT OR UPDATE OR DELETE OR TRUNCATE ON parts EXECUTE FUNCTION restamp_catalog();
+CREATE TRIGGER restamp BEFORE INSERT OR UPDATE OR DELETE OR TRUNCATE ON part_fits EXECUTE FUNCTION restamp_catalog();

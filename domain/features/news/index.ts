@@ -1,1 +1,2 @@
-export {};
+export * from './news.contract';
+export * from './news.rules';

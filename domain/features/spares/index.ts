@@ -1,1 +1,2 @@
-export {};
+export * from './spares.contract';
+export * from './spares.rules';

@@ -1,1 +1,5 @@
 export {catalogScreens} from './catalog.screens';
+export {PartPicker} from './components/PartPicker';
+export {useModelCategories} from './hooks/useCatalog';
+export {useCatalogAhead} from './hooks/useCatalogAhead';
+export {modelLookup} from './modelLookup';

@@ -1,1 +1,48 @@
-export function catalogRoutes(): void {}
+import {catalogEndpoints, found, partsListedFor} from '@pumpsetu/domain';
+import type {FastifyInstance, FastifyReply} from 'fastify';
+import {route} from '../../http/route';
+import {updateModel, updatePart} from './catalog.service';
+import {currentCatalog, type CatalogCopy} from './catalogCopy';
+
+function sendDownload(
+  reply: FastifyReply,
+  {catalog, download}: CatalogCopy,
+): FastifyReply {
+  const {headers} = reply.request;
+  const etag = `"${catalog.version}"`;
+  reply.headers({etag, vary: 'accept-encoding'});
+  if (headers['if-none-match']?.includes(etag)) {
+    return reply.status(304).send();
+  }
+  reply.type('application/json; charset=utf-8');
+  return headers['accept-encoding']?.includes('gzip')
+    ? reply.header('content-encoding', 'gzip').send(download.gzipped)
+    : reply.send(download.json);
+}
+
+export function catalogRoutes(app: FastifyInstance): void {
+  route(app, catalogEndpoints.download, async ({db}, {reply}) =>
+    sendDownload(reply, await currentCatalog(db)),
+  );
+  route(app, catalogEndpoints.models, async ({db}, {query}) =>
+    (await currentCatalog(db)).catalog.findModels(query),
+  );
+  route(app, catalogEndpoints.model, async ({db}, {params}) =>
+    found((await currentCatalog(db)).catalog.model(params.id)),
+  );
+  route(app, catalogEndpoints.updateModel, (context, {params, body}) =>
+    updateModel(context, params.id, body),
+  );
+  route(app, catalogEndpoints.parts, async ({db, user}, {query}) =>
+    (await currentCatalog(db)).catalog.findParts({
+      ...query,
+      ...partsListedFor(user.role),
+    }),
+  );
+  route(app, catalogEndpoints.part, async ({db}, {params}) =>
+    found((await currentCatalog(db)).catalog.part(params.id)),
+  );
+  route(app, catalogEndpoints.updatePart, (context, {params, body}) =>
+    updatePart(context, params.id, body),
+  );
+}

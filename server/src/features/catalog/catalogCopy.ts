@@ -1,0 +1,72 @@
+import {
+  openCatalog,
+  packCatalog,
+  type Catalog,
+  type PackedCatalog,
+} from '@pumpsetu/domain';
+import {createHash} from 'node:crypto';
+import {promisify} from 'node:util';
+import {constants, gzip} from 'node:zlib';
+import type {Db} from '../../db/database';
+import {prepared} from '../../db/prepared';
+import {onlyRow} from '../../db/queries';
+import {catalogState, models, parts} from './catalog.tables';
+import {partColumns} from './partColumns';
+
+export interface CatalogCopy {
+  catalog: Catalog;
+  download: {json: Buffer; gzipped: Buffer};
+}
+
+const currentStamp = prepared('catalog_stamp', db =>
+  db.select().from(catalogState),
+);
+
+const copies = new WeakMap<Db, {stamp: string; copy: Promise<CatalogCopy>}>();
+
+// Numeric, so that "V6 Borewell 7.5" comes before "V6 Borewell 10".
+const {compare} = new Intl.Collator('en', {numeric: true});
+
+function byName<Item extends {name: string; code: string}>(
+  items: Item[],
+): Item[] {
+  return items.sort(
+    (one, other) =>
+      compare(one.name, other.name) || (one.code < other.code ? -1 : 1),
+  );
+}
+
+async function readPacked(db: Db): Promise<PackedCatalog> {
+  // Parts first, so that every model that they fit is among those read next.
+  const partRows = byName(await db.select(partColumns).from(parts));
+  const modelRows = byName(await db.select().from(models));
+  const columns = packCatalog({models: modelRows, parts: partRows});
+  // Of the content, so that a write that changed nothing costs the phones no download.
+  const version = createHash('sha256')
+    .update(JSON.stringify(columns))
+    .digest('base64url');
+  return {version, ...columns};
+}
+
+async function readCopy(db: Db): Promise<CatalogCopy> {
+  const packed = await readPacked(db);
+  const json = Buffer.from(JSON.stringify(packed));
+  const gzipped = await promisify(gzip)(json, {
+    level: constants.Z_BEST_COMPRESSION,
+    strategy: constants.Z_FILTERED,
+  });
+  return {catalog: openCatalog(packed), download: {json, gzipped}};
+}
+
+/** This process's copy of the catalog, read again if anyone has written to it since. */
+export async function currentCatalog(db: Db): Promise<CatalogCopy> {
+  const {stamp} = await onlyRow(currentStamp(db).execute());
+  const held = copies.get(db);
+  if (held?.stamp === stamp) {
+    return held.copy;
+  }
+  const copy = readCopy(db);
+  copies.set(db, {stamp, copy});
+  copy.catch(() => copies.delete(db));
+  return copy;
+}

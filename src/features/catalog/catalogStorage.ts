@@ -1,0 +1,46 @@
+import {PackedCatalog} from '@pumpsetu/domain';
+import * as v from 'valibot';
+import {services} from '../../services/services';
+import {storedValue} from '../../services/storage/storage.service';
+
+// At three bytes a letter, a chunk stays well under the 2 MB that Android can read back.
+const CHUNK_LENGTH = 250_000;
+const CHUNK_PREFIX = 'catalog/chunk/';
+
+const Contents = v.object({version: v.string(), keys: v.array(v.string())});
+const FromJson = v.pipe(v.string(), v.parseJson(), PackedCatalog);
+
+const contents = storedValue('catalog/contents', Contents);
+
+export async function storedCatalogVersion(): Promise<string | undefined> {
+  return (await contents.read())?.version;
+}
+
+export async function readStoredCatalog(): Promise<PackedCatalog | undefined> {
+  const keys = (await contents.read())?.keys ?? [];
+  const chunks = await Promise.all(
+    keys.map(key => storedValue(key, v.string()).read()),
+  );
+  const result = v.safeParse(FromJson, chunks.join(''));
+  return result.success ? result.output : undefined;
+}
+
+/** The old copy stays whole until one last write names the new one. */
+export async function storeCatalog(packed: PackedCatalog): Promise<void> {
+  const {version} = packed;
+  const json = JSON.stringify(packed);
+  const keys: string[] = [];
+  for (let at = 0; at < json.length; at += CHUNK_LENGTH) {
+    const key = `${CHUNK_PREFIX}${version}/${keys.length}`;
+    await storedValue(key, v.string()).write(json.slice(at, at + CHUNK_LENGTH));
+    keys.push(key);
+  }
+  await contents.write({version, keys});
+
+  const {storage} = services();
+  await storage.removeMany(
+    (await storage.getAllKeys()).filter(
+      key => key.startsWith(CHUNK_PREFIX) && !keys.includes(key),
+    ),
+  );
+}

@@ -1,0 +1,43 @@
+import {formatRupees, type Part} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {AppText, Badge, dotted, SummaryCard} from '../../../shared';
+
+interface PartCardProps {
+  part: Part;
+  /** Says whether the part fits this model, in place of how many it fits. */
+  modelId?: string;
+  onPress?(): void;
+}
+
+export function PartCard({
+  part,
+  modelId,
+  onPress,
+}: PartCardProps): ReactElement {
+  const {t} = useWording();
+  const fits = modelId !== undefined && part.modelIds.includes(modelId);
+  const count = part.modelIds.length;
+  return (
+    <SummaryCard
+      icon={fits ? 'checkmark-circle-outline' : 'cog-outline'}
+      tone={fits ? 'green' : 'gray'}
+      title={part.name}
+      subtitle={dotted(
+        part.code,
+        fits
+          ? t('catalog.fitsThisPump')
+          : count > 0 &&
+              (modelId ? t('catalog.forOthers') : t('catalog.fits', {count})),
+      )}
+      trailing={
+        part.active ? (
+          <AppText bold>{formatRupees(part.price)}</AppText>
+        ) : (
+          <Badge tone="gray" label={t('catalog.retired')} />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+import {catalogEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const catalogApi = connect(catalogEndpoints);

@@ -1,0 +1,4 @@
+import {helpEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const helpApi = connect(helpEndpoints);

@@ -1,0 +1,4 @@
+import {newsEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const newsApi = connect(newsEndpoints);

@@ -1,0 +1,4 @@
+import {spareOrderEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const sparesApi = connect(spareOrderEndpoints);
