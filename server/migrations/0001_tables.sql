@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."catalog_ids" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "amc_contracts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"serial" text NOT NULL,
@@ -49,8 +50,12 @@ CREATE TABLE "branches" (
 	"address" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "catalog_state" (
+	"stamp" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "models" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT ('ca7a1090-0000-8000-8000-' || lpad(to_hex(nextval('catalog_ids')), 12, '0'))::uuid NOT NULL,
 	"code" text NOT NULL,
 	"name" text NOT NULL,
 	"hp" numeric(6, 2) NOT NULL,
@@ -70,7 +75,7 @@ CREATE TABLE "part_fits" (
 );
 --> statement-breakpoint
 CREATE TABLE "parts" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT ('ca7a1090-0000-8000-8000-' || lpad(to_hex(nextval('catalog_ids')), 12, '0'))::uuid NOT NULL,
 	"code" text NOT NULL,
 	"name" text NOT NULL,
 	"price" numeric(14, 2) NOT NULL,
@@ -121,6 +126,18 @@ CREATE TABLE "photos" (
 	"hash" text NOT NULL,
 	"author_id" uuid NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "news_posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "news_posts_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"type" text NOT NULL,
+	"title" jsonb NOT NULL,
+	"body" jsonb NOT NULL,
+	"pinned" boolean DEFAULT false NOT NULL,
+	"roles" text[] NOT NULL,
+	"published_at" timestamp with time zone NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "payouts" (
@@ -234,6 +251,22 @@ CREATE TABLE "settings" (
 	CONSTRAINT "settings_one_row" CHECK ("settings"."only_row")
 );
 --> statement-breakpoint
+CREATE TABLE "spare_orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "spare_orders_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"ss_id" uuid NOT NULL,
+	"complaint_id" uuid,
+	"lines" jsonb NOT NULL,
+	"status" text NOT NULL,
+	"timeline" jsonb NOT NULL,
+	"note" text,
+	"remark" text,
+	"docket_no" text,
+	"carrier" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "spare_orders_one_per_number" UNIQUE("number")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"login_id" text,
@@ -307,6 +340,7 @@ ALTER TABLE "reward_entries" ADD CONSTRAINT "reward_entries_adjusted_by_users_id
 ALTER TABLE "sales" ADD CONSTRAINT "sales_serial_serials_serial_fk" FOREIGN KEY ("serial") REFERENCES "public"."serials"("serial") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sales" ADD CONSTRAINT "sales_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sales" ADD CONSTRAINT "sales_mechanic_id_users_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spare_orders" ADD CONSTRAINT "spare_orders_ss_id_users_id_fk" FOREIGN KEY ("ss_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_dealer_id_users_id_fk" FOREIGN KEY ("dealer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "warranties" ADD CONSTRAINT "warranties_serial_serials_serial_fk" FOREIGN KEY ("serial") REFERENCES "public"."serials"("serial") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -327,6 +361,7 @@ CREATE INDEX "flags_open_by_record" ON "flags" USING btree ("record_id") WHERE c
 CREATE INDEX "flags_open" ON "flags" USING btree ("created_at") WHERE cleared_at is null;--> statement-breakpoint
 CREATE INDEX "notices_by_user" ON "notices" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "news_posts_in_feed_order" ON "news_posts" USING btree ("pinned","published_at","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "payouts_one_per_contract" ON "payouts" USING btree ("amc_contract_id",(amount < 0));--> statement-breakpoint
 CREATE INDEX "payouts_by_partner" ON "payouts" USING btree ("partner_id","created_at","position");--> statement-breakpoint
 CREATE INDEX "payouts_by_time" ON "payouts" USING btree ("created_at","position");--> statement-breakpoint
@@ -355,6 +390,10 @@ CREATE INDEX "sales_by_seller" ON "sales" USING btree ("seller_id","sale_date");
 CREATE INDEX "sales_by_mechanic" ON "sales" USING btree ("mechanic_id","sale_date") WHERE mechanic_id is not null;--> statement-breakpoint
 CREATE INDEX "sales_by_buyer_mobile" ON "sales" USING btree ("customer_mobile");--> statement-breakpoint
 CREATE INDEX "sales_by_buyer_name" ON "sales" USING gin ("customer_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "spare_orders_by_station" ON "spare_orders" USING btree ("ss_id","number");--> statement-breakpoint
+CREATE INDEX "spare_orders_by_status" ON "spare_orders" USING btree ("status","number");--> statement-breakpoint
+CREATE INDEX "spare_orders_by_complaint" ON "spare_orders" USING btree ("complaint_id");--> statement-breakpoint
+CREATE INDEX "spare_orders_waiting" ON "spare_orders" USING btree ("number") WHERE spare_orders.status in ('submitted', 'approved');--> statement-breakpoint
 CREATE UNIQUE INDEX "users_one_per_login" ON "users" USING btree ("login_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_one_customer_per_mobile" ON "users" USING btree ("mobile") WHERE role = 'customer';--> statement-breakpoint
 CREATE INDEX "users_by_mobile" ON "users" USING btree ("mobile");--> statement-breakpoint

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import {IdParams, type Endpoints} from '../../http/endpoint';
 import {pageOf, searchQuery} from '../../http/paging';
 import * as field from '../../input/field';
+import {PhotoUrl} from '../media';
 import {TaxCode} from '../settings';
 import {Model, Part, PHASES} from './catalog.records';
 import {PackedCatalog} from './packedCatalog';
@@ -27,7 +28,7 @@ export const ModelInput = v.object({
   category: field.name,
   warrantyMonths: field.whole(1, 240),
   specs: Specs,
-  imageUrl: field.blankable(field.text(200)),
+  imageUrl: field.blankable(PhotoUrl),
 });
 export type ModelInput = v.InferOutput<typeof ModelInput>;
 

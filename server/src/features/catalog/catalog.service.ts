@@ -16,6 +16,7 @@ import type {Db} from '../../db/database';
 import {onlyRow} from '../../db/queries';
 import type {Context} from '../../http/context';
 import {recordChange} from '../audit/recordChange';
+import {attachPhotos} from '../media/attachPhotos';
 import {catalogState, models, partFits, parts} from './catalog.tables';
 import {partColumns} from './partColumns';
 
@@ -42,6 +43,14 @@ export async function updateModel(
   await lockCatalog(db);
   const [stored] = await db.select().from(models).where(eq(models.id, id));
   const before = found(stored);
+  if (changes.imageUrl) {
+    await attachPhotos(
+      context,
+      [changes.imageUrl],
+      {kind: 'model', id},
+      'imageUrl',
+    );
+  }
   const after = await onlyRow(
     db
       .update(models)

@@ -27,12 +27,18 @@ const copies = new WeakMap<Db, {stamp: string; copy: Promise<CatalogCopy>}>();
 // Numeric, so that "V6 Borewell 7.5" comes before "V6 Borewell 10".
 const {compare} = new Intl.Collator('en', {numeric: true});
 
+/** A tab sorts before a space, so "Impeller, V6" comes before "Impeller nut". */
+function sortKey(name: string): string {
+  return name.replace(',', '\t');
+}
+
 function byName<Item extends {name: string; code: string}>(
   items: Item[],
 ): Item[] {
   return items.sort(
     (one, other) =>
-      compare(one.name, other.name) || (one.code < other.code ? -1 : 1),
+      compare(sortKey(one.name), sortKey(other.name)) ||
+      (one.code < other.code ? -1 : 1),
   );
 }
 

@@ -6,7 +6,6 @@ import {
 import {sql} from 'drizzle-orm';
 import {index, integer, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {id, instant} from '../../db/columns';
-import {complaints} from '../complaints/complaints.tables';
 import {users} from '../users/users.tables';
 
 /** The orders that head office has yet to decide or dispatch. */
@@ -22,7 +21,7 @@ export const spareOrders = pgTable(
     ssId: uuid()
       .notNull()
       .references(() => users.id),
-    complaintId: uuid().references(() => complaints.id),
+    complaintId: uuid(),
     lines: jsonb().$type<SpareOrderLine[]>().notNull(),
     status: text({enum: SPARE_ORDER_STATUSES}).notNull(),
     timeline: jsonb().$type<(SpareOrderStep & {byId: string})[]>().notNull(),
