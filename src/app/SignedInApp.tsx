@@ -1,5 +1,6 @@
 import type {Profile} from '@pumpsetu/domain';
 import {useEffect, type ReactElement} from 'react';
+import {useCatalogAhead} from '../features/catalog';
 import {SignedInUser} from '../services/session';
 import {hideToast} from '../shared';
 import {RoleNavigator} from './navigation/RoleNavigator';
@@ -11,6 +12,7 @@ interface SignedInAppProps {
 export function SignedInApp({profile}: SignedInAppProps): ReactElement {
   // The next person on a shared phone must not read this one's last message.
   useEffect(() => hideToast, []);
+  useCatalogAhead();
 
   return (
     <SignedInUser value={profile}>

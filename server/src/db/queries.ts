@@ -54,7 +54,7 @@ export function containing(text: string): string {
 /** Each word of a search is in one of the columns. */
 export function matchesWords(
   search: string,
-  columns: Column[],
+  columns: (Column | SQL)[],
 ): SQL | undefined {
   const words = search.split(/\s+/).filter(Boolean);
   return and(
