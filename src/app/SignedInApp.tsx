@@ -1,6 +1,7 @@
 import type {Profile} from '@pumpsetu/domain';
 import {useEffect, type ReactElement} from 'react';
 import {useCatalogAhead} from '../features/catalog';
+import {useNotifier} from '../features/inbox';
 import {SignedInUser} from '../services/session';
 import {hideToast} from '../shared';
 import {RoleNavigator} from './navigation/RoleNavigator';
@@ -13,6 +14,7 @@ export function SignedInApp({profile}: SignedInAppProps): ReactElement {
   // The next person on a shared phone must not read this one's last message.
   useEffect(() => hideToast, []);
   useCatalogAhead();
+  useNotifier();
 
   return (
     <SignedInUser value={profile}>

@@ -1,8 +1,8 @@
 /** What a user is told of, with the kind of record that the entry opens. */
 export const NOTICE_TARGETS = {
   stock_dispatched: 'stock',
-  stock_sold_by_other: 'pump',
-  stock_registered_by_other: 'pump',
+  stock_sold_elsewhere: 'pump',
+  stock_registered_elsewhere: 'pump',
   pump_corrected: 'pump',
 
   complaint_raised: 'complaint',

@@ -1,1 +1,2 @@
+export * from './inbox.contract';
 export * from './inbox.terms';

@@ -1,4 +1,5 @@
 import type {NoParams, ScreenRoutes} from '../../shared';
+import {InboxScreen} from './screens/InboxScreen';
 
 declare global {
   interface ScreenParams {
@@ -6,4 +7,6 @@ declare global {
   }
 }
 
-export const inboxScreens = {} satisfies ScreenRoutes;
+export const inboxScreens = {
+  Inbox: {path: 'inbox', permission: 'signedIn', component: InboxScreen},
+} satisfies ScreenRoutes;

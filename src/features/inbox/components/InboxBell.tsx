@@ -1,0 +1,56 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useWording} from '../../../i18n';
+import {AppText, IconButton, useGo} from '../../../shared';
+import {Colors, Radius, Spacing} from '../../../theme';
+
+const MOST_SHOWN = 99;
+
+interface InboxBellProps {
+  unread: number;
+}
+
+/** For Home's crimson header. */
+export function InboxBell({unread}: InboxBellProps): ReactElement {
+  const {t} = useWording();
+  const go = useGo();
+  return (
+    <View>
+      <IconButton
+        icon="notifications-outline"
+        label={unread > 0 ? t('inbox.withUnread', {unread}) : t('nav.Inbox')}
+        color={Colors.onPrimary}
+        background={Colors.onPrimaryTint}
+        onPress={() => go.to('Inbox')}
+      />
+      {unread > 0 && (
+        <View aria-hidden style={styles.count}>
+          <AppText
+            size="xs"
+            bold
+            color={Colors.primary}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}>
+            {unread > MOST_SHOWN ? `${MOST_SHOWN}+` : unread}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    minWidth: 20,
+    minHeight: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: Spacing.xs,
+    backgroundColor: Colors.surface,
+    borderRadius: Radius.round,
+    pointerEvents: 'none',
+  },
+});

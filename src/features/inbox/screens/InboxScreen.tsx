@@ -1,0 +1,76 @@
+import type {Notice} from '@pumpsetu/domain';
+import {noop} from 'lodash-es';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {usePages} from '../../../services/api';
+import {inboxApi} from '../../../services/api/endpoints/inbox.api';
+import {
+  Badge,
+  Button,
+  DESTINATIONS,
+  outlineIcon,
+  RecordList,
+  Screen,
+  SummaryCard,
+  useAction,
+  useGo,
+} from '../../../shared';
+import {targetOf} from '../noticeTargets';
+
+export function InboxScreen(): ReactElement {
+  const {t, timeText} = useWording();
+  const go = useGo();
+  const notices = usePages(inboxApi.list, {query: {}});
+  const markAll = useAction(() => inboxApi.markAllRead({}));
+
+  function open(notice: Notice): void {
+    if (!notice.readAt) {
+      // Offline the record still opens, and the entry simply stays unread.
+      inboxApi.markRead({params: {id: notice.id}}).catch(noop);
+    }
+    targetOf(notice).open(go, notice.targetId ?? '');
+  }
+
+  return (
+    <Screen
+      title={t('nav.Inbox')}
+      layout="list"
+      actions={
+        Boolean(notices.firstPage?.unread) && (
+          <Button
+            kind="plain"
+            label={t('inbox.markAllRead')}
+            busy={markAll.busy}
+            onPress={markAll.run}
+          />
+        )
+      }>
+      <RecordList
+        rows={notices}
+        keyOf={notice => notice.id}
+        onOpen={open}
+        card={(notice, onPress) => (
+          <SummaryCard
+            icon={outlineIcon(targetOf(notice).looksLike)}
+            tone={
+              notice.readAt
+                ? 'gray'
+                : DESTINATIONS[targetOf(notice).looksLike].tone
+            }
+            title={t(`inbox.${notice.kind}`, {label: notice.label})}
+            subtitle={timeText(notice.createdAt)}
+            trailing={
+              !notice.readAt && <Badge tone="blue" label={t('inbox.new')} />
+            }
+            onPress={onPress}
+          />
+        )}
+        empty={{
+          icon: 'notifications-outline',
+          title: t('inbox.none'),
+          hint: t('inbox.noneHint'),
+        }}
+      />
+    </Screen>
+  );
+}
