@@ -1,5 +1,6 @@
 import {App} from '../../App';
 import {runInBrowser} from '../../src/app/runInBrowser';
 import {browserServices} from '../../src/services/device/browser';
+import {createPollingNotifier} from './pollingNotifier';
 
-runInBrowser(App, browserServices());
+runInBrowser(App, {...browserServices(), notifier: createPollingNotifier()});

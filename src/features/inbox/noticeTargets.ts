@@ -1,31 +1,34 @@
 import {NOTICE_TARGETS, type Notice, type NoticeKind} from '@pumpsetu/domain';
 import type {Destination, Go} from '../../shared';
 
-interface Target {
-  looksLike: Destination;
+interface NoticeTarget {
+  destination: Destination;
   open(go: Go, id: string): void;
 }
 
-const TARGETS: Record<(typeof NOTICE_TARGETS)[NoticeKind], Target> = {
-  stock: {looksLike: 'Stock', open: go => go.to('Stock', {status: 'in_stock'})},
+const TARGETS: Record<(typeof NOTICE_TARGETS)[NoticeKind], NoticeTarget> = {
+  stock: {
+    destination: 'Stock',
+    open: go => go.to('Stock', {status: 'in_stock'}),
+  },
   pump: {
-    looksLike: 'MyProducts',
+    destination: 'MyProducts',
     open: (go, serial) => go.to('Pump', {serial}),
   },
   complaint: {
-    looksLike: 'Complaints',
+    destination: 'Complaints',
     open: (go, id) => go.to('Complaint', {id}),
   },
-  work: {looksLike: 'WorkQueue', open: go => go.to('WorkQueue')},
-  invoice: {looksLike: 'Invoices', open: (go, id) => go.to('Invoice', {id})},
-  rewards: {looksLike: 'Rewards', open: go => go.to('Rewards')},
-  payouts: {looksLike: 'Payouts', open: go => go.to('Payouts')},
+  work: {destination: 'WorkQueue', open: go => go.to('WorkQueue')},
+  invoice: {destination: 'Invoices', open: (go, id) => go.to('Invoice', {id})},
+  rewards: {destination: 'Rewards', open: go => go.to('Rewards')},
+  payouts: {destination: 'Payouts', open: go => go.to('Payouts')},
   spareOrder: {
-    looksLike: 'SpareOrders',
+    destination: 'SpareOrders',
     open: (go, id) => go.to('SpareOrder', {id}),
   },
 };
 
-export function targetOf({kind}: Notice): Target {
+export function getNoticeTarget({kind}: Notice): NoticeTarget {
   return TARGETS[NOTICE_TARGETS[kind]];
 }

@@ -9,12 +9,12 @@ import {readPage} from '../../db/queries';
 import type {Context} from '../../http/context';
 import {notices} from './inbox.tables';
 
-function unreadBy(userId: string): SQL | undefined {
+function buildUnreadFilter(userId: string): SQL | undefined {
   return and(eq(notices.userId, userId), isNull(notices.readAt));
 }
 
-export async function countUnread({db, user}: Context): Promise<number> {
-  return db.$count(notices, unreadBy(user.id));
+export async function countUnreadNotices({db, user}: Context): Promise<number> {
+  return db.$count(notices, buildUnreadFilter(user.id));
 }
 
 export async function listNotices(
@@ -31,7 +31,7 @@ export async function listNotices(
         .orderBy(desc(notices.position)),
       query,
     ),
-    countUnread(context),
+    countUnreadNotices(context),
   ]);
   return {...page, unread};
 }
@@ -49,5 +49,5 @@ export async function markRead(
 }
 
 export async function markAllRead({db, user, now}: Context): Promise<void> {
-  await db.update(notices).set({readAt: now}).where(unreadBy(user.id));
+  await db.update(notices).set({readAt: now}).where(buildUnreadFilter(user.id));
 }

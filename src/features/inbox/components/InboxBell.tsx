@@ -4,26 +4,30 @@ import {useWording} from '../../../i18n';
 import {AppText, IconButton, useGo} from '../../../shared';
 import {Colors, Radius, Spacing} from '../../../theme';
 
-const MOST_SHOWN = 99;
+const MAX_BADGE_COUNT = 99;
 
 interface InboxBellProps {
-  unread: number;
+  unreadCount: number;
 }
 
 /** For Home's crimson header. */
-export function InboxBell({unread}: InboxBellProps): ReactElement {
+export function InboxBell({unreadCount}: InboxBellProps): ReactElement {
   const {t} = useWording();
   const go = useGo();
   return (
     <View>
       <IconButton
         icon="notifications-outline"
-        label={unread > 0 ? t('inbox.withUnread', {unread}) : t('nav.Inbox')}
+        label={
+          unreadCount > 0
+            ? t('inbox.withUnread', {unread: unreadCount})
+            : t('nav.Inbox')
+        }
         color={Colors.onPrimary}
         background={Colors.onPrimaryTint}
         onPress={() => go.to('Inbox')}
       />
-      {unread > 0 && (
+      {unreadCount > 0 && (
         <View aria-hidden style={styles.count}>
           <AppText
             size="xs"
@@ -31,7 +35,9 @@ export function InboxBell({unread}: InboxBellProps): ReactElement {
             color={Colors.primary}
             numberOfLines={1}
             maxFontSizeMultiplier={1.3}>
-            {unread > MOST_SHOWN ? `${MOST_SHOWN}+` : unread}
+            {unreadCount > MAX_BADGE_COUNT
+              ? `${MAX_BADGE_COUNT}+`
+              : unreadCount}
           </AppText>
         </View>
       )}

@@ -3,15 +3,15 @@ import {queryClient} from '../../../services/api/queryClient';
 import {services} from '../../../services/services';
 import {showToast} from '../../../shared';
 
-/** Shows the Notifier's messages, where the entry point handed one in. */
+/** Shows the Notifier's messages, if the entry point injected a Notifier. */
 export function useNotifier(): void {
   useEffect(() => {
     const {notifier} = services();
-    const stopListening = notifier?.onMessage(({text}) => {
+    const unsubscribe = notifier?.onMessage(({text}) => {
       showToast(text);
       queryClient.invalidateQueries();
     });
     notifier?.register();
-    return stopListening;
+    return unsubscribe;
   }, []);
 }

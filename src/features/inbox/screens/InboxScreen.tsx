@@ -15,7 +15,7 @@ import {
   useAction,
   useGo,
 } from '../../../shared';
-import {targetOf} from '../noticeTargets';
+import {getNoticeTarget} from '../noticeTargets';
 
 export function InboxScreen(): ReactElement {
   const {t, timeText} = useWording();
@@ -23,12 +23,12 @@ export function InboxScreen(): ReactElement {
   const notices = usePages(inboxApi.list, {query: {}});
   const markAll = useAction(() => inboxApi.markAllRead({}));
 
-  function open(notice: Notice): void {
+  function openNotice(notice: Notice): void {
     if (!notice.readAt) {
-      // Offline the record still opens, and the entry simply stays unread.
+      // If the request fails offline, the record still opens and `readAt` stays null.
       inboxApi.markRead({params: {id: notice.id}}).catch(noop);
     }
-    targetOf(notice).open(go, notice.targetId ?? '');
+    getNoticeTarget(notice).open(go, notice.targetId ?? '');
   }
 
   return (
@@ -48,14 +48,14 @@ export function InboxScreen(): ReactElement {
       <RecordList
         rows={notices}
         keyOf={notice => notice.id}
-        onOpen={open}
+        onOpen={openNotice}
         card={(notice, onPress) => (
           <SummaryCard
-            icon={outlineIcon(targetOf(notice).looksLike)}
+            icon={outlineIcon(getNoticeTarget(notice).destination)}
             tone={
               notice.readAt
                 ? 'gray'
-                : DESTINATIONS[targetOf(notice).looksLike].tone
+                : DESTINATIONS[getNoticeTarget(notice).destination].tone
             }
             title={t(`inbox.${notice.kind}`, {label: notice.label})}
             subtitle={timeText(notice.createdAt)}
