@@ -13,6 +13,23 @@ export const COMPLAINT_STATUSES = [
 ] as const;
 export type ComplaintStatus = (typeof COMPLAINT_STATUSES)[number];
 
+/** The actions on a complaint. Each appends events to its timeline. */
+export const COMPLAINT_STEPS = [
+  'raise',
+  'assign',
+  'reassign',
+  'accept',
+  'inspect',
+  'submit_estimate',
+  'approve_estimate',
+  'reject_estimate',
+  'submit_invoice',
+  'approve_invoice',
+  'reject_invoice',
+  'cancel',
+] as const;
+export type ComplaintStep = (typeof COMPLAINT_STEPS)[number];
+
 export const FAULT_CATEGORIES = [
   'no_water',
   'low_discharge',
@@ -23,3 +40,15 @@ export const FAULT_CATEGORIES = [
   'other',
 ] as const;
 export type FaultCategory = (typeof FAULT_CATEGORIES)[number];
+
+export const COVER_SOURCES = ['warranty', 'amc'] as const;
+
+/** Who has to act next on a station's job. */
+export const NEXT_ACTORS = ['station', 'ho'] as const;
+export type NextActor = (typeof NEXT_ACTORS)[number];
+
+export const MAX_COMPLAINT_PHOTOS = 3;
+
+export function formatComplaintNumber(number: number): string {
+  return `C-${number}`;
+}

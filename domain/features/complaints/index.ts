@@ -1,1 +1,4 @@
+export * from './complaints.contract';
+export * from './complaints.records';
 export * from './complaints.terms';
+export * from './stateMachine';

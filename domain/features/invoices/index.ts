@@ -1,1 +1,4 @@
+export * from './gst';
+export * from './invoiceNumber';
+export * from './invoices.contract';
 export * from './invoices.terms';

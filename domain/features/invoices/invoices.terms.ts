@@ -5,9 +5,3 @@ export const INVOICE_STATUSES = [
   'rejected',
 ] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
-
-export interface InvoiceParty {
-  name: string;
-  address: string | null;
-  gstin: string | null;
-}

@@ -1,1 +1,3 @@
+export * from './jobs.contract';
 export * from './jobs.terms';
+export * from './jobTotal';

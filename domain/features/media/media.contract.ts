@@ -25,6 +25,17 @@ export const PhotoUrl = v.pipe(
   v.check(url => photoIdOf(url) !== undefined, packProblem('unknown_photo')),
 );
 
+/** Accepts at most `maxCount` photo URLs and removes duplicates. Defaults to []. */
+export function createPhotoListSchema(
+  maxCount: number,
+): v.OptionalSchema<v.GenericSchema<string[]>, []> {
+  const distinct = v.transform((urls: string[]) => [...new Set(urls)]);
+  return v.optional(
+    v.pipe(v.array(PhotoUrl), v.maxLength(maxCount), distinct),
+    [],
+  );
+}
+
 const UploadedPhoto = v.object({id: v.string(), url: v.string()});
 export type UploadedPhoto = v.InferOutput<typeof UploadedPhoto>;
 

@@ -1,0 +1,4 @@
+import {invoiceEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const invoicesApi = connect(invoiceEndpoints);

@@ -1,0 +1,4 @@
+import {jobEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const jobsApi = connect(jobEndpoints);
