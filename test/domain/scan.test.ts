@@ -1,4 +1,4 @@
-import {createCodeGate, field, serialInCode} from '@pumpsetu/domain';
+import {createScanDeduplicator, field, serialInCode} from '@pumpsetu/domain';
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
@@ -78,15 +78,38 @@ test('any text gives a serial in its stored form, or none', () =>
     ),
   ));
 
-test('a code is new until it is answered, and again once it has left the view', () => {
-  const gate = createCodeGate();
-  assert.equal(gate.isNew('A', 0), true);
-  assert.equal(gate.isNew('A', 100), true);
-  gate.markAnswered('A');
-  for (let now = 1000; now <= 20_000; now += 1000) {
-    assert.equal(gate.isNew('A', now), false);
+function createDeduplicatorWithHandledCode(code: string) {
+  const deduplicator = createScanDeduplicator();
+  deduplicator.recordDetection(code, 0);
+  deduplicator.markHandled(code);
+  return deduplicator;
+}
+
+test('a code is reported until it is marked handled', () => {
+  const deduplicator = createScanDeduplicator();
+  assert.equal(deduplicator.recordDetection('A', 0), true);
+  assert.equal(deduplicator.recordDetection('A', 100), true);
+});
+
+test('a handled code is ignored while it stays in view', () => {
+  const deduplicator = createDeduplicatorWithHandledCode('A');
+  for (let nowMs = 1000; nowMs <= 20_000; nowMs += 1000) {
+    assert.equal(deduplicator.recordDetection('A', nowMs), false);
   }
-  assert.equal(gate.isNew('B', 20_100), true);
-  assert.equal(gate.isNew('A', 20_200), false);
-  assert.equal(gate.isNew('A', 25_000), true);
+});
+
+test('a handled code does not block a different code', () => {
+  const deduplicator = createDeduplicatorWithHandledCode('A');
+  assert.equal(deduplicator.recordDetection('B', 100), true);
+});
+
+test('a handled code is reported again after leaving the view', () => {
+  const deduplicator = createDeduplicatorWithHandledCode('A');
+  assert.equal(deduplicator.recordDetection('A', 5000), true);
+});
+
+test('camera downtime does not count as leaving the view', () => {
+  const deduplicator = createDeduplicatorWithHandledCode('A');
+  deduplicator.restartTimers(60_000);
+  assert.equal(deduplicator.recordDetection('A', 60_100), false);
 });

@@ -1,2 +1,2 @@
-export * from './codeGate';
+export * from './scanDeduplicator';
 export * from './scannedCode';

@@ -1,4 +1,6 @@
 import type {NoParams, ScreenRoutes} from '../../shared';
+import {ScanForScreen} from './screens/ScanForScreen';
+import {ScanScreen} from './screens/ScanScreen';
 
 declare global {
   interface ScreenParams {
@@ -7,4 +9,11 @@ declare global {
   }
 }
 
-export const scanScreens = {} satisfies ScreenRoutes;
+export const scanScreens = {
+  Scan: {path: 'scan', permission: 'signedIn', component: ScanScreen},
+  ScanFor: {
+    path: 'scan/:purpose',
+    permission: 'signedIn',
+    component: ScanForScreen,
+  },
+} satisfies ScreenRoutes;

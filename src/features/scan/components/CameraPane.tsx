@@ -1,4 +1,5 @@
-import {useState, type ReactElement} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {useWording} from '../../../i18n';
@@ -8,52 +9,74 @@ import {AppText, IconButton} from '../../../shared';
 import {Colors, Radius, Spacing} from '../../../theme';
 import {useCodeReader} from '../hooks/useCodeReader';
 import {useInForeground} from '../hooks/useInForeground';
+import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
 import {CameraProblemCard} from './CameraProblemCard';
 
-const FOUR_CORNERS =
+const AIMING_FRAME_PATH =
   'M2 22V10a8 8 0 0 1 8-8h12M78 2h12a8 8 0 0 1 8 8v12M98 78v12a8 8 0 0 1-8 8H78M22 98H10a8 8 0 0 1-8-8V78';
 
-// Leaves the field and its button in view on a small phone.
-const SHARE_OF_HEIGHT = 0.4;
+// Both heights keep the serial field visible on a small phone.
+const WINDOW_HEIGHT_RATIO = 0.4;
+const HEIGHT_WITH_KEYBOARD = 120;
 
 interface CameraPaneProps {
-  on: boolean;
   onSerial(serial: string): Promise<void>;
-  onRetry(): void;
 }
 
-export function CameraPane({
-  on,
-  onSerial,
-  onRetry,
-}: CameraPaneProps): ReactElement {
+/** The viewfinder with its aiming frame and torch. The camera runs only while the screen is focused. */
+export function CameraPane({onSerial}: CameraPaneProps): ReactElement {
   const {t} = useWording();
   const {Viewfinder} = services().camera;
-  const height = useWindowDimensions().height * SHARE_OF_HEIGHT;
-  const inForeground = useInForeground();
-  const {aim, onCodes} = useCodeReader(onSerial);
+  const isFocused = useIsFocused();
+  const isInForeground = useInForeground();
+  const fullHeight = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const height = useIsKeyboardVisible() ? HEIGHT_WITH_KEYBOARD : fullHeight;
   const [state, setState] = useState<CameraState>({status: 'starting'});
-  const [torch, setTorch] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [retryCount, setRetryCount] = useState(0);
   const {status} = state;
+  const {aimHint, onCodes} = useCodeReader(status === 'live', onSerial);
   const problem = status !== 'starting' && status !== 'live' && status;
 
-  // The viewfinder stays mounted behind a problem, to notice a permission given in settings.
+  useEffect(() => {
+    if (!isFocused) {
+      setState({status: 'starting'});
+      setIsTorchOn(false);
+    }
+  }, [isFocused]);
+
+  function restartCamera(): void {
+    setState({status: 'starting'});
+    setRetryCount(retryCount + 1);
+  }
+
+  // The viewfinder stays mounted during a problem, to detect a permission granted in settings.
   return (
     <>
-      {problem && <CameraProblemCard problem={problem} onRetry={onRetry} />}
+      {problem && (
+        <CameraProblemCard problem={problem} onRetry={restartCamera} />
+      )}
       <View style={[styles.pane, {height}, problem && styles.hidden]}>
-        {on && (
+        {isFocused && (
           <Viewfinder
-            active={inForeground}
-            torch={torch}
+            key={retryCount}
+            active={isInForeground}
+            torch={isTorchOn}
             onCodes={onCodes}
             onState={setState}
           />
         )}
-        <View style={styles.target}>
+        <View style={styles.aimingFrame}>
           <Svg aria-hidden width="100%" height="100%" viewBox="0 0 100 100">
             <Path
-              d={FOUR_CORNERS}
+              d={AIMING_FRAME_PATH}
+              fill="none"
+              stroke={Colors.scrim}
+              strokeWidth={3.5}
+              strokeLinecap="round"
+            />
+            <Path
+              d={AIMING_FRAME_PATH}
               fill="none"
               stroke={Colors.onPrimary}
               strokeWidth={2}
@@ -61,19 +84,19 @@ export function CameraPane({
             />
           </Svg>
         </View>
-        <View aria-live="polite" style={styles.advice}>
+        <View aria-live="polite" style={styles.hint}>
           <AppText size="sm" align="center" color={Colors.onPrimary}>
-            {t(`scan.aim.${status === 'live' ? aim : 'starting'}`)}
+            {t(`scan.aim.${status === 'live' ? aimHint : 'starting'}`)}
           </AppText>
         </View>
         {state.status === 'live' && state.hasTorch && (
           <View style={styles.torch}>
             <IconButton
-              icon={torch ? 'flashlight' : 'flashlight-outline'}
-              label={t(torch ? 'scan.torchOff' : 'scan.torchOn')}
-              color={torch ? Colors.text : Colors.onPrimary}
-              background={torch ? Colors.surface : Colors.scrim}
-              onPress={() => setTorch(!torch)}
+              icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+              label={t(isTorchOn ? 'scan.torchOff' : 'scan.torchOn')}
+              color={isTorchOn ? Colors.text : Colors.onPrimary}
+              background={isTorchOn ? Colors.surface : Colors.scrim}
+              onPress={() => setIsTorchOn(!isTorchOn)}
             />
           </View>
         )}
@@ -84,15 +107,14 @@ export function CameraPane({
 
 const styles = StyleSheet.create({
   pane: {
-    minHeight: 200,
     maxHeight: 380,
     overflow: 'hidden',
     backgroundColor: Colors.viewfinder,
     borderRadius: Radius.card,
   },
   hidden: {display: 'none'},
-  // A tap goes through to the camera, which focuses there.
-  target: {flex: 1, margin: Spacing.xxl, pointerEvents: 'none'},
-  advice: {padding: Spacing.sm, backgroundColor: Colors.viewfinder},
+  // Taps pass through to the camera's tap-to-focus gesture.
+  aimingFrame: {flex: 1, margin: Spacing.xl, pointerEvents: 'none'},
+  hint: {padding: Spacing.sm, backgroundColor: Colors.viewfinder},
   torch: {position: 'absolute', top: Spacing.sm, right: Spacing.sm},
 });

@@ -1,6 +1,5 @@
 import {AppError, fieldError, isPassing, ScannedSerial} from '@pumpsetu/domain';
-import {useIsFocused} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import * as v from 'valibot';
 import {useWording} from '../../../i18n';
 import {
@@ -12,24 +11,22 @@ import {
 } from '../../../shared';
 import {CameraPane} from './CameraPane';
 
-// A desk's hand scanner types a label's whole link into the field.
+// A USB barcode scanner types a label's whole link into the field.
 const SerialEntry = v.object({serial: ScannedSerial});
 
 interface SerialScannerProps {
-  /** A refusal that it throws is shown beside the field. */
+  /** A non-transient AppError that it throws is shown beside the field. */
   onSerial(serial: string): unknown;
   submitLabel?: string;
 }
 
-/** The camera, over a field for when there is no code or no camera. */
+/** The QR camera above a field for manual serial entry. */
 export function SerialScanner({
   onSerial,
   submitLabel,
 }: SerialScannerProps): ReactElement {
   const {t} = useWording();
-  const focused = useIsFocused();
-  const wide = useIsWide();
-  const [tries, setTries] = useState(0);
+  const isWide = useIsWide();
 
   const form = useSchemaForm(SerialEntry, {
     defaults: {serial: ''},
@@ -45,26 +42,21 @@ export function SerialScanner({
     },
   });
 
-  function takeScanned(serial: string): Promise<void> {
+  function submitScannedSerial(serial: string): Promise<void> {
     form.setValue('serial', serial);
     return form.submit();
   }
 
   return (
     <Column gap="md">
-      <CameraPane
-        key={`${focused}/${tries}`}
-        on={focused}
-        onSerial={takeScanned}
-        onRetry={() => setTries(tries + 1)}
-      />
+      <CameraPane onSerial={submitScannedSerial} />
       <TextField
         form={form}
         name="serial"
         kind="code"
         label={t('common.serial')}
         hint={t('scan.serialHint')}
-        autoFocus={wide}
+        autoFocus={isWide}
         submits
       />
       <SubmitButton form={form} submitLabel={submitLabel ?? t('scan.find')} />

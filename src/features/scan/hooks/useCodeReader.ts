@@ -1,50 +1,61 @@
-import {createCodeGate, serialInCode} from '@pumpsetu/domain';
+import {createScanDeduplicator, serialInCode} from '@pumpsetu/domain';
 import {debounce, uniq} from 'lodash-es';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {Vibration} from 'react-native';
 
-type Aim = 'ready' | 'several' | 'foreign';
+type AimHint = 'ready' | 'several' | 'foreign';
 
-const ADVICE_SHOWN_MS = 2000;
-const BUZZ_MS = 40;
+const HINT_DURATION_MS = 2000;
+const VIBRATION_MS = 40;
 
 interface CodeReader {
-  aim: Aim;
+  aimHint: AimHint;
   onCodes(codes: string[]): void;
 }
 
-/** Turns what the camera sees into serials, one at a time and once each. */
+/** Converts detected QR codes to serials, and calls `onSerial` once for each. */
 export function useCodeReader(
+  isCameraLive: boolean,
   onSerial: (serial: string) => Promise<void>,
 ): CodeReader {
-  const [aim, setAim] = useState<Aim>('ready');
-  const [gate] = useState(createCodeGate);
-  const answering = useRef(false);
-  const clearAdvice = useMemo(
-    () => debounce(() => setAim('ready'), ADVICE_SHOWN_MS),
+  const [aimHint, setAimHint] = useState<AimHint>('ready');
+  const [deduplicator] = useState(createScanDeduplicator);
+  const isHandling = useRef(false);
+  const scheduleHintReset = useMemo(
+    () => debounce(() => setAimHint('ready'), HINT_DURATION_MS),
     [],
   );
-  useEffect(() => clearAdvice.cancel, [clearAdvice]);
+  useEffect(() => scheduleHintReset.cancel, [scheduleHintReset]);
+
+  // Otherwise Back would reopen the pump whose label is still in view.
+  useEffect(() => {
+    if (isCameraLive) {
+      deduplicator.restartTimers(Date.now());
+    }
+  }, [deduplicator, isCameraLive]);
 
   function onCodes(codes: string[]): void {
-    if (codes.length === 0) {
+    if (!isCameraLive || codes.length === 0) {
       return;
     }
-    const [serial, another] = uniq(
+    const [serial, secondSerial] = uniq(
       codes.flatMap(code => serialInCode(code) ?? []),
     );
-    // Among stacked boxes, a guess could sell the wrong pump.
-    if (!serial || another) {
-      setAim(serial ? 'several' : 'foreign');
-      clearAdvice();
-    } else if (gate.isNew(serial, Date.now()) && !answering.current) {
-      gate.markAnswered(serial);
-      answering.current = true;
-      setAim('ready');
-      Vibration.vibrate(BUZZ_MS);
-      onSerial(serial).finally(() => (answering.current = false));
+    // With several labels in view, picking one could sell the wrong pump.
+    if (!serial || secondSerial) {
+      setAimHint(serial ? 'several' : 'foreign');
+      scheduleHintReset();
+      return;
+    }
+    const isUnhandled = deduplicator.recordDetection(serial, Date.now());
+    if (isUnhandled && !isHandling.current) {
+      deduplicator.markHandled(serial);
+      isHandling.current = true;
+      setAimHint('ready');
+      Vibration.vibrate(VIBRATION_MS);
+      onSerial(serial).finally(() => (isHandling.current = false));
     }
   }
 
-  return {aim, onCodes};
+  return {aimHint, onCodes};
 }

@@ -1,0 +1,50 @@
+import {can, stockKeeperOf} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {useProfile} from '../../../services/session';
+import {Screen, useGo} from '../../../shared';
+import {SerialScanner} from '../components/SerialScanner';
+import {StockPicker} from '../components/StockPicker';
+import {useSerialLookup} from '../hooks/useSerialLookup';
+import {ScanScreen} from './ScanScreen';
+
+const FORMS = [
+  {purpose: 'sale', screen: 'SaleForm', permission: 'recordSale'},
+  {purpose: 'warranty', screen: 'WarrantyForm', permission: 'registerWarranty'},
+  {purpose: 'complaint', screen: 'ComplaintForm', permission: 'raiseComplaint'},
+  {purpose: 'amc', screen: 'AmcForm', permission: 'sellAmc'},
+] as const;
+
+interface FormScannerProps {
+  form: (typeof FORMS)[number];
+}
+
+function FormScanner({form}: FormScannerProps): ReactElement {
+  const {t} = useWording();
+  const go = useGo();
+  const hasStock = stockKeeperOf(useProfile()) !== null;
+
+  function openForm(serial: string): void {
+    go.instead(form.screen, {serial});
+  }
+  const verifyAndOpenForm = useSerialLookup(openForm);
+
+  return (
+    <Screen title={t(`scan.title.${form.purpose}`)} layout="form">
+      <SerialScanner onSerial={verifyAndOpenForm} />
+      {form.purpose === 'sale' && hasStock && <StockPicker onPick={openForm} />}
+    </Screen>
+  );
+}
+
+/** Reads a serial, then replaces itself with the form for `purpose`. */
+export function ScanForScreen({
+  purpose,
+}: ScreenParams['ScanFor']): ReactElement {
+  const {role} = useProfile();
+  // In a browser `purpose` comes from the URL, so it may be unknown or forbidden.
+  const form = FORMS.find(
+    entry => entry.purpose === purpose && can(role, entry.permission),
+  );
+  return form ? <FormScanner form={form} /> : <ScanScreen />;
+}
