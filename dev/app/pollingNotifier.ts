@@ -1,4 +1,4 @@
-import {newsTextIn, type Language} from '@pumpsetu/domain';
+import {getNewsText, type Language} from '@pumpsetu/domain';
 import i18next from 'i18next';
 import {inboxApi} from '../../src/services/api/endpoints/inbox.api';
 import {newsApi} from '../../src/services/api/endpoints/news.api';
@@ -26,7 +26,7 @@ async function fetchMessages(): Promise<PolledMessage[]> {
     })),
     ...posts.items.map(({id, title}) => ({
       id,
-      text: newsTextIn(title, i18next.language as Language),
+      text: getNewsText(title, i18next.language as Language),
     })),
   ];
 }

@@ -7,6 +7,9 @@ import * as field from '../../input/field';
 export const NEWS_TYPES = ['announcement', 'scheme', 'bulletin'] as const;
 export type NewsType = (typeof NEWS_TYPES)[number];
 
+const NEWS_STATUSES = ['published', 'scheduled', 'withdrawn'] as const;
+export type NewsStatus = (typeof NEWS_STATUSES)[number];
+
 /** How many posts Home shows. */
 export const NEWS_FEED_SIZE = 20;
 
@@ -26,6 +29,7 @@ export const NewsPost = v.object({
   roles: v.array(v.picklist(ROLES)),
   publishedAt: v.string(),
   withdrawn: v.boolean(),
+  status: v.picklist(NEWS_STATUSES),
 });
 export type NewsPost = v.InferOutput<typeof NewsPost>;
 

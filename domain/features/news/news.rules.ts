@@ -1,7 +1,18 @@
+import type {Instant} from '../../values/dates';
 import type {Language} from '../../values/language';
-import type {NewsText} from './news.contract';
+import type {NewsPost, NewsStatus, NewsText} from './news.contract';
 
-/** A title or body in the reader's language, or in English where it has none. */
-export function newsTextIn(text: NewsText, language: Language): string {
+/** Returns `text` in `language`, falling back to English. */
+export function getNewsText(text: NewsText, language: Language): string {
   return text[language] || text.en;
+}
+
+export function getNewsStatus(
+  post: Pick<NewsPost, 'withdrawn' | 'publishedAt'>,
+  now: Instant,
+): NewsStatus {
+  if (post.withdrawn) {
+    return 'withdrawn';
+  }
+  return post.publishedAt > now ? 'scheduled' : 'published';
 }

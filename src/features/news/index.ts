@@ -1,1 +1,2 @@
+export {NewsFeed} from './components/NewsFeed';
 export {newsScreens} from './news.screens';

@@ -1,3 +1,85 @@
 import type {Messages} from '../messageTypes';
 
-export const news = {} as const satisfies Messages;
+export const news = {
+  'type.announcement': {en: 'Announcement', hi: 'घोषणा', gu: 'જાહેરાત'},
+  'type.scheme': {en: 'Scheme', hi: 'स्कीम', gu: 'સ્કીમ'},
+  'type.bulletin': {en: 'Bulletin', hi: 'बुलेटिन', gu: 'બુલેટિન'},
+  titleColumn: {en: 'Title', hi: 'शीर्षक', gu: 'મથાળું'},
+  postType: {en: 'Type', hi: 'प्रकार', gu: 'પ્રકાર'},
+  search: {en: 'Search titles', hi: 'शीर्षक खोजें', gu: 'મથાળું શોધો'},
+  seeAll: {en: 'See all', hi: 'सभी देखें', gu: 'બધા જુઓ'},
+  empty: {
+    en: 'No news yet',
+    hi: 'अभी कोई समाचार नहीं',
+    gu: 'હજી કોઈ સમાચાર નથી',
+  },
+  emptyHint: {
+    en: 'Announcements, schemes and bulletins from head office appear here.',
+    hi: 'हेड ऑफ़िस की घोषणाएँ, स्कीम और बुलेटिन यहाँ दिखेंगे।',
+    gu: 'હેડ ઑફિસની જાહેરાતો, સ્કીમ અને બુલેટિન અહીં દેખાશે.',
+  },
+  emptyDeskHint: {
+    en: 'A post appears on the Home screen of the roles that you choose.',
+    hi: 'पोस्ट आपके चुने हुए लोगों की होम स्क्रीन पर दिखेगी।',
+    gu: 'પોસ્ટ તમે પસંદ કરેલા લોકોની હોમ સ્ક્રીન પર દેખાશે.',
+  },
+
+  pinned: {en: 'Pinned', hi: 'पिन किया', gu: 'પિન કરેલ'},
+  'status.published': {en: 'Published', hi: 'प्रकाशित', gu: 'પ્રકાશિત'},
+  'status.scheduled': {en: 'Scheduled', hi: 'बाद में दिखेगी', gu: 'પછી દેખાશે'},
+  'status.withdrawn': {en: 'Withdrawn', hi: 'वापस ली गई', gu: 'પાછી ખેંચેલી'},
+  pin: {en: 'Pin to the top', hi: 'सबसे ऊपर पिन करें', gu: 'સૌથી ઉપર પિન કરો'},
+  unpin: {en: 'Unpin', hi: 'पिन हटाएँ', gu: 'પિન કાઢો'},
+  pinnedToast: {en: 'Post pinned', hi: 'पोस्ट पिन हो गई', gu: 'પોસ્ટ પિન થઈ'},
+  unpinnedToast: {
+    en: 'Post unpinned',
+    hi: 'पोस्ट से पिन हट गया',
+    gu: 'પોસ્ટની પિન કાઢી',
+  },
+  withdraw: {en: 'Withdraw', hi: 'वापस लें', gu: 'પાછી ખેંચો'},
+  withdrawTitle: {
+    en: 'Withdraw this post?',
+    hi: 'यह पोस्ट वापस लें?',
+    gu: 'આ પોસ્ટ પાછી ખેંચવી છે?',
+  },
+  withdrawMessage: {
+    en: 'It leaves Home and the archive for everyone until you publish it again.',
+    hi: 'दोबारा प्रकाशित करने तक यह किसी को होम या समाचार में नहीं दिखेगी।',
+    gu: 'ફરી પ્રકાશિત ન કરો ત્યાં સુધી તે કોઈને હોમ કે સમાચારમાં નહીં દેખાય.',
+  },
+  withdrawnToast: {
+    en: 'Post withdrawn',
+    hi: 'पोस्ट वापस ले ली गई',
+    gu: 'પોસ્ટ પાછી ખેંચી',
+  },
+  republish: {en: 'Publish again', hi: 'फिर प्रकाशित करें', gu: 'ફરી પ્રકાશિત કરો'},
+
+  write: {en: 'Write post', hi: 'पोस्ट लिखें', gu: 'પોસ્ટ લખો'},
+  edit: {en: 'Edit post', hi: 'पोस्ट बदलें', gu: 'પોસ્ટ બદલો'},
+  'title.en': {en: 'Title in English', hi: 'अंग्रेज़ी में शीर्षक', gu: 'અંગ્રેજીમાં મથાળું'},
+  'title.hi': {en: 'Title in Hindi', hi: 'हिन्दी में शीर्षक', gu: 'હિન્દીમાં મથાળું'},
+  'title.gu': {
+    en: 'Title in Gujarati',
+    hi: 'गुजराती में शीर्षक',
+    gu: 'ગુજરાતીમાં મથાળું',
+  },
+  'body.en': {en: 'Text in English', hi: 'अंग्रेज़ी में संदेश', gu: 'અંગ્રેજીમાં લખાણ'},
+  'body.hi': {en: 'Text in Hindi', hi: 'हिन्दी में संदेश', gu: 'હિન્દીમાં લખાણ'},
+  'body.gu': {en: 'Text in Gujarati', hi: 'गुजराती में संदेश', gu: 'ગુજરાતીમાં લખાણ'},
+  translations: {en: 'Translations', hi: 'अनुवाद', gu: 'અનુવાદ'},
+  translationsHint: {
+    en: 'A title or text that you leave empty is shown in English.',
+    hi: 'जो शीर्षक या संदेश खाली छोड़ेंगे, वह अंग्रेज़ी में दिखेगा।',
+    gu: 'જે મથાળું કે લખાણ ખાલી રાખશો તે અંગ્રેજીમાં દેખાશે.',
+  },
+  audience: {en: 'Who sees it', hi: 'किसे दिखेगी', gu: 'કોને દેખાશે'},
+  everyone: {en: 'Everyone', hi: 'सभी को', gu: 'બધાને'},
+  preview: {en: 'Preview', hi: 'झलक देखें', gu: 'ઝલક જુઓ'},
+  publish: {en: 'Publish', hi: 'प्रकाशित करें', gu: 'પ્રકાશિત કરો'},
+  publishedToast: {
+    en: 'Post published',
+    hi: 'पोस्ट प्रकाशित हो गई',
+    gu: 'પોસ્ટ પ્રકાશિત થઈ',
+  },
+  savedToast: {en: 'Post saved', hi: 'पोस्ट सेव हो गई', gu: 'પોસ્ટ સાચવી લીધી'},
+} as const satisfies Messages;

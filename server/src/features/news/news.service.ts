@@ -2,6 +2,7 @@ import {
   AppError,
   can,
   found,
+  getNewsStatus,
   ROLES,
   type NewsInput,
   type NewsPost,
@@ -25,25 +26,32 @@ import {newsPosts} from './news.tables';
 
 const titles = sql`concat_ws(' ', ${newsPosts.title}->>'en', ${newsPosts.title}->>'hi', ${newsPosts.title}->>'gu')`;
 
-function isOut({now}: Context): SQL | undefined {
+function isPublished({now}: Context): SQL | undefined {
   return and(not(newsPosts.withdrawn), lte(newsPosts.publishedAt, now));
 }
 
+function toNewsPost(
+  row: typeof newsPosts.$inferSelect,
+  {now}: Context,
+): NewsPost {
+  return {...row, status: getNewsStatus(row, now)};
+}
+
 /** Head office writes the posts, so it reads those for every role. */
-export function listPosts(
+export async function listPosts(
   context: Context,
   query: NewsQuery,
 ): Promise<Page<NewsPost>> {
   const {role} = context.user;
-  const editor = can(role, 'administer');
-  return readPage(
+  const isEditor = can(role, 'administer');
+  const page = await readPage(
     context.db
       .select()
       .from(newsPosts)
       .where(
         and(
-          editor ? undefined : arrayContains(newsPosts.roles, [role]),
-          editor && query.all ? undefined : isOut(context),
+          isEditor ? undefined : arrayContains(newsPosts.roles, [role]),
+          isEditor && query.all ? undefined : isPublished(context),
           eqIfGiven(newsPosts.type, query.type),
           matchesWords(query.q, [titles]),
         ),
@@ -55,6 +63,7 @@ export function listPosts(
       ),
     query,
   );
+  return {...page, items: page.items.map(row => toNewsPost(row, context))};
 }
 
 export async function readPost(
@@ -62,16 +71,18 @@ export async function readPost(
   id: string,
 ): Promise<NewsPost> {
   const {role} = context.user;
-  const editor = can(role, 'administer');
+  const isEditor = can(role, 'administer');
   const [row] = await context.db
     .select()
     .from(newsPosts)
-    .where(and(eq(newsPosts.id, id), editor ? undefined : isOut(context)));
+    .where(
+      and(eq(newsPosts.id, id), isEditor ? undefined : isPublished(context)),
+    );
   const post = found(row);
-  if (!editor && !post.roles.includes(role)) {
+  if (!isEditor && !post.roles.includes(role)) {
     throw new AppError('not_allowed');
   }
-  return post;
+  return toNewsPost(post, context);
 }
 
 export async function createPost(
@@ -89,7 +100,7 @@ export async function createPost(
     label: post.title.en,
     after: {...input, roles},
   });
-  return post;
+  return toNewsPost(post, context);
 }
 
 export async function updatePost(
@@ -111,5 +122,5 @@ export async function updatePost(
     before,
     after: post,
   });
-  return post;
+  return toNewsPost(post, context);
 }

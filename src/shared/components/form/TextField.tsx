@@ -14,6 +14,7 @@ const AS_TYPED = {autoCapitalize: 'none', autoCorrect: false} as const;
 const KEYBOARDS = {
   text: {},
   paragraph: {multiline: true},
+  article: {multiline: true, style: {minHeight: 160}},
   name: {autoCapitalize: 'words', autoCorrect: false},
   code: {autoCapitalize: 'characters', autoCorrect: false},
   phone: {inputMode: 'tel'},
