@@ -65,15 +65,17 @@ export function found<T>(
   return record;
 }
 
-const PASSING: ErrorCode[] = [
+const TRANSIENT_CODES: ErrorCode[] = [
   'connection_needed',
   'timed_out',
   'unexpected_reply',
   'server_fault',
   'too_many_requests',
+  'storage_failed',
+  'keystore_failed',
 ];
 
-/** The request was not judged, so the same one may work later. */
-export function isPassing(error: unknown): boolean {
-  return error instanceof AppError && PASSING.includes(error.code);
+/** True when retrying the same request may succeed. */
+export function isTransientError(error: unknown): boolean {
+  return error instanceof AppError && TRANSIENT_CODES.includes(error.code);
 }

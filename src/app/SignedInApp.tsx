@@ -2,9 +2,12 @@ import type {Profile} from '@pumpsetu/domain';
 import {useEffect, type ReactElement} from 'react';
 import {useCatalogAhead} from '../features/catalog';
 import {useNotifier} from '../features/inbox';
+import {ConnectionBanner, OutboxProvider} from '../features/sync';
 import {SignedInUser} from '../services/session';
-import {hideToast} from '../shared';
+import {hideToast, ScreenNotice} from '../shared';
 import {RoleNavigator} from './navigation/RoleNavigator';
+
+const NOTICE = <ConnectionBanner />;
 
 interface SignedInAppProps {
   profile: Profile;
@@ -18,7 +21,11 @@ export function SignedInApp({profile}: SignedInAppProps): ReactElement {
 
   return (
     <SignedInUser value={profile}>
-      <RoleNavigator />
+      <OutboxProvider>
+        <ScreenNotice value={NOTICE}>
+          <RoleNavigator />
+        </ScreenNotice>
+      </OutboxProvider>
     </SignedInUser>
   );
 }

@@ -1,7 +1,7 @@
 import {PackedCatalog} from '@pumpsetu/domain';
 import * as v from 'valibot';
 import {services} from '../../services/services';
-import {storedValue} from '../../services/storage/storage.service';
+import {createStoredValue} from '../../services/storage/storage.service';
 
 // At three bytes a letter, a chunk stays well under the 2 MB that Android can read back.
 const CHUNK_LENGTH = 250_000;
@@ -10,7 +10,7 @@ const CHUNK_PREFIX = 'catalog/chunk/';
 const Contents = v.object({version: v.string(), keys: v.array(v.string())});
 const FromJson = v.pipe(v.string(), v.parseJson(), PackedCatalog);
 
-const contents = storedValue('catalog/contents', Contents);
+const contents = createStoredValue('catalog/contents', Contents);
 
 export async function storedCatalogVersion(): Promise<string | undefined> {
   return (await contents.read())?.version;
@@ -19,7 +19,7 @@ export async function storedCatalogVersion(): Promise<string | undefined> {
 export async function readStoredCatalog(): Promise<PackedCatalog | undefined> {
   const keys = (await contents.read())?.keys ?? [];
   const chunks = await Promise.all(
-    keys.map(key => storedValue(key, v.string()).read()),
+    keys.map(key => createStoredValue(key, v.string()).read()),
   );
   const result = v.safeParse(FromJson, chunks.join(''));
   return result.success ? result.output : undefined;
@@ -32,7 +32,9 @@ export async function storeCatalog(packed: PackedCatalog): Promise<void> {
   const keys: string[] = [];
   for (let at = 0; at < json.length; at += CHUNK_LENGTH) {
     const key = `${CHUNK_PREFIX}${version}/${keys.length}`;
-    await storedValue(key, v.string()).write(json.slice(at, at + CHUNK_LENGTH));
+    await createStoredValue(key, v.string()).write(
+      json.slice(at, at + CHUNK_LENGTH),
+    );
     keys.push(key);
   }
   await contents.write({version, keys});

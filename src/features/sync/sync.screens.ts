@@ -1,4 +1,5 @@
 import type {NoParams, ScreenRoutes} from '../../shared';
+import {SyncScreen} from './screens/SyncScreen';
 
 declare global {
   interface ScreenParams {
@@ -6,4 +7,6 @@ declare global {
   }
 }
 
-export const syncScreens = {} satisfies ScreenRoutes;
+export const syncScreens = {
+  Sync: {path: 'sync', permission: 'signedIn', component: SyncScreen},
+} satisfies ScreenRoutes;

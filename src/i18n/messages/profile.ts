@@ -25,4 +25,14 @@ export const profile = {
     hi: 'फिर से साइन इन करने के लिए पासवर्ड और कनेक्शन लगेगा।',
     gu: 'ફરી સાઇન ઇન કરવા પાસવર્ડ અને કનેક્શન જોઈશે.',
   },
+  signOutUnsent_one: {
+    en: '{{count}} form has not been sent. It stays on this device until you sign in here again.',
+    hi: '{{count}} फ़ॉर्म अभी भेजा नहीं गया है। आपके यहाँ दोबारा साइन इन करने तक वह इसी डिवाइस पर रहेगा।',
+    gu: '{{count}} ફોર્મ હજી મોકલાયું નથી. તમે અહીં ફરી સાઇન ઇન કરો ત્યાં સુધી તે આ ડિવાઇસમાં જ રહેશે.',
+  },
+  signOutUnsent_other: {
+    en: '{{count}} forms have not been sent. They stay on this device until you sign in here again.',
+    hi: '{{count}} फ़ॉर्म अभी भेजे नहीं गए हैं। आपके यहाँ दोबारा साइन इन करने तक वे इसी डिवाइस पर रहेंगे।',
+    gu: '{{count}} ફોર્મ હજી મોકલાયાં નથી. તમે અહીં ફરી સાઇન ઇન કરો ત્યાં સુધી તે આ ડિવાઇસમાં જ રહેશે.',
+  },
 } as const satisfies Messages;

@@ -1,6 +1,6 @@
 import {
   AppError,
-  isPassing,
+  isTransientError,
   type Endpoint,
   type Endpoints,
   type ReplyOf,
@@ -21,17 +21,17 @@ async function callAsUser<E extends Endpoint>(
   endpoint: E,
   call: Call<E>,
 ): Promise<ReplyOf<E>> {
-  const {http} = useSession.getState();
-  if (!http) {
+  const {client} = useSession.getState();
+  if (!client) {
     throw new AppError('not_signed_in');
   }
-  const reply = exchange(http, endpoint, call);
+  const reply = exchange(client.http, endpoint, call);
   if (endpoint.method !== 'GET' && !endpoint.upload) {
     // A write outdates what is on screen, and so does the news that it was refused.
     reply
       .then(
         () => true,
-        error => !isPassing(error),
+        error => !isTransientError(error),
       )
       .then(answered =>
         answered ? queryClient.invalidateQueries() : undefined,

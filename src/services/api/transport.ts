@@ -40,6 +40,7 @@ interface AnyCall extends CallOptions {
 
 const Refusal = v.object({
   code: v.string(),
+  message: v.optional(v.string()),
   details: v.optional(v.record(v.string(), v.unknown())),
   fields: v.optional(v.record(v.string(), v.looseObject({code: v.string()}))),
 });
@@ -81,7 +82,9 @@ async function readRefusal({
       ? await new Response(data).json().catch(() => null)
       : data;
   if (!v.is(Refusal, body) || !isErrorCode(body.code)) {
-    return new AppError(status >= 500 ? 'server_fault' : 'unexpected_reply');
+    return status === 422 && v.is(Refusal, body)
+      ? new AppError('newer_rule', {message: body.message})
+      : new AppError(status >= 500 ? 'server_fault' : 'unexpected_reply');
   }
   const fields =
     body.fields &&

@@ -1,5 +1,5 @@
 import {
-  isPassing,
+  isTransientError,
   type Endpoint,
   type ReplyOf,
   type RequestOf,
@@ -8,20 +8,22 @@ import {useIsFocused} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {Loading} from '../../shared';
 import type {ApiCall} from './client';
+import {fetchAndCache, getCachedResponse} from './responseCache';
 import type {Call} from './transport';
 
-/** A cached copy stands in while the network fails, but not once the server refuses. */
+/** `data` stays visible after a transient error, but not after a permanent one. */
 export function toLoading<Data>(
   query: Pick<UseQueryResult, 'error' | 'dataUpdatedAt'> & {
     refetch(): Promise<unknown>;
   },
   data: Data | undefined,
+  updatedAt = query.dataUpdatedAt,
 ): Loading<Data> {
   const {error} = query;
   return {
-    data: error && !isPassing(error) ? undefined : data,
+    data: error && !isTransientError(error) ? undefined : data,
     error,
-    updatedAt: query.dataUpdatedAt,
+    updatedAt,
     reload: () => query.refetch(),
   };
 }
@@ -43,9 +45,16 @@ export function useRecord<E extends Endpoint>(
   const focused = useIsFocused();
   const query = useQuery({
     queryKey: [once ? 'once' : 'record', api.endpoint.path, request],
-    queryFn: () => api(request as Call<E>),
+    queryFn: () =>
+      once
+        ? api(request as Call<E>)
+        : fetchAndCache(api, request as RequestOf<E>),
     enabled: request !== null,
     ...(once ? {gcTime: 0, staleTime: 'static'} : {subscribed: focused}),
   });
-  return toLoading(query, query.data);
+  // The cache is used until the first response, and whenever a fetch fails.
+  const shouldUseCache = !once && (!query.dataUpdatedAt || query.error);
+  const cached =
+    request && shouldUseCache ? getCachedResponse(api, request) : undefined;
+  return toLoading(query, cached?.data ?? query.data, cached?.updatedAt);
 }

@@ -61,7 +61,24 @@ export interface Camera {
   openSettings?(): Promise<void>;
 }
 
+type TabTopic = 'session' | 'outbox';
+
+/** Coordinates browser tabs, which share one storage and one cookie. */
+export interface TabCoordinator {
+  /** Notifies the other tabs that the stored data of `topic` has changed. */
+  publish(topic: TabTopic): void;
+  /** Returns the unsubscribe function. */
+  subscribe(topic: TabTopic, listener: () => void): () => void;
+  /** Runs `task` while holding the cross-tab lock `lockName`. */
+  runExclusive<Result>(
+    lockName: string,
+    task: () => Promise<Result>,
+  ): Promise<Result>;
+}
+
 export interface Device {
+  /** Undefined on a phone, which runs a single instance of the app. */
+  tabs?: TabCoordinator;
   storage: AsyncStorage;
   keystore: Keystore;
   connectivity: Connectivity;

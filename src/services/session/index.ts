@@ -1,3 +1,4 @@
-export {adoptLanguage, changeProfileLanguage} from './language.service';
-export {keepProfile, restoreSession, signIn, signOut} from './session.service';
+export {setLanguage} from './language.service';
+export {changeProfileLanguage, updateSessionProfile} from './profile.service';
+export {signIn, signOut, startSessionSync} from './session.service';
 export {SignedInUser, useProfile, useSession} from './session.store';

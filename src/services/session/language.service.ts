@@ -1,22 +1,20 @@
 import {LANGUAGES, type Language} from '@pumpsetu/domain';
+import {noop} from 'lodash-es';
 import * as v from 'valibot';
 import {showLanguage} from '../../i18n';
-import {profileApi} from '../api/endpoints/profile.api';
-import {storedValue} from '../storage/storage.service';
+import {createStoredValue} from '../storage/storage.service';
 
-const savedLanguage = storedValue('session/language', v.picklist(LANGUAGES));
+const storedLanguage = createStoredValue(
+  'session/language',
+  v.picklist(LANGUAGES),
+);
 
 export async function restoreLanguage(): Promise<void> {
-  showLanguage((await savedLanguage.read()) ?? 'en');
+  showLanguage((await storedLanguage.read().catch(noop)) ?? 'en');
 }
 
-/** Shows a language at once, and keeps it for the next start. */
-export async function adoptLanguage(language: Language): Promise<void> {
+/** Switches the UI to `language` and persists it for the next launch. */
+export async function setLanguage(language: Language): Promise<void> {
   showLanguage(language);
-  await savedLanguage.write(language);
-}
-
-export async function changeProfileLanguage(language: Language): Promise<void> {
-  await adoptLanguage(language);
-  await profileApi.update({body: {language}});
+  await storedLanguage.write(language).catch(noop);
 }

@@ -1,89 +1,129 @@
 import {
   AppError,
-  Profile,
   type Credentials,
   type Language,
+  type Profile,
 } from '@pumpsetu/domain';
-import {authApi} from '../api/endpoints/auth.api';
+import {noop} from 'lodash-es';
+import {subscribeToSyncTriggers} from '../api/connection';
 import {queryClient} from '../api/queryClient';
 import {services} from '../services';
-import {storedValue} from '../storage/storage.service';
-import {adoptLanguage, restoreLanguage} from './language.service';
+import {clearCache, loadCache} from '../storage/userCache';
+import {restoreLanguage} from './language.service';
+import {
+  applyInitialLanguage,
+  storedProfile,
+  syncProfile,
+  updateSessionProfile,
+} from './profile.service';
 import {useSession} from './session.store';
 import {createSignedHttp} from './signedHttp';
+import {
+  isSignOutPending,
+  markSignOutPending,
+  refreshTokens,
+  requestTokens,
+  sendPendingSignOut,
+} from './tokens.service';
 
-const savedProfile = storedValue('session/profile', Profile);
+let sessionController = new AbortController();
 
-export async function keepProfile(profile: Profile): Promise<void> {
-  useSession.setState({profile});
-  await savedProfile.write(profile);
-}
-
-async function forgetSignIn(endedBy?: AppError): Promise<void> {
-  useSession.setState({profile: undefined, http: undefined, endedBy});
+/** Aborts the session's requests and clears its in-memory state. */
+function closeSession(endedBy?: AppError): void {
+  sessionController.abort();
+  useSession.setState({profile: undefined, client: undefined, endedBy});
   queryClient.clear();
-  await savedProfile.remove();
 }
 
-function beginSignIn(profile: Profile, accessToken?: string): void {
-  const {keystore} = services();
-  const isCurrent = (): boolean => useSession.getState().http === http;
+/** Closes the session and removes its stored profile and cache. */
+async function deleteSession(endedBy?: AppError): Promise<void> {
+  closeSession(endedBy);
+  await Promise.allSettled([storedProfile.remove(), clearCache()]);
+  services().tabs?.publish('session');
+}
+
+async function openSession(
+  profile: Profile,
+  accessToken?: string,
+): Promise<void> {
+  closeSession();
+  sessionController = new AbortController();
+  const {signal} = sessionController;
   const http = createSignedHttp(accessToken, {
-    isCurrent,
-    onRefused: forgetSignIn,
-    async refresh() {
-      const renewed = await authApi.refresh({
-        body: {refreshToken: await keystore.read()},
-      });
-      // Another tab of this browser may have signed in as someone else.
-      if (!isCurrent() || renewed.profile.id !== profile.id) {
+    signal,
+    onAuthenticationError: deleteSession,
+    async refreshAccessToken() {
+      const response = await refreshTokens(signal);
+      // In a browser, another tab's sign-in may have replaced the cookie.
+      if (response.profile.id !== profile.id) {
         throw new AppError('not_signed_in');
       }
-      if (renewed.refreshToken) {
-        await keystore.write(renewed.refreshToken);
-      }
-      await keepProfile(renewed.profile);
-      return renewed.accessToken;
+      await updateSessionProfile(response.profile);
+      return response.accessToken;
     },
   });
-  useSession.setState({profile, http, endedBy: undefined});
+  await loadCache(profile.id);
+  if (!signal.aborted) {
+    useSession.setState({profile, client: {http, signal}});
+  }
 }
 
-/** Opens the app as its last user, without waiting for the network. */
-export async function restoreSession(): Promise<void> {
-  try {
-    const [profile] = await Promise.all([
-      savedProfile.read(),
-      restoreLanguage(),
+/** Opens the stored session, if any, without a network request. */
+async function restoreSession(): Promise<void> {
+  // The profile decides, not the token: the iOS keychain outlives an uninstall.
+  const [profile, isSignedOut] = await Promise.all([
+    storedProfile.read().catch(noop),
+    isSignOutPending(),
+    restoreLanguage(),
+  ]);
+  if (!profile || isSignedOut) {
+    closeSession();
+    // Completes a sign-out that was interrupted by a restart.
+    await Promise.allSettled([
+      isSignedOut && storedProfile.remove(),
+      clearCache(),
     ]);
-    // The profile decides, not the token: an iPhone's keychain outlives an uninstall.
-    if (profile) {
-      beginSignIn(profile);
-    }
-  } finally {
-    useSession.setState({ready: true});
+  } else if (profile.id !== useSession.getState().profile?.id) {
+    await openSession(profile);
   }
+}
+
+/** Restores the session and syncs it with the server and other tabs. Returns the stop function. */
+export function startSessionSync(): () => void {
+  const restored = restoreSession().then(() =>
+    useSession.setState({ready: true}),
+  );
+  const unsubscribeTabs = services().tabs?.subscribe('session', restoreSession);
+  const unsubscribeTriggers = subscribeToSyncTriggers(async () => {
+    await restored;
+    await (useSession.getState().profile
+      ? syncProfile()
+      : sendPendingSignOut());
+  });
+  return () => {
+    unsubscribeTabs?.();
+    unsubscribeTriggers();
+    closeSession();
+    useSession.setState({ready: false});
+  };
 }
 
 export async function signIn(
   credentials: Credentials,
   language?: Language,
 ): Promise<void> {
-  const {keystore} = services();
-  const {accessToken, refreshToken, profile} = await authApi.signIn({
-    body: {...credentials, language, cookie: keystore.usesCookie},
-  });
-  if (refreshToken) {
-    await keystore.write(refreshToken);
-  }
-  await savedProfile.write(profile);
-  await adoptLanguage(profile.language);
-  beginSignIn(profile, accessToken);
+  const {accessToken, profile} = await requestTokens(credentials, language);
+  // With full storage the session still works until the app closes.
+  await storedProfile.write(profile).catch(noop);
+  await applyInitialLanguage(profile, language);
+  services().tabs?.publish('session');
+  await openSession(profile, accessToken);
+  syncProfile();
 }
 
+/** Takes effect locally at once; the server is told now or on reconnect. */
 export async function signOut(): Promise<void> {
-  const {keystore} = services();
-  await forgetSignIn();
-  await authApi.signOut({body: {refreshToken: await keystore.read()}});
-  await keystore.clear();
+  await markSignOutPending();
+  await deleteSession();
+  await sendPendingSignOut();
 }

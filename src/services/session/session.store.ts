@@ -3,12 +3,18 @@ import type {AxiosInstance} from 'axios';
 import {createContext, useContext} from 'react';
 import {create} from 'zustand';
 
+export interface SessionClient {
+  /** Sends requests with this session's token, never with a later session's. */
+  http: AxiosInstance;
+  /** Aborts when the session ends. */
+  signal: AbortSignal;
+}
+
 interface Session {
   /** False until the device's saved sign-in has been read. */
   ready: boolean;
   profile?: Profile;
-  /** Sends requests as this sign-in, and as no later one. */
-  http?: AxiosInstance;
+  client?: SessionClient;
   /** Why the server ended the last sign-in. */
   endedBy?: AppError;
 }

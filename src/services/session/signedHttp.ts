@@ -2,82 +2,85 @@ import {AppError} from '@pumpsetu/domain';
 import type {AxiosInstance, InternalAxiosRequestConfig} from 'axios';
 import {createHttp} from '../api/transport';
 
-interface SignInHooks {
-  isCurrent(): boolean;
-  /** Gets a new access token. */
-  refresh(): Promise<string>;
-  onRefused(error: AppError): Promise<void>;
+interface SignedHttpOptions {
+  /** Aborts when the session ends. */
+  signal: AbortSignal;
+  refreshAccessToken(): Promise<string>;
+  onAuthenticationError(error: AppError): Promise<void>;
 }
 
-type Attempt = InternalAxiosRequestConfig & {repeated?: boolean};
+type RequestConfig = InternalAxiosRequestConfig & {isRetry?: boolean};
 
-/** The HTTP client of one sign-in: it adds the token and, on a 401, refreshes once. */
+export function isAuthenticationError(error: unknown): boolean {
+  return (
+    error instanceof AppError &&
+    (error.status === 401 || error.code === 'account_disabled')
+  );
+}
+
+/** The HTTP client of one session: it adds the bearer token and, on a 401, refreshes once. */
 export function createSignedHttp(
-  firstToken: string | undefined,
-  {isCurrent, refresh, onRefused}: SignInHooks,
+  initialToken: string | undefined,
+  {signal, refreshAccessToken, onAuthenticationError}: SignedHttpOptions,
 ): AxiosInstance {
   const http = createHttp();
-  let bearer = firstToken && `Bearer ${firstToken}`;
-  let refreshing: Promise<void> | undefined;
+  let authorization = initialToken && `Bearer ${initialToken}`;
+  let pendingRefresh: Promise<void> | undefined;
 
-  // A late reply, or a request still waiting, must never reach the next user.
-  function ensureCurrent(): void {
-    if (!isCurrent()) {
+  // A late response, or a request that awaits a refresh, must never reach the next user.
+  function assertSessionActive(): void {
+    if (signal.aborted) {
       throw new AppError('not_signed_in');
     }
   }
 
-  async function fail(error: unknown): Promise<never> {
-    if (
-      isCurrent() &&
-      error instanceof AppError &&
-      (error.status === 401 || error.code === 'account_disabled')
-    ) {
-      await onRefused(error);
+  async function handleError(error: unknown): Promise<never> {
+    if (!signal.aborted && isAuthenticationError(error)) {
+      await onAuthenticationError(error as AppError);
     }
     throw error;
   }
 
-  function renewToken(): Promise<void> {
-    refreshing ??= refresh()
+  function refreshAuthorization(): Promise<void> {
+    pendingRefresh ??= refreshAccessToken()
       .then(token => {
-        bearer = `Bearer ${token}`;
-      }, fail)
-      .finally(() => (refreshing = undefined));
-    return refreshing;
+        authorization = `Bearer ${token}`;
+      }, handleError)
+      .finally(() => (pendingRefresh = undefined));
+    return pendingRefresh;
   }
 
   http.interceptors.request.use(async config => {
-    ensureCurrent();
-    if (!bearer) {
-      await renewToken();
-      ensureCurrent();
+    assertSessionActive();
+    if (!authorization) {
+      await refreshAuthorization();
+      assertSessionActive();
     }
-    config.headers.Authorization = bearer;
+    config.headers.Authorization = authorization;
     return config;
   });
 
   http.interceptors.response.use(async response => {
-    ensureCurrent();
-    const attempt: Attempt = response.config;
+    assertSessionActive();
+    const config: RequestConfig = response.config;
     if (response.status === 403 && response.data?.code === 'account_disabled') {
-      return fail(new AppError('account_disabled'));
+      return handleError(new AppError('account_disabled'));
     }
-    // Only our own server's word counts: a proxy or portal may answer 401 too.
+    // A 401 that is not JSON comes from a proxy or a captive portal.
     if (
       response.status !== 401 ||
       !String(response.headers['content-type']).includes('json')
     ) {
       return response;
     }
-    if (attempt.repeated) {
-      return fail(new AppError('not_signed_in'));
+    if (config.isRetry) {
+      return handleError(new AppError('not_signed_in'));
     }
-    if (attempt.headers.Authorization === bearer) {
-      bearer = undefined;
+    if (config.headers.Authorization === authorization) {
+      authorization = undefined;
     }
-    const repeat: Attempt = {...attempt, repeated: true};
-    return http.request(repeat);
+    const retryConfig: RequestConfig = {...config, isRetry: true};
+    return http.request(retryConfig);
   });
 
   return http;

@@ -1,28 +1,61 @@
+import {AppError} from '@pumpsetu/domain';
 import * as v from 'valibot';
 import {services} from '../services';
 
 export interface StoredValue<Value> {
-  /** Undefined when nothing of this shape is stored. */
+  /** Resolves to undefined when the key is absent or its value fails the schema. */
   read(): Promise<Value | undefined>;
   write(value: Value): Promise<void>;
   remove(): Promise<void>;
 }
 
-/** One JSON value on the device. Android cannot read back one over about 2 MB. */
-export function storedValue<Value>(
+export function throwStorageError(): never {
+  throw new AppError('storage_failed');
+}
+
+/** Returns undefined unless `json` is valid JSON that matches `schema`. */
+export function parseStoredJson<Value>(
+  json: string | null | undefined,
+  schema: v.GenericSchema<unknown, Value>,
+): Value | undefined {
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), json);
+  return result.success ? result.output : undefined;
+}
+
+/** One persisted JSON value. Android cannot read back a value over about 2 MB. */
+export function createStoredValue<Value>(
   key: string,
   schema: v.GenericSchema<unknown, Value>,
 ): StoredValue<Value> {
-  const fromJson = v.pipe(v.string(), v.parseJson(), schema);
   return {
-    async read() {
-      const result = v.safeParse(
-        fromJson,
-        await services().storage.getItem(key),
-      );
-      return result.success ? result.output : undefined;
-    },
-    write: value => services().storage.setItem(key, JSON.stringify(value)),
-    remove: () => services().storage.removeItem(key),
+    read: () =>
+      services()
+        .storage.getItem(key)
+        .then(json => parseStoredJson(json, schema), throwStorageError),
+    write: value =>
+      services()
+        .storage.setItem(key, JSON.stringify(value))
+        .catch(throwStorageError),
+    remove: () => services().storage.removeItem(key).catch(throwStorageError),
   };
+}
+
+async function listKeys(prefix: string): Promise<string[]> {
+  const keys = await services().storage.getAllKeys();
+  return keys.filter(key => key.startsWith(prefix));
+}
+
+/** Reads the raw value of every key that starts with `prefix`. */
+export function readByPrefix(
+  prefix: string,
+): Promise<Record<string, string | null>> {
+  return listKeys(prefix)
+    .then(keys => services().storage.getMany(keys))
+    .catch(throwStorageError);
+}
+
+export function removeByPrefix(prefix: string): Promise<void> {
+  return listKeys(prefix)
+    .then(keys => services().storage.removeMany(keys))
+    .catch(throwStorageError);
 }

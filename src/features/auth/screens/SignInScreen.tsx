@@ -1,7 +1,7 @@
 import {Credentials, type Language} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
 import {useWording} from '../../../i18n';
-import {adoptLanguage, signIn, useSession} from '../../../services/session';
+import {setLanguage, signIn, useSession} from '../../../services/session';
 import {
   AppText,
   ErrorCallout,
@@ -23,7 +23,7 @@ export function SignInScreen(): ReactElement {
 
   function pick(language: Language): void {
     setPicked(language);
-    adoptLanguage(language);
+    setLanguage(language);
   }
 
   return (

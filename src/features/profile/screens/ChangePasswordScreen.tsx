@@ -2,7 +2,7 @@ import {PasswordChange} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {profileApi} from '../../../services/api/endpoints/profile.api';
-import {keepProfile, useProfile} from '../../../services/session';
+import {updateSessionProfile, useProfile} from '../../../services/session';
 import {
   FormScreen,
   showToast,
@@ -19,7 +19,7 @@ export function ChangePasswordScreen(): ReactElement {
     defaults: {currentPassword: '', newPassword: ''},
     async onSubmit(body) {
       await profileApi.changePassword({body});
-      await keepProfile({...profile, passwordIssued: false});
+      await updateSessionProfile({...profile, passwordIssued: false});
       showToast(t('profile.passwordChanged'));
       go.back();
     },

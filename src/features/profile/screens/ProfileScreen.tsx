@@ -17,17 +17,21 @@ import {
   useAction,
 } from '../../../shared';
 import {LanguageSwitch} from '../../auth';
+import {formatQueueSummary, usePendingItems} from '../../sync';
 
 export function ProfileScreen(): ReactElement {
   const {t} = useWording();
   const profile = useProfile();
-  const changeLanguage = useAction(changeProfileLanguage);
+  const queuedItems = usePendingItems();
   const leave = useAction(async () => {
     if (
       await askFirst({
         icon: 'log-out-outline',
         title: t('profile.signOutTitle'),
-        message: t('profile.signOutMessage'),
+        message:
+          queuedItems.length > 0
+            ? t('profile.signOutUnsent', {count: queuedItems.length})
+            : t('profile.signOutMessage'),
         yes: t('profile.signOut'),
       })
     ) {
@@ -52,7 +56,8 @@ export function ProfileScreen(): ReactElement {
         <Fact label={t('common.address')} value={profile.address} />
       </SummaryCard>
       <SectionTitle title={t('profile.language')} />
-      <LanguageSwitch onChange={changeLanguage.run} />
+      <LanguageSwitch onChange={changeProfileLanguage} />
+      <MenuRow to="Sync" subtitle={formatQueueSummary(queuedItems, t)} />
       <MenuRow to="ChangePassword" />
       <MenuRow to="Help" />
       <Button

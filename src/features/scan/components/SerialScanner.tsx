@@ -1,4 +1,9 @@
-import {AppError, fieldError, isPassing, ScannedSerial} from '@pumpsetu/domain';
+import {
+  AppError,
+  fieldError,
+  isTransientError,
+  ScannedSerial,
+} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import * as v from 'valibot';
 import {useWording} from '../../../i18n';
@@ -34,7 +39,7 @@ export function SerialScanner({
       try {
         await onSerial(serial);
       } catch (error) {
-        throw error instanceof AppError && !isPassing(error)
+        throw error instanceof AppError && !isTransientError(error)
           ? fieldError('serial', error.code, error.details)
           : error;
       }

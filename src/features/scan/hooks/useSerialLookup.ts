@@ -1,4 +1,4 @@
-import {isPassing} from '@pumpsetu/domain';
+import {isTransientError} from '@pumpsetu/domain';
 import {useNavigation} from '@react-navigation/native';
 import {onlineManager} from '@tanstack/react-query';
 import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
@@ -11,7 +11,7 @@ async function verifySerial(serial: string): Promise<void> {
   try {
     await pumpsApi.get({params: {serial}, timeoutMs: LOOKUP_TIMEOUT_MS});
   } catch (error) {
-    if (!isPassing(error)) {
+    if (!isTransientError(error)) {
       throw error;
     }
   }

@@ -6,6 +6,7 @@ import {browserConnectivity} from './browserConnectivity';
 import {browserFiles} from './browserFiles';
 import {browserPhotos} from './browserPhotos';
 import {BrowserViewfinder} from './BrowserViewfinder';
+import {createTabCoordinator} from './browserTabs';
 
 // The page never sees the token, so there is nothing to read, write or clear.
 const cookieKeystore: Keystore = {
@@ -21,6 +22,7 @@ export function browserServices(): Services {
     transport: axios.getAdapter('xhr'),
     storage: createAsyncStorage('pumpsetu'),
     keystore: cookieKeystore,
+    tabs: createTabCoordinator(),
     connectivity: browserConnectivity,
     photos: browserPhotos,
     files: browserFiles,

@@ -1,4 +1,4 @@
-import {isPassing} from '@pumpsetu/domain';
+import {isTransientError} from '@pumpsetu/domain';
 import {
   createContext,
   useContext,
@@ -71,7 +71,7 @@ export function DecisionBar({
       await handler?.(remark.trim());
     } catch (error) {
       // A permanent error may unmount this pane, so useAction shows it as a toast.
-      if (!isPassing(error)) {
+      if (!isTransientError(error)) {
         throw error;
       }
       setTransientError(error);

@@ -1,4 +1,4 @@
-import {isPassing} from '@pumpsetu/domain';
+import {isTransientError} from '@pumpsetu/domain';
 import type {ReactElement, ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {Screen, type ScreenProps} from '../layout/Screen';
@@ -22,7 +22,7 @@ export function SubmitButton<Input extends FieldValues>({
     <>
       <ErrorCallout
         error={form.failure}
-        onRetry={isPassing(form.failure) ? form.submit : undefined}
+        onRetry={isTransientError(form.failure) ? form.submit : undefined}
       />
       <Button label={submitLabel} busy={form.busy} onPress={form.submit} />
     </>
