@@ -377,6 +377,7 @@ CREATE TABLE "spare_orders" (
 	"ss_id" uuid NOT NULL,
 	"complaint_id" uuid,
 	"lines" jsonb NOT NULL,
+	"search_text" text DEFAULT '' NOT NULL,
 	"status" text NOT NULL,
 	"timeline" jsonb NOT NULL,
 	"note" text,
@@ -481,6 +482,7 @@ ALTER TABLE "sales" ADD CONSTRAINT "sales_serial_serials_serial_fk" FOREIGN KEY 
 ALTER TABLE "sales" ADD CONSTRAINT "sales_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sales" ADD CONSTRAINT "sales_mechanic_id_users_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spare_orders" ADD CONSTRAINT "spare_orders_ss_id_users_id_fk" FOREIGN KEY ("ss_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spare_orders" ADD CONSTRAINT "spare_orders_complaint_id_complaints_id_fk" FOREIGN KEY ("complaint_id") REFERENCES "public"."complaints"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_dealer_id_users_id_fk" FOREIGN KEY ("dealer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "warranties" ADD CONSTRAINT "warranties_serial_serials_serial_fk" FOREIGN KEY ("serial") REFERENCES "public"."serials"("serial") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -558,6 +560,7 @@ CREATE INDEX "spare_orders_by_station" ON "spare_orders" USING btree ("ss_id","n
 CREATE INDEX "spare_orders_by_status" ON "spare_orders" USING btree ("status","number");--> statement-breakpoint
 CREATE INDEX "spare_orders_by_complaint" ON "spare_orders" USING btree ("complaint_id");--> statement-breakpoint
 CREATE INDEX "spare_orders_waiting" ON "spare_orders" USING btree ("number") WHERE spare_orders.status in ('submitted', 'approved');--> statement-breakpoint
+CREATE INDEX "spare_orders_search" ON "spare_orders" USING gin ("search_text" gin_trgm_ops,"docket_no" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "users_one_per_login" ON "users" USING btree ("login_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_one_customer_per_mobile" ON "users" USING btree ("mobile") WHERE role = 'customer';--> statement-breakpoint
 CREATE INDEX "users_by_mobile" ON "users" USING btree ("mobile");--> statement-breakpoint

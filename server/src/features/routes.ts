@@ -25,7 +25,7 @@ import {reportsRoutes} from './reports/reports.routes';
 import {rewardsRoutes} from './rewards/rewards.routes';
 import {salesRoutes} from './sales/sales.routes';
 import {settingsRoutes} from './settings/settings.routes';
-import {sparesRoutes} from './spares/spares.routes';
+import {registerSparesRoutes} from './spares/spares.routes';
 import {statementsRoutes} from './statements/statements.routes';
 import {stockRoutes} from './stock/stock.routes';
 import {usersRoutes} from './users/users.routes';
@@ -58,7 +58,7 @@ export const FEATURE_ROUTES: ((app: FastifyInstance) => void)[] = [
   rewardsRoutes,
   salesRoutes,
   settingsRoutes,
-  sparesRoutes,
+  registerSparesRoutes,
   statementsRoutes,
   stockRoutes,
   usersRoutes,

@@ -6,6 +6,7 @@ import {
 import {sql} from 'drizzle-orm';
 import {index, integer, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {id, instant} from '../../db/columns';
+import {complaints} from '../complaints/complaints.tables';
 import {users} from '../users/users.tables';
 
 /** The orders that head office has yet to decide or dispatch. */
@@ -21,8 +22,10 @@ export const spareOrders = pgTable(
     ssId: uuid()
       .notNull()
       .references(() => users.id),
-    complaintId: uuid(),
+    complaintId: uuid().references(() => complaints.id),
     lines: jsonb().$type<SpareOrderLine[]>().notNull(),
+    /** The complaint number and each line's code and name, denormalized for `spare_orders_search`. */
+    searchText: text().notNull().default(''),
     status: text({enum: SPARE_ORDER_STATUSES}).notNull(),
     timeline: jsonb().$type<(SpareOrderStep & {byId: string})[]>().notNull(),
     note: text(),
@@ -36,5 +39,10 @@ export const spareOrders = pgTable(
     index('spare_orders_by_status').on(table.status, table.number),
     index('spare_orders_by_complaint').on(table.complaintId),
     index('spare_orders_waiting').on(table.number).where(spareOrderIsWaiting),
+    index('spare_orders_search').using(
+      'gin',
+      table.searchText.op('gin_trgm_ops'),
+      table.docketNo.op('gin_trgm_ops'),
+    ),
   ],
 );
