@@ -7,6 +7,7 @@ export * from './errors/AppError';
 export * from './errors/codes';
 export * from './http/endpoint';
 export * from './http/paging';
+export * from './input/assertNotFuture';
 export * from './input/problems';
 export * from './values/dates';
 export * from './values/dateText';

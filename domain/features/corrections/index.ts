@@ -1,1 +1,2 @@
-export {};
+export * from './corrections.contract';
+export * from './corrections.rules';

@@ -47,3 +47,8 @@ export function backInStock({dealerId, leftFrom}: StockTrail): StockTrail {
   const status = leftFrom === 'dispatched' ? 'in_stock' : 'with_dealer';
   return {status, dealerId, leftFrom: null};
 }
+
+/** Returns the `leftFrom` value to store when `pump` is sold or registered. */
+export function getStockOrigin(pump: StockTrail): Whereabouts | null {
+  return isUnsold(pump) ? whereaboutsOf(pump) : pump.leftFrom;
+}

@@ -12,11 +12,13 @@ import {
   gte,
   ilike,
   lt,
+  lte,
   or,
   sql,
   type Column,
   type GetColumnData,
   type SQL,
+  type SQLWrapper,
 } from 'drizzle-orm';
 import pg from 'pg';
 
@@ -81,6 +83,22 @@ export function duringDays(
     from ? gte(column, startOfDay(from)) : undefined,
     to ? lt(column, startOfDay(addDays(to, 1))) : undefined,
   );
+}
+
+/** Matches a date `column` from `from` to `to`, inclusive. Either bound may be omitted. */
+export function matchDayRange(
+  column: Column,
+  {from, to}: {from?: Day; to?: Day},
+): SQL | undefined {
+  return and(
+    from ? gte(column, from) : undefined,
+    to ? lte(column, to) : undefined,
+  );
+}
+
+/** Like `inArray`, but `subquery` runs first, so an OR around it can use the index on `column`. */
+export function matchAny(column: Column, subquery: SQLWrapper): SQL {
+  return sql`${column} = any(array${subquery})`;
 }
 
 /** An instant's month in India, as YYYY-MM. */

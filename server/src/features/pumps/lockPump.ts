@@ -1,5 +1,5 @@
 import {fieldError} from '@pumpsetu/domain';
-import {eq, getTableColumns, sql} from 'drizzle-orm';
+import {eq, getTableColumns, inArray, sql} from 'drizzle-orm';
 import type {Db} from '../../db/database';
 import {prepared} from '../../db/prepared';
 import {models} from '../catalog/catalog.tables';
@@ -25,4 +25,31 @@ export async function lockPump(db: Db, serial: string): Promise<LockedPump> {
     throw fieldError('serial', 'serial_not_recognised');
   }
   return pump;
+}
+
+/**
+ * Locks `serialNumbers` in sorted order, which prevents deadlocks between
+ * batches. An unknown serial is reported on `fieldName`.
+ */
+export async function lockPumps(
+  db: Db,
+  serialNumbers: string[],
+  fieldName: string,
+): Promise<(typeof serials.$inferSelect)[]> {
+  const pumps = await db
+    .select()
+    .from(serials)
+    .where(inArray(serials.serial, serialNumbers))
+    .orderBy(serials.serial)
+    .for('no key update');
+  const lockedSerials = new Set(pumps.map(pump => pump.serial));
+  const unknownSerial = serialNumbers.find(
+    serial => !lockedSerials.has(serial),
+  );
+  if (unknownSerial) {
+    throw fieldError(fieldName, 'listed_serial_not_recognised', {
+      serial: unknownSerial,
+    });
+  }
+  return pumps;
 }

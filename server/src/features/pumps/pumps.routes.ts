@@ -1,1 +1,13 @@
-export function pumpsRoutes(): void {}
+import {pumpEndpoints} from '@pumpsetu/domain';
+import type {FastifyInstance} from 'fastify';
+import {route} from '../../http/route';
+import {getPump, listPumps} from './pumps.service';
+
+export function pumpsRoutes(app: FastifyInstance): void {
+  route(app, pumpEndpoints.list, (context, {query}) =>
+    listPumps(context, query),
+  );
+  route(app, pumpEndpoints.get, (context, {params}) =>
+    getPump(context, params.serial),
+  );
+}

@@ -1,18 +1,22 @@
-import type {PumpEventKind} from '@pumpsetu/domain';
 import type {Context} from '../../http/context';
 import {pumpEvents} from './pumps.tables';
 
-interface NewPumpEvent {
-  serial: string;
-  kind: PumpEventKind;
-  recordId?: string;
-  reason?: string;
-  details?: Record<string, string>;
+type NewPumpEvent = Omit<typeof pumpEvents.$inferInsert, 'actorId' | 'at'>;
+
+export async function recordPumpEvents(
+  {db, user, now}: Context,
+  events: NewPumpEvent[],
+): Promise<void> {
+  if (events.length > 0) {
+    await db
+      .insert(pumpEvents)
+      .values(events.map(event => ({...event, actorId: user.id, at: now})));
+  }
 }
 
-export async function recordPumpEvent(
-  {db, user, now}: Context,
+export function recordPumpEvent(
+  context: Context,
   event: NewPumpEvent,
 ): Promise<void> {
-  await db.insert(pumpEvents).values({...event, actorId: user.id, at: now});
+  return recordPumpEvents(context, [event]);
 }

@@ -15,3 +15,8 @@ export async function liveWarrantyOf(
     .where(and(eq(warranties.serial, serial), isNull(warranties.voidedAt)));
   return warranty;
 }
+
+/** Returns the id that points and flags reference, which survives transfers and replacements. */
+export function getOriginId(warranty: WarrantyRow): string {
+  return warranty.originId ?? warranty.id;
+}

@@ -1,0 +1,74 @@
+import {
+  coverStatus,
+  maskHolder,
+  maySeeDetails,
+  stockKeeperOf,
+  whereaboutsOf,
+  type Holder,
+  type Pump,
+} from '@pumpsetu/domain';
+import type {Context} from '../../http/context';
+import type {PumpRow} from './pumps.queries';
+
+export function getHolder({owner, sale}: PumpRow): Holder | null {
+  return (
+    owner ?? (sale && {name: sale.customerName, mobile: sale.customerMobile})
+  );
+}
+
+/**
+ * Nulls or masks the fields of `row` that the user may not read. Access to the
+ * buyer and to the owner is checked separately. `assignedMobiles` lists the
+ * people whose complaints are assigned to the user.
+ */
+export function redactPump(
+  {user, today}: Context,
+  row: PumpRow,
+  assignedMobiles: string[] = [],
+): Pump {
+  const {sale, warranty, owner, amc, dealerId} = row;
+  const holder = getHolder(row);
+  const canSeePerson = (mobile: string, enteredBy: string): boolean =>
+    maySeeDetails(user, {
+      mobile,
+      enteredBy,
+      sellingDealerId: dealerId,
+      viewerAssigned: assignedMobiles.includes(mobile),
+    });
+
+  const buyerShown =
+    sale !== null && canSeePerson(sale.customerMobile, sale.sellerId);
+  const holderShown =
+    warranty && owner
+      ? canSeePerson(owner.mobile, warranty.registeredBy)
+      : buyerShown;
+  const saleShown = sale ? buyerShown : holderShown;
+  const dealerShown =
+    user.role === 'ho' || holderShown || dealerId === stockKeeperOf(user);
+
+  return {
+    serial: row.serial,
+    status: row.status,
+    whereabouts: whereaboutsOf(row),
+    mfgDate: row.mfgDate,
+    modelId: row.model.id,
+    model: row.model,
+    replacedBy: row.replacedBy,
+    replacementFor: row.replacementFor,
+    dealerId: dealerShown ? dealerId : null,
+    dealerName: dealerShown ? row.dealerName : null,
+    soldBy: saleShown ? row.soldBy : null,
+    saleDate: saleShown ? row.saleDate : null,
+    sale: saleShown ? sale : null,
+    customerId: holderShown ? row.customerId : null,
+    holder: holder && !holderShown ? maskHolder(holder) : holder,
+    holderShown,
+    warranty: warranty && {
+      ...warranty,
+      status: coverStatus(warranty, today),
+      location: holderShown ? warranty.location : null,
+      billPhotoUrl: holderShown ? warranty.billPhotoUrl : null,
+    },
+    amc: amc && {...amc, status: coverStatus(amc, today)},
+  };
+}

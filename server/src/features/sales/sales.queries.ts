@@ -1,0 +1,121 @@
+import {
+  maskMobile,
+  maySeeDetails,
+  type ListedSale,
+  type Page,
+  type SaleQuery,
+} from '@pumpsetu/domain';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  ilike,
+  isNull,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import {alias} from 'drizzle-orm/pg-core';
+import type {Db} from '../../db/database';
+import {
+  matchDayRange,
+  containing,
+  eqIfGiven,
+  matchAny,
+  onlyRow,
+  readPage,
+  type Pageable,
+} from '../../db/queries';
+import type {Context} from '../../http/context';
+import {models} from '../catalog/catalog.tables';
+import {serials} from '../pumps/pumps.tables';
+import {matchPerson, matchSerial} from '../pumps/pumpSearch';
+import {users} from '../users/users.tables';
+import {sales} from './sales.tables';
+
+type SelectedSale = ListedSale & {sellingDealerId: string | null};
+
+const sellers = alias(users, 'sellers');
+const mechanics = alias(users, 'mechanics');
+
+function selectSales(
+  db: Db,
+  where: SQL | undefined,
+): Pageable<SelectedSale> & PromiseLike<SelectedSale[]> {
+  return db
+    .select({
+      ...getTableColumns(sales),
+      modelName: models.name,
+      sellerName: sellers.name,
+      mechanicName: mechanics.name,
+      sellingDealerId: serials.dealerId,
+      registered: sql<boolean>`${sales.reversedAt} is null
+        and (${serials.status} = 'registered' or ${serials.replacedBy} is not null)`,
+    })
+    .from(sales)
+    .innerJoin(serials, eq(serials.serial, sales.serial))
+    .innerJoin(models, eq(models.id, serials.modelId))
+    .innerJoin(sellers, eq(sellers.id, sales.sellerId))
+    .leftJoin(mechanics, eq(mechanics.id, sales.mechanicId))
+    .where(where)
+    .orderBy(desc(sales.saleDate), desc(sales.createdAt), desc(sales.id));
+}
+
+/** A dealer also reads mechanics' sales from their stock. A mechanic reads the sales that name them. */
+function buildAccessFilter({db, user}: Context): SQL | undefined {
+  if (user.role === 'ho') {
+    return undefined;
+  }
+  if (user.role === 'mechanic') {
+    return eq(sales.mechanicId, user.id);
+  }
+  const soldByOthers = db
+    .select({serial: serials.serial})
+    .from(serials)
+    .where(and(eq(serials.dealerId, user.id), ne(serials.soldBy, user.id)));
+  return or(
+    eq(sales.sellerId, user.id),
+    and(isNull(sales.reversedAt), matchAny(sales.serial, soldByOthers)),
+  );
+}
+
+function buildSearchFilter(search: string): SQL | undefined {
+  return or(
+    matchSerial(search, sales.serial),
+    matchPerson(search, sales.customerName, sales.customerMobile),
+    ilike(sales.invoiceNo, containing(search)),
+  );
+}
+
+export async function listSales(
+  context: Context,
+  query: SaleQuery,
+): Promise<Page<ListedSale>> {
+  const where = and(
+    buildAccessFilter(context),
+    query.q ? buildSearchFilter(query.q) : undefined,
+    matchDayRange(sales.saleDate, query),
+    eqIfGiven(sales.sellerId, query.sellerId),
+    eqIfGiven(serials.modelId, query.modelId),
+    eqIfGiven(sellers.branchId, query.branchId),
+  );
+  const page = await readPage(selectSales(context.db, where), query);
+  const items = page.items.map(sale =>
+    maySeeDetails(context.user, {
+      mobile: sale.customerMobile,
+      enteredBy: sale.sellerId,
+      sellingDealerId: sale.sellingDealerId,
+      viewerAssigned: false,
+    })
+      ? sale
+      : {...sale, customerMobile: maskMobile(sale.customerMobile)},
+  );
+  return {...page, items};
+}
+
+/** Returns the unredacted sale, for head office only. */
+export function getSale(db: Db, id: string): Promise<ListedSale> {
+  return onlyRow(selectSales(db, eq(sales.id, id)));
+}
