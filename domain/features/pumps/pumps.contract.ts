@@ -84,7 +84,7 @@ export const PumpHistoryEntry = v.object({
   kind: v.picklist([...PUMP_EVENTS, 'complaint']),
   at: v.string(),
   actorName: v.nullable(v.string()),
-  /** The dealer, plan or other serial that the step names. */
+  /** The dealer, AMC plan, station or other serial that the entry refers to. */
   subject: v.nullable(v.string()),
   reason: v.nullable(v.string()),
   changes: v.array(

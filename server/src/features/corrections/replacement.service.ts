@@ -2,6 +2,7 @@ import {
   AppError,
   fieldError,
   isUnsold,
+  photoIdOf,
   whereaboutsOf,
   type Pump,
   type PumpReplacement,
@@ -9,12 +10,13 @@ import {
 import {eq} from 'drizzle-orm';
 import type {Context} from '../../http/context';
 import {amcContracts} from '../amc/amc.tables';
+import {photoAttachments} from '../media/media.tables';
 import {coverOn} from '../pumps/cover';
 import {lockPump, lockPumps} from '../pumps/lockPump';
 import {getPump} from '../pumps/pumps.service';
 import {recordPumpEvent} from '../pumps/recordPumpEvent';
 import {updatePump} from '../pumps/updatePump';
-import {liveWarrantyOf} from '../warranty/liveWarranty';
+import {liveWarrantyOf, type WarrantyRow} from '../warranty/liveWarranty';
 import {notifyCorrection} from './recordCorrection';
 import {reissueWarranty} from './warrantyCorrections.service';
 
@@ -25,6 +27,24 @@ async function findActiveContractId(
 ): Promise<string | undefined> {
   const {amc} = await coverOn(db, serial, today);
   return amc && amc.endDate >= today ? amc.id : undefined;
+}
+
+/** Reissues `warranty` and its bill photo for `newSerial`, and returns the new warranty id. */
+async function moveWarranty(
+  context: Context,
+  warranty: WarrantyRow,
+  newSerial: string,
+): Promise<string> {
+  const recordId = await reissueWarranty(context, warranty, {
+    serial: newSerial,
+  });
+  const photoId = warranty.billPhotoUrl && photoIdOf(warranty.billPhotoUrl);
+  if (photoId) {
+    await context.db
+      .insert(photoAttachments)
+      .values({photoId, kind: 'warranty', recordId});
+  }
+  return recordId;
 }
 
 /** Moves the owner, selling dealer and remaining cover from `serial` to `newSerial`. Awards no points. */
@@ -47,7 +67,7 @@ export async function replacePump(
   }
 
   const warrantyId =
-    warranty && (await reissueWarranty(context, warranty, {serial: newSerial}));
+    warranty && (await moveWarranty(context, warranty, newSerial));
   if (contractId) {
     await db
       .update(amcContracts)

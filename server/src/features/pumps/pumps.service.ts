@@ -6,13 +6,15 @@ import type {Actor, Context} from '../../http/context';
 import {sales} from '../sales/sales.tables';
 import {buildStockFilter} from '../stock/stock.queries';
 import {users} from '../users/users.tables';
+import {listAssignedMobiles} from './listAssignedMobiles';
 import {getPumpRow, selectPumps} from './pumps.queries';
 import {serials} from './pumps.tables';
 import {matchPerson, matchSerial} from './pumpSearch';
 import {redactPump} from './redactPump';
 
 export async function getPump(context: Context, serial: string): Promise<Pump> {
-  return redactPump(context, await getPumpRow(context.db, serial));
+  const row = await getPumpRow(context.db, serial);
+  return redactPump(context, row, await listAssignedMobiles(context, serial));
 }
 
 function buildAccessFilter(user: Actor): SQL | undefined {

@@ -1,30 +1,36 @@
 import {maySeeDetails} from '@pumpsetu/domain';
 import {and, eq, isNull} from 'drizzle-orm';
 import type {Context} from '../../http/context';
+import {listAssignedMobiles} from '../pumps/listAssignedMobiles';
 import {serials} from '../pumps/pumps.tables';
 import {users} from '../users/users.tables';
 import {warranties} from './warranty.tables';
 
-export async function maySeeBill(
-  {db, user}: Context,
+export async function canSeeBill(
+  context: Context,
   warrantyId: string,
 ): Promise<boolean> {
-  const [circle] = await db
+  const [warranty] = await context.db
     .select({
+      serial: warranties.serial,
       mobile: users.mobile,
       enteredBy: warranties.registeredBy,
       sellingDealerId: serials.dealerId,
     })
     .from(warranties)
     .innerJoin(users, eq(users.id, warranties.customerId))
-    // A freed serial may go to another dealer, who never sold to this owner.
+    // After a void, `serials.dealerId` may be a dealer who never sold to this owner.
     .leftJoin(
       serials,
       and(eq(serials.serial, warranties.serial), isNull(warranties.voidedAt)),
     )
     .where(eq(warranties.id, warrantyId));
-  return (
-    circle !== undefined &&
-    maySeeDetails(user, {...circle, viewerAssigned: false})
-  );
+  if (!warranty) {
+    return false;
+  }
+  const assignedMobiles = await listAssignedMobiles(context, warranty.serial);
+  return maySeeDetails(context.user, {
+    ...warranty,
+    viewerAssigned: assignedMobiles.includes(warranty.mobile),
+  });
 }
