@@ -11,9 +11,3 @@ export const AUDIT_SUBJECTS = [
   'import',
 ] as const;
 export type AuditSubject = (typeof AUDIT_SUBJECTS)[number];
-
-export interface FieldChange {
-  field: string;
-  from: string | null;
-  to: string | null;
-}

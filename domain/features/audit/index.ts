@@ -1,1 +1,2 @@
+export * from './audit.contract';
 export * from './audit.terms';

@@ -18,5 +18,6 @@ export const auditEntries = pgTable(
   },
   table => [
     index('audit_entries_by_subject').on(table.subject, table.position),
+    index('audit_entries_search').using('gin', table.label.op('gin_trgm_ops')),
   ],
 );

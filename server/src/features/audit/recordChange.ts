@@ -2,6 +2,8 @@ import type {AuditSubject} from '@pumpsetu/domain';
 import type {Context} from '../../http/context';
 import {auditEntries} from './audit.tables';
 
+export type AuditContext = Pick<Context, 'db' | 'now'> & {user: {id: string}};
+
 interface Change {
   subject: AuditSubject;
   /** The record's name, as head office knows it. */
@@ -20,7 +22,7 @@ function asText(value: unknown): string | null {
 
 /** Logs who changed which fields. Give it no secrets. */
 export async function recordChange(
-  {db, user, now}: Context,
+  {db, user, now}: AuditContext,
   {subject, label, before, after}: Change,
 ): Promise<void> {
   const changes = Object.entries(after)
