@@ -5,6 +5,7 @@ import {environment, readConfig, ServerConfig} from '../../server/src/config';
 import {openDatabase} from '../../server/src/db/database';
 import {holdsTestLogins} from '../../server/src/features/settings/settings.service';
 import {users} from '../../server/src/features/users/users.tables';
+import {startListening} from '../../server/src/http/lifecycle';
 import {runCommand} from '../../server/src/setupError';
 import {
   createDatabaseIfMissing,
@@ -12,6 +13,7 @@ import {
   localDatabaseUrl,
   withDatabaseName,
 } from './localDatabase';
+import {consoleCodeSender} from './consoleCodeSender';
 import {addTestLogins, TEST_LOGINS, TEST_PASSWORD} from './testLogins';
 import {watchWebApp} from './watchWebApp';
 
@@ -39,9 +41,10 @@ await runCommand(async () => {
     database,
     config,
     clock: () => new Date(),
+    codeSender: consoleCodeSender,
     webRoot: await watchWebApp(),
   });
-  const address = await app.listen({host: '127.0.0.1', port: config.PORT});
+  const address = await startListening(app, '127.0.0.1', config.PORT);
   console.log(`PumpSetu is running at ${address}/app/`);
   if (await holdsTestLogins(database.db)) {
     console.log(

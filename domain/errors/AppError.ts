@@ -70,6 +70,7 @@ const TRANSIENT_CODES: ErrorCode[] = [
   'timed_out',
   'unexpected_reply',
   'server_fault',
+  'service_unavailable',
   'too_many_requests',
   'storage_failed',
   'keystore_failed',

@@ -66,6 +66,12 @@ export const requestErrors = {
     hi: 'हमारी ओर से कुछ गड़बड़ हुई। कृपया फिर कोशिश करें।',
     gu: 'અમારા તરફથી કંઈક ખામી થઈ. કૃપા કરીને ફરી પ્રયાસ કરો.',
   },
+  service_unavailable: {
+    status: 503,
+    en: 'The service is down for a moment. Please try again shortly.',
+    hi: 'सेवा कुछ देर के लिए बंद है। कृपया थोड़ी देर में फिर कोशिश करें।',
+    gu: 'સેવા થોડી વાર માટે બંધ છે. કૃપા કરીને થોડી વારમાં ફરી પ્રયાસ કરો.',
+  },
 
   // The app raises these itself; the server never sends them.
   connection_needed: {

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import jwt from '@fastify/jwt';
 import multipart from '@fastify/multipart';
@@ -7,15 +8,48 @@ import {FEATURE_ROUTES} from './features/routes';
 import type {Dependencies} from './http/context';
 import {replyWithError, sendCodedErrors} from './http/errorReplies';
 import {serveOpenApi} from './http/openApi';
+import {registerRateLimits} from './http/rateLimits';
+import {addApiSecurityHeaders} from './http/securityHeaders';
 import {serveWebApp} from './http/webApp';
+
+async function serveApi(api: FastifyInstance): Promise<void> {
+  addApiSecurityHeaders(api);
+  await api.register(compress, {
+    encodings: ['gzip'],
+    // A response under one MTU gains nothing from compression. Up to 64 KB,
+    // synchronous compression is faster than the thread pool.
+    threshold: 1400,
+    syncThreshold: 65_536,
+    globalDecompression: false,
+  });
+  await registerRateLimits(api);
+
+  api.get('/health', {config: {rateLimit: false}}, async () => {
+    await api.dependencies.database.db.execute(sql`select 1`);
+    return {ok: true};
+  });
+  for (const addRoutes of FEATURE_ROUTES) {
+    addRoutes(api);
+  }
+}
 
 export async function buildApp(
   dependencies: Dependencies,
 ): Promise<FastifyInstance> {
-  const {config, database, webRoot} = dependencies;
+  const {config, logStream, webRoot} = dependencies;
   const app = fastify({
-    logger: {level: config.LOG_LEVEL},
+    logger: {
+      level: config.LOG_LEVEL,
+      stream: logStream,
+      serializers: {
+        // Logs the route pattern, because the URL may contain a mobile number.
+        req: ({method, routeOptions}) => ({method, route: routeOptions.url}),
+      },
+    },
+    trustProxy: config.TRUST_PROXY ?? false,
     frameworkErrors: replyWithError,
+    // Requests on open connections are still served during shutdown.
+    return503OnClosing: false,
   });
   app.decorate('dependencies', dependencies);
   app.decorateRequest('actor', null);
@@ -29,14 +63,7 @@ export async function buildApp(
   await app.register(cookie);
   await app.register(multipart);
   await serveOpenApi(app);
-
-  app.get('/health', async () => {
-    await database.db.execute(sql`select 1`);
-    return {ok: true};
-  });
-  for (const addRoutes of FEATURE_ROUTES) {
-    addRoutes(app);
-  }
+  await app.register(serveApi);
   if (webRoot) {
     await serveWebApp(app, webRoot);
   }

@@ -1,33 +1,28 @@
 import {buildApp} from './app';
-import {DatabaseConfig, environment, readConfig, ServerConfig} from './config';
-import {openDatabase} from './db/database';
-import {holdsTestLogins} from './features/settings/settings.service';
+import {environment, readConfig, ServerConfig} from './config';
+import {createCodeSender} from './features/auth/codeSenders';
+import {
+  shutDownServer,
+  startListening,
+  waitForStopSignal,
+} from './http/lifecycle';
 import {fromRoot} from './paths';
-import {runCommand, SetupError} from './setupError';
+import {openProductionDatabase} from './productionDatabase';
+import {runCommand} from './setupError';
 
 await runCommand(async () => {
-  const {DATABASE_URL} = readConfig(DatabaseConfig, environment());
   const config = readConfig(ServerConfig, environment());
-  const database = await openDatabase(DATABASE_URL);
-  if (await holdsTestLogins(database.db)) {
-    throw new SetupError(
-      'This database holds the test logins of `npm run dev`; set DATABASE_URL to another one.',
-    );
-  }
-
   const app = await buildApp({
-    database,
     config,
+    codeSender: createCodeSender(config),
+    database: await openProductionDatabase(),
     clock: () => new Date(),
     webRoot: fromRoot('dist/web'),
   });
-  const address = await app.listen({host: config.HOST, port: config.PORT});
+  const address = await startListening(app, config.HOST, config.PORT);
+  const stopSignal = waitForStopSignal();
   console.log(`PumpSetu is listening at ${address}`);
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, async () => {
-      await app.close();
-      await database.close();
-    });
-  }
+  await stopSignal;
+  await shutDownServer(app);
 });

@@ -1,1 +1,3 @@
 export * from './auth.contract';
+export * from './auth.rules';
+export * from './recovery.contract';

@@ -1,10 +1,14 @@
 import pg from 'pg';
 import {SetupError} from '../setupError';
 
-function cureFor(
+function describeConnectionError(
   error: Error & {code?: string},
   {host, port, user, database}: pg.Client,
 ): string {
+  // pg sets no `code` on this error.
+  if (error.message.includes('client password must be')) {
+    return `PostgreSQL asks for the password of "${user}"; add it to DATABASE_URL, as in postgres://${user}:password@host/${database}.`;
+  }
   switch (error.code) {
     case 'ECONNREFUSED':
     case 'ENOENT':
@@ -30,7 +34,9 @@ export async function connect(url: string): Promise<pg.Client> {
   try {
     await client.connect();
   } catch (error) {
-    throw new SetupError(cureFor(error as Error, client), {cause: error});
+    throw new SetupError(describeConnectionError(error as Error, client), {
+      cause: error,
+    });
   }
   return client;
 }

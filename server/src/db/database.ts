@@ -1,6 +1,7 @@
 import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import {migrateDatabase} from './migrate';
+import {DatabaseConnectionError} from './connectionErrors';
 
 /** Runs queries, on the pool or inside one transaction. */
 export type Db = Omit<NodePgDatabase, 'transaction'>;
@@ -21,6 +22,9 @@ export async function openDatabase(url: string): Promise<Database> {
     connectionString: url,
     max: 10,
     connectionTimeoutMillis: 15_000,
+    // TCP keep-alive detects half-open connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   });
   pool.on('error', ignoreLostConnection);
   pool.on('connect', client => client.on('error', ignoreLostConnection));
@@ -29,10 +33,15 @@ export async function openDatabase(url: string): Promise<Database> {
   const dbs = new WeakMap<pg.PoolClient, Db>();
 
   async function transaction<T>(work: (db: Db) => Promise<T>): Promise<T> {
-    const client = await pool.connect();
+    const client = await pool.connect().catch((cause: unknown) => {
+      throw new DatabaseConnectionError(
+        'Failed to acquire a database connection',
+        {cause},
+      );
+    });
     const db = dbs.get(client) ?? drizzle(client, {casing: 'snake_case'});
     dbs.set(client, db);
-    let broken: Error | undefined;
+    let rollbackError: Error | undefined;
     try {
       await client.query('begin');
       const result = await work(db);
@@ -41,10 +50,14 @@ export async function openDatabase(url: string): Promise<Database> {
     } catch (error) {
       await client
         .query('rollback')
-        .catch((failure: Error) => (broken = failure));
-      throw error;
+        .catch((failure: Error) => (rollbackError = failure));
+      throw rollbackError
+        ? new DatabaseConnectionError('The database connection was lost', {
+            cause: rollbackError,
+          })
+        : error;
     } finally {
-      client.release(broken);
+      client.release(rollbackError);
     }
   }
 

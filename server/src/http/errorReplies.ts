@@ -12,6 +12,9 @@ import type {
   FastifyReply,
   FastifyRequest,
 } from 'fastify';
+import {isDatabaseUnavailable} from '../db/connectionErrors';
+
+const UNAVAILABLE_RETRY_SECONDS = 5;
 
 function languageOf(request: FastifyRequest): Language {
   const asked = request.headers['accept-language']?.slice(0, 2);
@@ -23,15 +26,16 @@ function languageOf(request: FastifyRequest): Language {
 }
 
 // A query error's message quotes its values, which may be passwords or mobiles.
-function withoutValues(error: FastifyError): object {
-  const frames = error.stack?.split('\n').filter(line => /^\s+at /.test(line));
+// Other messages may contain a mobile or a reset code, so runs of 5 or more digits are removed.
+function redactError(error: FastifyError): object {
+  const frames = error.stack
+    ?.replace(error.message, '')
+    .split('\n')
+    .filter(line => /^\s+at /.test(line));
+  const code = (error.cause as FastifyError | undefined)?.code ?? error.code;
   return error instanceof DrizzleQueryError
-    ? {
-        code: (error.cause as FastifyError | undefined)?.code,
-        query: error.query,
-        frames,
-      }
-    : {code: error.code, message: error.message, frames};
+    ? {code, query: error.query, frames}
+    : {code, message: error.message?.replace(/\d{5,}/g, '…'), frames};
 }
 
 function toAppError(error: FastifyError, request: FastifyRequest): AppError {
@@ -44,10 +48,14 @@ function toAppError(error: FastifyError, request: FastifyRequest): AppError {
     );
   }
   request.log.error(
-    {route: request.routeOptions.url, ...withoutValues(error)},
+    {route: request.routeOptions.url, ...redactError(error)},
     'request failed',
   );
-  return new AppError('server_fault');
+  return isDatabaseUnavailable(error)
+    ? new AppError('service_unavailable', {
+        retryAfter: UNAVAILABLE_RETRY_SECONDS,
+      })
+    : new AppError('server_fault');
 }
 
 export function replyWithError(
@@ -61,8 +69,8 @@ export function replyWithError(
     message: describeProblem(problem, languageOf(request)),
     details: problem.details,
   });
-  if (refusal.status === 429) {
-    reply.header('retry-after', refusal.details?.retryAfter);
+  if (refusal.details?.retryAfter) {
+    reply.header('retry-after', refusal.details.retryAfter);
   }
   const fields =
     refusal.fields &&

@@ -3,6 +3,7 @@ import {can, ROLES, type Endpoint} from '@pumpsetu/domain';
 import {toJsonSchema} from '@valibot/to-json-schema';
 import type {FastifyInstance, FastifySchema} from 'fastify';
 import type {GenericSchema} from 'valibot';
+import {ERROR_RESPONSES, addErrorResponseRefs} from './openApiErrors';
 
 const BINARY = {type: 'string', format: 'binary'};
 
@@ -54,7 +55,18 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       info: {title: 'PumpSetu API', version: '1'},
-      components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
+      components: {
+        securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}},
+        responses: ERROR_RESPONSES,
+      },
+    },
+    transformObject(documents) {
+      const document =
+        'openapiObject' in documents
+          ? documents.openapiObject
+          : documents.swaggerObject;
+      addErrorResponseRefs(document.paths);
+      return document;
     },
   });
   app.get('/openapi.json', {schema: {hide: true}}, async () => app.swagger());

@@ -1,6 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import {AppError} from '@pumpsetu/domain';
 import type {FastifyInstance} from 'fastify';
+import {addWebSecurityHeaders} from './securityHeaders';
 
 export async function serveWebApp(
   app: FastifyInstance,
@@ -11,6 +12,7 @@ export async function serveWebApp(
   }
   await app.register(
     async web => {
+      await addWebSecurityHeaders(web);
       await web.register(fastifyStatic, {
         root,
         preCompressed: true,

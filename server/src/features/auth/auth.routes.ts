@@ -2,19 +2,20 @@ import {authEndpoints, type SignedIn} from '@pumpsetu/domain';
 import type {FastifyInstance, FastifyReply} from 'fastify';
 import {route} from '../../http/route';
 import {endSignIn, refreshSignIn, signIn, type SignIn} from './auth.service';
+import {
+  COOKIE_OPTIONS,
+  isKnownDevice,
+  REFRESH_COOKIE,
+  setDeviceCookie,
+} from './cookies';
+import {registerRecoveryRoutes} from './recovery.routes';
 import {openGrant, sealGrant} from './refreshTokens';
 
-const COOKIE = 'pumpsetu_refresh';
-const COOKIE_OPTIONS = {
-  path: '/auth',
-  httpOnly: true,
-  sameSite: 'strict',
-  secure: 'auto',
-} as const;
 const COOKIE_SECONDS = 90 * 86_400;
 
 export function authRoutes(app: FastifyInstance): void {
-  const secret = app.dependencies.config.TOKEN_SECRET;
+  const {config, database} = app.dependencies;
+  const secret = config.TOKEN_SECRET;
 
   function issueTokens(
     {grant, profile}: SignIn,
@@ -26,7 +27,7 @@ export function authRoutes(app: FastifyInstance): void {
     if (!asCookie) {
       return {accessToken, refreshToken, profile};
     }
-    reply.setCookie(COOKIE, refreshToken, {
+    reply.setCookie(REFRESH_COOKIE, refreshToken, {
       ...COOKIE_OPTIONS,
       maxAge: COOKIE_SECONDS,
     });
@@ -36,8 +37,13 @@ export function authRoutes(app: FastifyInstance): void {
   route(
     app,
     authEndpoints.signIn,
-    async (context, {body, reply}) =>
-      issueTokens(await signIn(context, body), reply, body.cookie === true),
+    async (context, {body, request, reply}) => {
+      const knownDevice = isKnownDevice(request, body.loginId);
+      const signedIn = await signIn(context, database, {...body, knownDevice});
+      const tokens = issueTokens(signedIn, reply, body.cookie === true);
+      setDeviceCookie(reply, body.loginId);
+      return tokens;
+    },
     {ownTransaction: true},
   );
 
@@ -46,7 +52,7 @@ export function authRoutes(app: FastifyInstance): void {
     authEndpoints.refresh,
     async (context, {body, request, reply}) => {
       const grant = openGrant(
-        body.refreshToken ?? request.cookies[COOKIE] ?? '',
+        body.refreshToken ?? request.cookies[REFRESH_COOKIE] ?? '',
         secret,
       );
       return issueTokens(
@@ -60,11 +66,13 @@ export function authRoutes(app: FastifyInstance): void {
   );
 
   route(app, authEndpoints.signOut, async ({db}, {body, request, reply}) => {
-    const token = body.refreshToken ?? request.cookies[COOKIE];
-    reply.clearCookie(COOKIE, COOKIE_OPTIONS);
+    const token = body.refreshToken ?? request.cookies[REFRESH_COOKIE];
+    reply.clearCookie(REFRESH_COOKIE, COOKIE_OPTIONS);
     if (token) {
       await endSignIn(db, openGrant(token, secret).sessionId);
     }
     return {ok: true};
   });
+
+  registerRecoveryRoutes(app);
 }

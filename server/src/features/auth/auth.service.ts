@@ -7,13 +7,13 @@ import {
   type SignInInput,
 } from '@pumpsetu/domain';
 import {and, eq, gte, lte, ne} from 'drizzle-orm';
-import type {Db} from '../../db/database';
+import type {Database, Db} from '../../db/database';
 import {onlyRow} from '../../db/queries';
 import type {PublicContext} from '../../http/context';
 import {readProfile, saveLanguage} from '../profile/profile.service';
 import {users} from '../users/users.tables';
 import {sessions} from './auth.tables';
-import {passwordMatches} from './passwords';
+import {verifyPasswordAttempt} from './passwordAttempts';
 import type {Grant} from './refreshTokens';
 
 // A farmer may open the app only when the pump fails.
@@ -24,30 +24,68 @@ export interface SignIn {
   profile: Profile;
 }
 
-export async function signIn(
-  {db, now}: PublicContext,
-  {loginId, password, language}: SignInInput,
-): Promise<SignIn> {
+export type StoredUser = typeof users.$inferSelect;
+
+export async function findUserByLoginId(
+  db: Db,
+  loginId: string,
+): Promise<StoredUser | undefined> {
   const [user] = await db
     .select()
     .from(users)
     .where(eq(users.loginId, loginId));
-  if (!(await passwordMatches(password, user?.passwordHash)) || !user) {
+  return user;
+}
+
+/** Locks the user row, so that a concurrent reset is either detected or waits for this transaction. */
+export async function isPasswordUnchanged(
+  db: Db,
+  verifiedUser: StoredUser,
+): Promise<boolean> {
+  const {passwordHash} = await onlyRow(
+    db
+      .select()
+      .from(users)
+      .where(eq(users.id, verifiedUser.id))
+      .for('no key update'),
+  );
+  return passwordHash === verifiedUser.passwordHash;
+}
+
+export async function signIn(
+  context: PublicContext,
+  database: Database,
+  input: SignInInput & {knownDevice: boolean},
+): Promise<SignIn> {
+  const user = await findUserByLoginId(context.db, input.loginId);
+  const isValid = await verifyPasswordAttempt(context, database, {
+    ...input,
+    passwordHash: user?.passwordHash,
+  });
+  if (!isValid || !user) {
     throw new AppError('invalid_login');
   }
   if (!user.active) {
     throw new AppError('account_disabled');
   }
-  if (language) {
-    await saveLanguage(db, user.id, language);
-  }
-  const session = await onlyRow(
-    db.insert(sessions).values({userId: user.id, refreshedAt: now}).returning(),
-  );
-  return {
-    grant: {sessionId: session.id, generation: 1},
-    profile: await readProfile(db, user.id),
-  };
+  return database.transaction(async db => {
+    if (!(await isPasswordUnchanged(db, user))) {
+      throw new AppError('invalid_login');
+    }
+    if (input.language) {
+      await saveLanguage(db, user.id, input.language);
+    }
+    const session = await onlyRow(
+      db
+        .insert(sessions)
+        .values({userId: user.id, refreshedAt: context.now})
+        .returning(),
+    );
+    return {
+      grant: {sessionId: session.id, generation: 1},
+      profile: await readProfile(db, user.id),
+    };
+  });
 }
 
 /** A token works until its successor is used. Used after that it was copied, and the sign-in ends. */

@@ -1,5 +1,5 @@
 import {AppError} from '@pumpsetu/domain';
-import {createHmac, timingSafeEqual} from 'node:crypto';
+import {isSameSecret, signClaim} from './digests';
 
 export interface Grant {
   sessionId: string;
@@ -12,15 +12,13 @@ export function sealGrant(
   secret: string,
 ): string {
   const claim = `${sessionId}.${generation}`;
-  return `${claim}.${createHmac('sha256', secret).update(`refresh:${claim}`).digest('base64url')}`;
+  return `${claim}.${signClaim(`refresh:${claim}`, secret)}`;
 }
 
 export function openGrant(token: string, secret: string): Grant {
   const [sessionId = '', generation] = token.split('.');
   const grant = {sessionId, generation: Number(generation)};
-  const given = Buffer.from(token);
-  const expected = Buffer.from(sealGrant(grant, secret));
-  if (given.length !== expected.length || !timingSafeEqual(given, expected)) {
+  if (!isSameSecret(token, sealGrant(grant, secret))) {
     throw new AppError('not_signed_in');
   }
   return grant;

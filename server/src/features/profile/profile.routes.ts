@@ -12,8 +12,13 @@ export function profileRoutes(app: FastifyInstance): void {
     return readProfile(db, user.id);
   });
 
-  route(app, profileEndpoints.changePassword, async (context, {body}) => {
-    await changePassword(context, body);
-    return {ok: true};
-  });
+  route(
+    app,
+    profileEndpoints.changePassword,
+    async (context, {body}) => {
+      await changePassword(context, app.dependencies.database, body);
+      return {ok: true};
+    },
+    {ownTransaction: true},
+  );
 }

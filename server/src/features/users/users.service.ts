@@ -1,5 +1,6 @@
 import {
   fieldError,
+  type Instant,
   type Role,
   type User,
   type UserChanges,
@@ -9,8 +10,8 @@ import {and, eq, isNull, ne, sql} from 'drizzle-orm';
 import type {Db} from '../../db/database';
 import {refusing} from '../../db/queries';
 import type {Context} from '../../http/context';
-import {recordChange} from '../audit/recordChange';
-import {endSignInsOf} from '../auth/auth.service';
+import {recordChange, type AuditContext} from '../audit/recordChange';
+import {replacePassword} from '../auth/passwordChange.service';
 import {hashPassword} from '../auth/passwords';
 import {SAME_CUSTOMER} from './customers';
 import {lockUser, readUser} from './users.queries';
@@ -91,19 +92,19 @@ async function checkChanges(
   }
 }
 
-/** Issues a login. A customer whom a dealer entered under this mobile is the same user. */
-export async function createUser(
-  context: Context,
-  {password, ...details}: UserInput,
+/** A customer whom a dealer entered under this mobile gets the login, and stays the same user. */
+export async function insertUser(
+  db: Db,
+  {
+    password,
+    createdAt,
+    ...details
+  }: UserInput & {createdAt: Instant; passwordIssued?: boolean},
 ): Promise<User> {
-  const {db, now} = context;
-  if (details.dealerId) {
-    await checkDealer(db, details.role, details.dealerId);
-  }
   const values = {...details, passwordHash: await hashPassword(password)};
   const [stored] = await db
     .insert(users)
-    .values({...values, createdAt: now})
+    .values({...values, createdAt})
     .onConflictDoUpdate({
       ...SAME_CUSTOMER,
       set: {active: true, ...values},
@@ -114,12 +115,30 @@ export async function createUser(
   if (!stored) {
     throw fieldError('mobile', 'mobile_taken');
   }
-  const user = await readUser(db, stored.id);
-  await recordChange(context, {
+  return readUser(db, stored.id);
+}
+
+export function recordNewUser(
+  context: AuditContext,
+  user: User,
+): Promise<void> {
+  return recordChange(context, {
     subject: 'user',
     label: user.name,
     after: logged(user),
   });
+}
+
+export async function createUser(
+  context: Context,
+  input: UserInput,
+): Promise<User> {
+  const {db, now} = context;
+  if (input.dealerId) {
+    await checkDealer(db, input.role, input.dealerId);
+  }
+  const user = await insertUser(db, {...input, createdAt: now});
+  await recordNewUser(context, user);
   return user;
 }
 
@@ -130,19 +149,20 @@ export async function updateUser(
 ): Promise<User> {
   const {db} = context;
   const {password, ...details} = changes;
-  const issued = password && {
-    passwordHash: await hashPassword(password),
-    passwordIssued: true,
-  };
+  const passwordHash = password && (await hashPassword(password));
   const before = await lockUser(db, id);
   await checkChanges(db, before, changes);
   await db
     .update(users)
-    .set({...details, ...issued, id})
+    .set({...details, id})
     .where(eq(users.id, id))
     .catch(refuseClashes);
-  if (issued) {
-    await endSignInsOf(db, id, context.user.sessionId);
+  if (passwordHash) {
+    await replacePassword(db, id, {
+      passwordHash,
+      passwordIssued: true,
+      currentSessionId: context.user.sessionId,
+    });
   }
   const user = await readUser(db, id);
   await recordChange(context, {
