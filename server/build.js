@@ -6,6 +6,7 @@ const {dependencies} = JSON.parse(readFileSync('server/package.json', 'utf8'));
 await build({
   entryPoints: {
     main: 'server/src/main.ts',
+    createAdmin: 'server/src/createAdmin.ts',
     tasks: 'server/src/workers/tasks.ts',
   },
   outdir: 'dist/server',

@@ -36,6 +36,28 @@ CREATE TABLE "audit_entries" (
 	"at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "password_failures" (
+	"login_id_hash" text NOT NULL,
+	"known_device" boolean NOT NULL,
+	"failure_count" integer NOT NULL,
+	"last_failed_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "password_failures_login_id_hash_known_device_pk" PRIMARY KEY("login_id_hash","known_device")
+);
+--> statement-breakpoint
+CREATE TABLE "reset_codes" (
+	"login_id_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	"daily_sent_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "serial_lookups" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"day" date NOT NULL,
+	"serials" text[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -434,6 +456,7 @@ ALTER TABLE "amc_contracts" ADD CONSTRAINT "amc_contracts_serial_serials_serial_
 ALTER TABLE "amc_contracts" ADD CONSTRAINT "amc_contracts_plan_id_amc_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."amc_plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "amc_contracts" ADD CONSTRAINT "amc_contracts_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "serial_lookups" ADD CONSTRAINT "serial_lookups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "part_fits" ADD CONSTRAINT "part_fits_part_id_parts_id_fk" FOREIGN KEY ("part_id") REFERENCES "public"."parts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "part_fits" ADD CONSTRAINT "part_fits_model_id_models_id_fk" FOREIGN KEY ("model_id") REFERENCES "public"."models"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -495,6 +518,9 @@ CREATE INDEX "amc_contracts_by_end" ON "amc_contracts" USING btree ("end_date");
 CREATE INDEX "amc_contracts_cancelled" ON "amc_contracts" USING btree ("created_at") WHERE cancelled_at is not null;--> statement-breakpoint
 CREATE INDEX "amc_contracts_search" ON "amc_contracts" USING gin ("serial" gin_trgm_ops,"customer_name" gin_trgm_ops,"customer_mobile" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "audit_entries_by_subject" ON "audit_entries" USING btree ("subject","position");--> statement-breakpoint
+CREATE INDEX "audit_entries_search" ON "audit_entries" USING gin ("label" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "password_failures_by_age" ON "password_failures" USING btree ("last_failed_at");--> statement-breakpoint
+CREATE INDEX "reset_codes_by_age" ON "reset_codes" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "branches_one_per_name" ON "branches" USING btree (lower("name"));--> statement-breakpoint
 CREATE INDEX "part_fits_by_model" ON "part_fits" USING btree ("model_id");--> statement-breakpoint
