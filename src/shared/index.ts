@@ -42,6 +42,7 @@ export * from './components/ui/Sheet';
 export * from './components/ui/Summary';
 export * from './components/ui/Table';
 export * from './components/ui/Tappable';
+export * from './components/ui/Timeline';
 export * from './components/ui/Toast';
 export * from './components/ui/WhenLoaded';
 export * from './hooks/useAction';
