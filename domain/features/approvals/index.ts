@@ -1,1 +1,2 @@
-export {};
+export * from './approvals.contract';
+export * from './estimateWarnings';

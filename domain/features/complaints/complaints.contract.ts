@@ -6,6 +6,7 @@ import {createPhotoListSchema} from '../media';
 import {
   Complaint,
   ComplaintRow,
+  OpenComplaintCheck,
   StationOption,
   WorkItem,
 } from './complaints.records';
@@ -95,12 +96,9 @@ export const complaintEndpoints = {
       'Check whether a pump has an open complaint; identifies it if you may see it',
     access: 'raiseComplaint',
     params: SerialParams,
-    response: v.object({
-      exists: v.boolean(),
-      complaint: v.nullable(v.object({id: v.string(), number: v.string()})),
-    }),
+    response: OpenComplaintCheck,
   },
-  workQueue: {
+  listWorkQueue: {
     method: 'GET',
     path: '/work-queue',
     summary:
@@ -112,7 +110,7 @@ export const complaintEndpoints = {
       counts: v.object({station: v.number(), ho: v.number()}),
     }),
   },
-  stations: {
+  listStations: {
     method: 'GET',
     path: '/complaints/:id/stations',
     summary:

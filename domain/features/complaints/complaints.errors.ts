@@ -1,6 +1,12 @@
 import type {ErrorList} from '../../errors/errorList';
 
 export const complaintsErrors = {
+  pump_has_other_owner: {
+    status: 403,
+    en: 'Not allowed: this pump is registered to someone else.',
+    hi: 'अनुमति नहीं है: यह पंप किसी और के नाम पर दर्ज है।',
+    gu: 'પરવાનગી નથી: આ પંપ બીજા કોઈના નામે નોંધાયેલો છે.',
+  },
   cannot_assign: {
     en: 'This complaint can no longer be given to a station.',
     hi: 'यह शिकायत अब किसी स्टेशन को नहीं सौंपी जा सकती।',

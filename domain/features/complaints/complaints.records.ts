@@ -78,3 +78,10 @@ export const StationOption = v.object({
   openJobCount: v.number(),
 });
 export type StationOption = v.InferOutput<typeof StationOption>;
+
+export const OpenComplaintCheck = v.object({
+  exists: v.boolean(),
+  /** Null if there is none, or if the user may not see it. */
+  complaint: v.nullable(v.object({id: v.string(), number: v.string()})),
+});
+export type OpenComplaintCheck = v.InferOutput<typeof OpenComplaintCheck>;

@@ -1,3 +1,5 @@
+import {cleanCode} from '../../values/typed';
+
 export const COMPLAINT_STATUSES = [
   'open',
   'assigned',
@@ -49,6 +51,14 @@ export type NextActor = (typeof NEXT_ACTORS)[number];
 
 export const MAX_COMPLAINT_PHOTOS = 3;
 
+export const COMPLAINT_NUMBER_PREFIX = 'C-';
+
 export function formatComplaintNumber(number: number): string {
-  return `C-${number}`;
+  return `${COMPLAINT_NUMBER_PREFIX}${number}`;
+}
+
+/** Parses "C-10482", "c 10482" or "10482". Returns null for any other `text`. */
+export function parseComplaintNumber(text: string): number | null {
+  const digits = /^(?:C-?)?(\d{1,9})$/.exec(cleanCode(text))?.[1];
+  return digits ? Number(digits) : null;
 }

@@ -1,3 +1,4 @@
+export * from './complaintRules';
 export * from './complaints.contract';
 export * from './complaints.records';
 export * from './complaints.terms';

@@ -3,12 +3,12 @@ import type {ErrorList} from '../../errors/errorList';
 export const invoicesErrors = {
   estimate_not_approved: {
     en: 'No invoice can be made until head office approves the estimate.',
-    hi: 'हेड ऑफ़िस से एस्टिमेट मंज़ूर होने तक बिल नहीं बन सकता।',
+    hi: 'हेड ऑफ़िस से एस्टीमेट मंज़ूर होने तक बिल नहीं बन सकता।',
     gu: 'હેડ ઑફિસ એસ્ટિમેટ મંજૂર કરે ત્યાં સુધી બિલ બની શકે નહીં.',
   },
   amount_above_estimate: {
     en: 'This cannot be more than the approved estimate, {{limit}}.',
-    hi: 'यह मंज़ूर एस्टिमेट {{limit}} से ज़्यादा नहीं हो सकता।',
+    hi: 'यह मंज़ूर एस्टीमेट {{limit}} से ज़्यादा नहीं हो सकता।',
     gu: 'આ મંજૂર એસ્ટિમેટ {{limit}} થી વધુ ન હોઈ શકે.',
   },
   invoice_exists: {

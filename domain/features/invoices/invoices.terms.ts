@@ -5,3 +5,7 @@ export const INVOICE_STATUSES = [
   'rejected',
 ] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
+
+export function canEditInvoice({status}: {status: InvoiceStatus}): boolean {
+  return status === 'draft' || status === 'rejected';
+}

@@ -113,6 +113,11 @@ export function sumWhere(column: Column, condition = sql`true`): SQL<number> {
   );
 }
 
+/** Counts the rows that meet `condition`. */
+export function countWhere(condition: SQL): SQL<number> {
+  return sql`count(*) filter (where ${condition})`.mapWith(Number);
+}
+
 /** For `.catch()`: turns a broken constraint, by its name, into a refusal. */
 export function refusing(
   refusals: Record<string, () => AppError>,

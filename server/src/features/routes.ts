@@ -1,11 +1,11 @@
 import type {FastifyInstance} from 'fastify';
 import {amcRoutes} from './amc/amc.routes';
-import {approvalsRoutes} from './approvals/approvals.routes';
+import {registerApprovalRoutes} from './approvals/approvals.routes';
 import {auditRoutes} from './audit/audit.routes';
 import {authRoutes} from './auth/auth.routes';
 import {branchesRoutes} from './branches/branches.routes';
 import {catalogRoutes} from './catalog/catalog.routes';
-import {complaintsRoutes} from './complaints/complaints.routes';
+import {registerComplaintRoutes} from './complaints/complaints.routes';
 import {correctionsRoutes} from './corrections/corrections.routes';
 import {documentsRoutes} from './documents/documents.routes';
 import {exportsRoutes} from './exports/exports.routes';
@@ -14,8 +14,8 @@ import {helpRoutes} from './help/help.routes';
 import {homeRoutes} from './home/home.routes';
 import {importsRoutes} from './imports/imports.routes';
 import {inboxRoutes} from './inbox/inbox.routes';
-import {invoicesRoutes} from './invoices/invoices.routes';
-import {jobsRoutes} from './jobs/jobs.routes';
+import {registerInvoiceRoutes} from './invoices/invoices.routes';
+import {registerJobRoutes} from './jobs/jobs.routes';
 import {mediaRoutes} from './media/media.routes';
 import {newsRoutes} from './news/news.routes';
 import {payoutsRoutes} from './payouts/payouts.routes';
@@ -33,12 +33,12 @@ import {warrantyRoutes} from './warranty/warranty.routes';
 
 export const FEATURE_ROUTES: ((app: FastifyInstance) => void)[] = [
   amcRoutes,
-  approvalsRoutes,
+  registerApprovalRoutes,
   auditRoutes,
   authRoutes,
   branchesRoutes,
   catalogRoutes,
-  complaintsRoutes,
+  registerComplaintRoutes,
   correctionsRoutes,
   documentsRoutes,
   exportsRoutes,
@@ -47,8 +47,8 @@ export const FEATURE_ROUTES: ((app: FastifyInstance) => void)[] = [
   homeRoutes,
   importsRoutes,
   inboxRoutes,
-  invoicesRoutes,
-  jobsRoutes,
+  registerInvoiceRoutes,
+  registerJobRoutes,
   mediaRoutes,
   newsRoutes,
   payoutsRoutes,

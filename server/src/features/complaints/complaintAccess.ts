@@ -59,3 +59,18 @@ export async function lockComplaint(
     .for('no key update');
   return requireVisible(complaint);
 }
+
+/** Head office's remarks are addressed to the station, not to customers or dealers. */
+export function canSeeRemarks({role}: Actor): boolean {
+  return role === 'ho' || role === 'ss';
+}
+
+/** A dealer who did not sell the pump may see only an address that they entered. */
+export function canSeeAddress(
+  user: Actor,
+  complaint: Pick<StoredComplaint, 'dealerId' | 'addressFromWarranty'>,
+): boolean {
+  const isOtherDealer =
+    user.role === 'dealer' && user.id !== complaint.dealerId;
+  return !(isOtherDealer && complaint.addressFromWarranty);
+}

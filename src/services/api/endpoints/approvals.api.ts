@@ -1,0 +1,4 @@
+import {approvalEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const approvalsApi = connect(approvalEndpoints);
