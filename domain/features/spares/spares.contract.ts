@@ -51,16 +51,36 @@ export const SpareOrder = v.object({
 });
 export type SpareOrder = v.InferOutput<typeof SpareOrder>;
 
-export const SpareOrderInput = v.object({
-  lines: v.pipe(
-    v.array(v.object({partId: field.id, qty: field.whole(1, MAX_SPARE_QTY)})),
+const SpareLineInput = v.object({
+  partId: field.id,
+  qty: field.whole(1, MAX_SPARE_QTY),
+});
+
+function createLinesSchema<Input, Output>(
+  line: v.GenericSchema<Input, Output>,
+): v.GenericSchema<Input[], Output[]> {
+  return v.pipe(
+    v.array(line),
     v.minLength(1, packProblem('spare_order_empty')),
     v.maxLength(MAX_SPARE_LINES),
-  ),
+  );
+}
+
+export const SpareOrderInput = v.object({
+  lines: createLinesSchema(SpareLineInput),
   complaintId: field.blankable(field.id),
   note: field.blankable(field.remark),
 });
 export type SpareOrderInput = v.InferOutput<typeof SpareOrderInput>;
+
+/** The order form's values: `SpareOrderInput` plus the part details that the form displays. */
+export const SpareOrderDraft = v.object({
+  ...SpareOrderInput.entries,
+  lines: createLinesSchema(
+    v.object({...SpareOrderLine.entries, ...SpareLineInput.entries}),
+  ),
+});
+export type SpareOrderDraft = v.InferInput<typeof SpareOrderDraft>;
 
 export const SpareDispatch = v.object({
   docketNo: field.text(60),

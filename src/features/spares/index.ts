@@ -1,1 +1,3 @@
+export {SpareOrderCard} from './components/SpareOrderCard';
+export {SpareOrderReview} from './components/SpareOrderReview';
 export {sparesScreens} from './spares.screens';

@@ -4,6 +4,8 @@ export const catalog = {
   models: {en: 'Models', hi: 'मॉडल', gu: 'મોડેલ'},
   parts: {en: 'Parts', hi: 'पार्ट्स', gu: 'પાર્ટ્સ'},
   part: {en: 'Part', hi: 'पार्ट', gu: 'પાર્ટ'},
+  code: {en: 'Code', hi: 'कोड', gu: 'કોડ'},
+  price: {en: 'List price', hi: 'लिस्ट भाव', gu: 'લિસ્ટ ભાવ'},
   choosePart: {en: 'Choose a part', hi: 'पार्ट चुनें', gu: 'પાર્ટ પસંદ કરો'},
   'search.models': {
     en: 'Model name or code',

@@ -24,6 +24,7 @@ import {
   useSchemaForm,
   type SchemaForm,
 } from '../../../shared';
+import {useIdempotencyKey} from '../../sync';
 import {AudienceField} from '../components/AudienceField';
 import {NewsPreviewSheet} from '../components/NewsPreviewSheet';
 
@@ -66,6 +67,7 @@ interface NewsFormProps {
 function NewsForm({post}: NewsFormProps): ReactElement {
   const {t} = useWording();
   const go = useGo();
+  const idempotencyKey = useIdempotencyKey();
   const [previewDraft, setPreviewDraft] = useState<NewsInput>();
   const form = useSchemaForm(NewsInput, {
     defaults: {
@@ -78,7 +80,7 @@ function NewsForm({post}: NewsFormProps): ReactElement {
     async onSubmit(body) {
       await (post
         ? newsApi.update({params: {id: post.id}, body})
-        : newsApi.create({body}));
+        : newsApi.create({body, idempotencyKey}));
       showToast(t(post ? 'news.savedToast' : 'news.publishedToast'));
       go.back();
     },
