@@ -41,6 +41,10 @@ export type UserInput = v.InferOutput<typeof UserInput>;
 export const UserChanges = v.partial(UserInput);
 export type UserChanges = v.InferOutput<typeof UserChanges>;
 
+/** The fields of the edit form; the others have their own actions. */
+export const UserDetails = v.omit(UserChanges, ['role', 'password', 'active']);
+export type UserDetails = v.InferOutput<typeof UserDetails>;
+
 const UserQuery = v.object({
   ...searchQuery,
   role: v.optional(v.picklist(ROLES)),

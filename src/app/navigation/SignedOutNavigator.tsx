@@ -1,13 +1,22 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import {SignInScreen} from '../../features/auth';
+import {
+  ForgotPasswordScreen,
+  SignInScreen,
+  type SignedOutParams,
+} from '../../features/auth';
 import {Addressed} from './Addressed';
 import {hideWhenCovered, STACK_OPTIONS} from './covered';
 
-const Stack = createNativeStackNavigator();
+const Stack = createNativeStackNavigator<SignedOutParams>();
 
 // Sign-in answers at any address and keeps it, so that a link opens afterwards.
-const ADDRESSES = {screens: {SignIn: {path: '', alias: ['*']}}};
+const ADDRESSES = {
+  screens: {
+    SignIn: {path: '', alias: ['*']},
+    ForgotPassword: 'forgot-password',
+  },
+};
 
 export function SignedOutNavigator(): ReactElement {
   return (
@@ -16,6 +25,7 @@ export function SignedOutNavigator(): ReactElement {
         screenOptions={STACK_OPTIONS}
         screenLayout={hideWhenCovered}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
       </Stack.Navigator>
     </Addressed>
   );

@@ -3,7 +3,10 @@ import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {Segments} from '../../../shared';
 
-const OPTIONS = LANGUAGES.map(value => ({value, label: LANGUAGE_NAMES[value]}));
+export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
+  value,
+  label: LANGUAGE_NAMES[value],
+}));
 
 interface LanguageSwitchProps {
   onChange(language: Language): void;
@@ -14,7 +17,7 @@ export function LanguageSwitch({onChange}: LanguageSwitchProps): ReactElement {
   return (
     <Segments
       label={t('profile.language')}
-      options={OPTIONS}
+      options={LANGUAGE_OPTIONS}
       value={language}
       onChange={onChange}
     />

@@ -1,18 +1,23 @@
 import {Credentials, type Language} from '@pumpsetu/domain';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {useState, type ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {setLanguage, signIn, useSession} from '../../../services/session';
 import {
   AppText,
+  Button,
   ErrorCallout,
   SubmitButton,
   TextField,
   useSchemaForm,
 } from '../../../shared';
+import type {SignedOutParams} from '../auth.types';
 import {LanguageSwitch} from '../components/LanguageSwitch';
 import {WelcomeCard} from '../components/WelcomeCard';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({
+  navigation,
+}: NativeStackScreenProps<SignedOutParams, 'SignIn'>): ReactElement {
   const {t} = useWording();
   const endedBy = useSession(session => session.endedBy);
   const [picked, setPicked] = useState<Language>();
@@ -24,6 +29,11 @@ export function SignInScreen(): ReactElement {
   function pick(language: Language): void {
     setPicked(language);
     setLanguage(language);
+  }
+
+  function openForgotPassword(): void {
+    const loginId = form.getValues('loginId');
+    navigation.navigate('ForgotPassword', loginId ? {loginId} : undefined);
   }
 
   return (
@@ -44,6 +54,11 @@ export function SignInScreen(): ReactElement {
         submits
       />
       <SubmitButton form={form} submitLabel={t('auth.signIn')} />
+      <Button
+        kind="plain"
+        label={t('auth.forgotPassword')}
+        onPress={openForgotPassword}
+      />
       <AppText size="sm" soft align="center">
         {t('auth.noLogin')}
       </AppText>

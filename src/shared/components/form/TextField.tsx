@@ -22,6 +22,8 @@ const KEYBOARDS = {
   whole: {inputMode: 'numeric'},
   decimal: {inputMode: 'decimal'},
   rupees: {inputMode: 'decimal'},
+  verbatim: AS_TYPED,
+  oneTimeCode: {inputMode: 'numeric', autoComplete: 'one-time-code'},
   login: {...AS_TYPED, autoComplete: 'username'},
   password: {...AS_TYPED, autoComplete: 'current-password'},
   newPassword: {...AS_TYPED, autoComplete: 'new-password'},

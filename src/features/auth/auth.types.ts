@@ -1,0 +1,4 @@
+export type SignedOutParams = {
+  SignIn: undefined;
+  ForgotPassword: {loginId?: string} | undefined;
+};

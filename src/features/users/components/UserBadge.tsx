@@ -1,0 +1,19 @@
+import type {User} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {Badge} from '../../../shared';
+
+interface UserBadgeProps {
+  user: User;
+}
+
+export function UserBadge({user}: UserBadgeProps): ReactElement {
+  const {t} = useWording();
+  if (!user.active) {
+    return <Badge tone="red" label={t('users.deactivated')} />;
+  }
+  if (!user.loginId) {
+    return <Badge tone="gray" label={t('users.noLogin')} />;
+  }
+  return <Badge tone="green" label={t('common.active')} />;
+}

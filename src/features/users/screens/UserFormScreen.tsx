@@ -1,0 +1,65 @@
+import {UserDetails, type User} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {useRecord} from '../../../services/api';
+import {usersApi} from '../../../services/api/endpoints/users.api';
+import {
+  FormScreen,
+  LoadFirst,
+  showToast,
+  useGo,
+  useSchemaForm,
+} from '../../../shared';
+import {LoginIdField} from '../components/CredentialFields';
+import {NewUserForm} from '../components/NewUserForm';
+import {UserDetailFields} from '../components/UserDetailFields';
+import {parseRole} from '../users.utils';
+
+interface EditUserFormProps {
+  user: User;
+}
+
+function EditUserForm({user}: EditUserFormProps): ReactElement {
+  const {t} = useWording();
+  const go = useGo();
+  const form = useSchemaForm(UserDetails, {
+    defaults: {...user, loginId: user.loginId ?? undefined},
+    async onSubmit(body) {
+      await usersApi.update({params: {id: user.id}, body});
+      showToast(t('users.saved'));
+      go.back();
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('users.edit')}
+      submitLabel={t('common.save')}>
+      <UserDetailFields
+        form={form}
+        role={user.role}
+        branchName={user.branchName}
+        dealerName={user.dealerName ?? undefined}
+      />
+      {user.loginId !== null && <LoginIdField form={form} name="loginId" />}
+    </FormScreen>
+  );
+}
+
+export function UserFormScreen({
+  id,
+  role,
+}: ScreenParams['UserForm']): ReactElement {
+  const {t} = useWording();
+  const userQuery = useRecord(usersApi.get, id ? {params: {id}} : null, {
+    once: true,
+  });
+  return id ? (
+    <LoadFirst title={t('users.edit')} source={userQuery}>
+      {user => <EditUserForm user={user} />}
+    </LoadFirst>
+  ) : (
+    <NewUserForm initialRole={parseRole(role) ?? 'dealer'} />
+  );
+}
