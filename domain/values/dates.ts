@@ -47,6 +47,18 @@ export function daysOfMonth(month: string): {from: Day; to: Day} {
   return {from, to: addDays(addMonths(from, 1), -1)};
 }
 
+/** The month of `day`, as YYYY-MM. */
+export function toMonth(day: Day): string {
+  return day.slice(0, 7);
+}
+
+/** The last `count` months as YYYY-MM, starting with the month of `today`. */
+export function listRecentMonths(today: Day, count: number): string[] {
+  return Array.from({length: count}, (_, index) =>
+    toMonth(addMonths(today, -index)),
+  );
+}
+
 export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }

@@ -410,6 +410,14 @@ CREATE TABLE "spare_orders" (
 	CONSTRAINT "spare_orders_one_per_number" UNIQUE("number")
 );
 --> statement-breakpoint
+CREATE TABLE "invoice_payments" (
+	"invoice_id" uuid PRIMARY KEY NOT NULL,
+	"reference" text NOT NULL,
+	"paid_on" date NOT NULL,
+	"paid_at" timestamp with time zone NOT NULL,
+	"paid_by" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"login_id" text,
@@ -506,6 +514,8 @@ ALTER TABLE "sales" ADD CONSTRAINT "sales_seller_id_users_id_fk" FOREIGN KEY ("s
 ALTER TABLE "sales" ADD CONSTRAINT "sales_mechanic_id_users_id_fk" FOREIGN KEY ("mechanic_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spare_orders" ADD CONSTRAINT "spare_orders_ss_id_users_id_fk" FOREIGN KEY ("ss_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spare_orders" ADD CONSTRAINT "spare_orders_complaint_id_complaints_id_fk" FOREIGN KEY ("complaint_id") REFERENCES "public"."complaints"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_payments" ADD CONSTRAINT "invoice_payments_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_payments" ADD CONSTRAINT "invoice_payments_paid_by_users_id_fk" FOREIGN KEY ("paid_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_branch_id_branches_id_fk" FOREIGN KEY ("branch_id") REFERENCES "public"."branches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_dealer_id_users_id_fk" FOREIGN KEY ("dealer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "warranties" ADD CONSTRAINT "warranties_serial_serials_serial_fk" FOREIGN KEY ("serial") REFERENCES "public"."serials"("serial") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

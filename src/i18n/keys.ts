@@ -18,8 +18,18 @@ type Placeholders<Text> = Text extends `${string}{{${infer Name}}}${infer Rest}`
   ? Name | Placeholders<Rest>
   : never;
 
+/** A plural key needs `count` to select its form, even if its text shows a formatted number instead. */
+type CountOf<Key> =
+  Key extends `${infer Group extends keyof Groups}.${infer Name}`
+    ? `${Name}_other` extends keyof Groups[Group]
+      ? 'count'
+      : never
+    : never;
+
 type PlaceholdersOf<Key> =
-  Message<Key> extends {en: infer Text} ? Placeholders<Text> : never;
+  Message<Key> extends {en: infer Text}
+    ? Placeholders<Text> | CountOf<Key>
+    : never;
 
 /** An unknown key, or a placeholder without its value, fails the type check. */
 export type Translate = <Key extends TextKey>(

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {IdParams, type Endpoints} from '../../http/endpoint';
-import {pageOf, pageQuery, periodQuery, searchQuery} from '../../http/paging';
+import {pageOf, periodQuery, searchQuery} from '../../http/paging';
 import * as field from '../../input/field';
 import {Payout} from '../payouts';
 import {AMC_STATUSES, PAYMENT_MODES} from './amc.terms';
@@ -56,6 +56,8 @@ export const AmcLead = v.object({
   /** Whichever cover ends last. */
   cover: v.picklist(['warranty', 'amc']),
   endDate: v.string(),
+  /** The day after the active contract ends; null if no contract is active. */
+  renewableFrom: v.nullable(v.string()),
 });
 export type AmcLead = v.InferOutput<typeof AmcLead>;
 
@@ -100,7 +102,7 @@ export const amcEndpoints = {
     path: '/amc-leads',
     summary: 'List your customers whose cover ends, or ended, within 60 days',
     access: 'sellAmc',
-    query: v.object(pageQuery),
+    query: v.object(searchQuery),
     response: pageOf(AmcLead),
   },
 } as const satisfies Endpoints;

@@ -1,2 +1,2 @@
-export * from './netByPartner';
 export * from './payouts.contract';
+export * from './sumPayoutsByPartner';

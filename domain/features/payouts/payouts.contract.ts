@@ -8,7 +8,7 @@ import * as field from '../../input/field';
 export const PAYOUT_STATUSES = ['due', 'paid', 'withdrawn'] as const;
 export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
 
-const MAX_PAYOUTS_AT_ONCE = 5000;
+const MAX_BULK_PAYMENT_IDS = 5000;
 
 export const Payout = v.object({
   id: v.string(),
@@ -72,15 +72,15 @@ export const BankPayment = v.object({
 });
 export type BankPayment = v.InferOutput<typeof BankPayment>;
 
-export const PayoutPayment = v.object({
+export const BulkPayment = v.object({
   ids: v.pipe(
     v.array(field.id),
     v.minLength(1),
-    v.maxLength(MAX_PAYOUTS_AT_ONCE),
+    v.maxLength(MAX_BULK_PAYMENT_IDS),
   ),
   ...BankPayment.entries,
 });
-export type PayoutPayment = v.InferOutput<typeof PayoutPayment>;
+export type BulkPayment = v.InferOutput<typeof BulkPayment>;
 
 export const PaidPayouts = v.object({
   items: v.array(Payout),
@@ -118,7 +118,7 @@ export const payoutEndpoints = {
     path: '/payouts/pay',
     summary: 'Mark due payouts paid, all or none',
     access: 'administer',
-    body: PayoutPayment,
+    body: BulkPayment,
     response: PaidPayouts,
   },
 } as const satisfies Endpoints;

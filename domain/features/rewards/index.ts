@@ -3,3 +3,4 @@ export * from './rewardRules.contract';
 export * from './rewards.contract';
 export * from './rewards.terms';
 export * from './schemes.contract';
+export * from './schemeStatus';

@@ -1,1 +1,3 @@
+export {BankPaymentSheet} from './components/BankPaymentSheet';
+export {PayoutBadge} from './components/PayoutBadge';
 export {payoutsScreens} from './payouts.screens';

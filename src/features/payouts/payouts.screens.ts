@@ -1,4 +1,5 @@
 import type {ScreenRoutes} from '../../shared';
+import {PayoutsScreen} from './screens/PayoutsScreen';
 
 declare global {
   interface ScreenParams {
@@ -12,4 +13,6 @@ declare global {
   }
 }
 
-export const payoutsScreens = {} satisfies ScreenRoutes;
+export const payoutsScreens = {
+  Payouts: {path: 'payouts', permission: 'readAmc', component: PayoutsScreen},
+} satisfies ScreenRoutes;

@@ -1,1 +1,3 @@
+export {RedemptionCard} from './components/RedemptionCard';
+export {RedemptionReview} from './components/RedemptionReview';
 export {rewardsScreens} from './rewards.screens';

@@ -1,9 +1,16 @@
 import type {ScreenRoutes} from '../../shared';
+import {StatementsScreen} from './screens/StatementsScreen';
 
 declare global {
   interface ScreenParams {
-    Statements: {month?: string};
+    Statements: {month?: string; ssId?: string};
   }
 }
 
-export const statementsScreens = {} satisfies ScreenRoutes;
+export const statementsScreens = {
+  Statements: {
+    path: 'statements',
+    permission: 'readInvoices',
+    component: StatementsScreen,
+  },
+} satisfies ScreenRoutes;

@@ -1,3 +1,184 @@
 import type {Messages} from '../messageTypes';
 
-export const amc = {} as const satisfies Messages;
+export const amc = {
+  contract: {en: 'AMC contract', hi: 'AMC कॉन्ट्रैक्ट', gu: 'AMC કોન્ટ્રાક્ટ'},
+  search: {
+    en: 'Serial, name or mobile',
+    hi: 'सीरियल, नाम या मोबाइल',
+    gu: 'સીરિયલ, નામ કે મોબાઇલ',
+  },
+  'status.active': {en: 'Active', hi: 'चालू', gu: 'ચાલુ'},
+  'status.expired': {en: 'Expired', hi: 'ख़त्म', gu: 'પૂરું થયું'},
+  'status.cancelled': {en: 'Cancelled', hi: 'रद्द', gu: 'રદ'},
+  until: {en: 'until {{day}}', hi: '{{day}} तक', gu: '{{day}} સુધી'},
+  startDate: {en: 'Start date', hi: 'शुरू होने की तारीख', gu: 'શરૂ થવાની તારીખ'},
+  endDate: {en: 'End date', hi: 'आख़िरी तारीख', gu: 'છેલ્લી તારીખ'},
+  price: {en: 'Price', hi: 'कीमत', gu: 'કિંમત'},
+  soldBy: {en: 'Sold by', hi: 'बेचने वाला', gu: 'વેચનાર'},
+  payout: {en: 'Payout', hi: 'कमीशन', gu: 'કમિશન'},
+  payoutAmount: {
+    en: 'Payout {{amount}}',
+    hi: 'कमीशन {{amount}}',
+    gu: 'કમિશન {{amount}}',
+  },
+  payoutShare: {
+    en: '{{percent}}% of the price',
+    hi: 'कीमत का {{percent}}%',
+    gu: 'કિંમતના {{percent}}%',
+  },
+  cancelReason: {
+    en: 'Cancelled by head office: {{reason}}',
+    hi: 'हेड ऑफ़िस ने रद्द किया: {{reason}}',
+    gu: 'હેડ ઑફિસે રદ કર્યું: {{reason}}',
+  },
+  openCorrections: {
+    en: 'Correct or cancel',
+    hi: 'सुधारें या रद्द करें',
+    gu: 'સુધારો કે રદ કરો',
+  },
+  noContracts: {
+    en: 'No contracts yet',
+    hi: 'अभी कोई कॉन्ट्रैक्ट नहीं',
+    gu: 'હજી કોઈ કોન્ટ્રાક્ટ નથી',
+  },
+  noContractsHint: {
+    en: 'Create an AMC or an extended warranty for a customer, and earn a payout.',
+    hi: 'ग्राहक के लिए AMC या बढ़ी हुई वारंटी बनाएँ और कमीशन पाएँ।',
+    gu: 'ગ્રાહક માટે AMC કે વધારેલી વોરંટી બનાવો અને કમિશન મેળવો.',
+  },
+  noContractsOfficeHint: {
+    en: 'Contracts appear here when dealers and stations sell your plans.',
+    hi: 'डीलर और स्टेशन आपके प्लान बेचेंगे तो कॉन्ट्रैक्ट यहाँ दिखेंगे।',
+    gu: 'ડીલર અને સ્ટેશન તમારા પ્લાન વેચશે ત્યારે કોન્ટ્રાક્ટ અહીં દેખાશે.',
+  },
+
+  create: {en: 'Create AMC', hi: 'AMC बनाएँ', gu: 'AMC બનાવો'},
+  'step.pump': {en: 'Pump', hi: 'पंप', gu: 'પંપ'},
+  'step.plan': {en: 'Plan', hi: 'प्लान', gu: 'પ્લાન'},
+  'step.customer': {en: 'Customer', hi: 'ग्राहक', gu: 'ગ્રાહક'},
+  'step.review': {en: 'Review', hi: 'जाँच', gu: 'ચકાસણી'},
+  next: {en: 'Next', hi: 'आगे', gu: 'આગળ'},
+  previous: {en: 'Previous', hi: 'पिछला चरण', gu: 'પાછલું પગલું'},
+  coverStarts: {en: 'Cover starts', hi: 'कवर कब से', gu: 'કવર ક્યારથી'},
+  today: {en: 'Today', hi: 'आज से', gu: 'આજથી'},
+  afterWarranty: {en: 'After the warranty', hi: 'वारंटी के बाद', gu: 'વોરંટી પછી'},
+  todayHint: {
+    en: 'From {{day}}, alongside the warranty.',
+    hi: '{{day}} से, वारंटी के साथ-साथ।',
+    gu: '{{day}} થી, વોરંટીની સાથે સાથે.',
+  },
+  extensionHint: {
+    en: 'An extended warranty, from {{day}}.',
+    hi: 'बढ़ी हुई वारंटी, {{day}} से।',
+    gu: 'વધારેલી વોરંટી, {{day}} થી.',
+  },
+  choosePlan: {en: 'Choose a plan', hi: 'प्लान चुनें', gu: 'પ્લાન પસંદ કરો'},
+  monthCount_one: {
+    en: '{{count}} month',
+    hi: '{{count}} महीना',
+    gu: '{{count}} મહિનો',
+  },
+  monthCount_other: {
+    en: '{{count}} months',
+    hi: '{{count}} महीने',
+    gu: '{{count}} મહિના',
+  },
+  paymentMode: {en: 'Payment mode', hi: 'भुगतान का तरीका', gu: 'ચુકવણીની રીત'},
+  paymentModeHint: {
+    en: 'For the record only. Collect the money yourself.',
+    hi: 'यह केवल दर्ज होता है। रकम आप ख़ुद लें।',
+    gu: 'આ ફક્ત નોંધ માટે છે. રકમ તમે જાતે લો.',
+  },
+  'mode.cash': {en: 'Cash', hi: 'नकद', gu: 'રોકડ'},
+  'mode.upi': {en: 'UPI', hi: 'UPI', gu: 'UPI'},
+  'mode.other': {en: 'Other', hi: 'अन्य', gu: 'અન્ય'},
+  yourPayout: {
+    en: 'Your payout: {{amount}}',
+    hi: 'आपका कमीशन: {{amount}}',
+    gu: 'તમારું કમિશન: {{amount}}',
+  },
+  reviewHint: {
+    en: 'Once it is created, only head office can cancel the contract.',
+    hi: 'बनने के बाद कॉन्ट्रैक्ट केवल हेड ऑफ़िस रद्द कर सकता है।',
+    gu: 'બન્યા પછી કોન્ટ્રાક્ટ ફક્ત હેડ ઑફિસ રદ કરી શકે છે.',
+  },
+  submit: {en: 'Create contract', hi: 'कॉन्ट्रैक्ट बनाएँ', gu: 'કોન્ટ્રાક્ટ બનાવો'},
+  created: {
+    en: 'Contract created · {{amount}} payout due',
+    hi: 'कॉन्ट्रैक्ट बन गया · {{amount}} कमीशन मिलेगा',
+    gu: 'કોન્ટ્રાક્ટ બની ગયો · {{amount}} કમિશન મળશે',
+  },
+  alreadyActive: {
+    en: 'This pump already has an active AMC. The next one can be created from {{day}}.',
+    hi: 'इस पंप का AMC पहले से चालू है। अगला {{day}} से बन सकता है।',
+    gu: 'આ પંપનું AMC પહેલેથી ચાલુ છે. નવું {{day}} થી બની શકશે.',
+  },
+  noPlansOnSale: {
+    en: 'No plan is on sale now. Ask your branch.',
+    hi: 'अभी कोई प्लान बिक्री में नहीं है। अपनी शाखा से पूछें।',
+    gu: 'હાલ કોઈ પ્લાન વેચાણમાં નથી. તમારી શાખાને પૂછો.',
+  },
+
+  leads: {en: 'Leads', hi: 'लीड', gu: 'લીડ'},
+  leadsHint: {
+    en: 'Your customers whose cover ends within {{days}} days, or ended in the last {{days}}.',
+    hi: 'आपके वे ग्राहक जिनका कवर {{days}} दिन में ख़त्म होगा या पिछले {{days}} दिन में ख़त्म हुआ।',
+    gu: 'તમારા એ ગ્રાહકો જેમનું કવર {{days}} દિવસમાં પૂરું થશે કે છેલ્લા {{days}} દિવસમાં પૂરું થયું.',
+  },
+  'ends.warranty': {
+    en: 'Warranty ends {{day}}',
+    hi: 'वारंटी {{day}} तक',
+    gu: 'વોરંટી {{day}} સુધી',
+  },
+  'ends.amc': {
+    en: 'AMC ends {{day}}',
+    hi: 'AMC {{day}} तक',
+    gu: 'AMC {{day}} સુધી',
+  },
+  'ended.warranty': {
+    en: 'Warranty ended {{day}}',
+    hi: 'वारंटी {{day}} को ख़त्म हुई',
+    gu: 'વોરંટી {{day}} એ પૂરી થઈ',
+  },
+  'ended.amc': {
+    en: 'AMC ended {{day}}',
+    hi: 'AMC {{day}} को ख़त्म हुआ',
+    gu: 'AMC {{day}} એ પૂરું થયું',
+  },
+  renewableFrom: {
+    en: 'Can be renewed from {{day}}',
+    hi: '{{day}} से रिन्यू हो सकता है',
+    gu: '{{day}} થી રિન્યૂ થઈ શકશે',
+  },
+  noLeads: {en: 'No leads now', hi: 'अभी कोई लीड नहीं', gu: 'હાલ કોઈ લીડ નથી'},
+  noLeadsHint: {
+    en: 'Customers appear here as their warranty or AMC nears its end.',
+    hi: 'वारंटी या AMC ख़त्म होने के करीब आने पर ग्राहक यहाँ दिखेंगे।',
+    gu: 'વોરંટી કે AMC પૂરું થવા આવે ત્યારે ગ્રાહકો અહીં દેખાશે.',
+  },
+
+  plans: {en: 'Plans', hi: 'प्लान', gu: 'પ્લાન'},
+  addPlan: {en: 'Add plan', hi: 'प्लान जोड़ें', gu: 'પ્લાન ઉમેરો'},
+  editPlan: {en: 'Edit plan', hi: 'प्लान में बदलाव', gu: 'પ્લાનમાં ફેરફાર'},
+  planSaved: {en: 'Plan saved', hi: 'प्लान सेव हो गया', gu: 'પ્લાન સાચવી લીધો'},
+  planName: {en: 'Plan name', hi: 'प्लान का नाम', gu: 'પ્લાનનું નામ'},
+  months: {en: 'Months', hi: 'महीने', gu: 'મહિના'},
+  payoutPercent: {en: 'Payout (%)', hi: 'कमीशन (%)', gu: 'કમિશન (%)'},
+  payoutPercentHint: {
+    en: 'The share of the price that the seller gets.',
+    hi: 'कीमत का वह हिस्सा जो बेचने वाले को मिलता है।',
+    gu: 'કિંમતનો જે ભાગ વેચનારને મળે છે.',
+  },
+  onSale: {en: 'On sale', hi: 'बिक्री में', gu: 'વેચાણમાં'},
+  onSaleHint: {
+    en: 'Contracts already sold keep their terms.',
+    hi: 'बिक चुके कॉन्ट्रैक्ट की शर्तें वही रहेंगी।',
+    gu: 'વેચાઈ ગયેલા કોન્ટ્રાક્ટની શરતો એ જ રહેશે.',
+  },
+  noPlans: {en: 'No plans yet', hi: 'अभी कोई प्लान नहीं', gu: 'હજી કોઈ પ્લાન નથી'},
+  noPlansHint: {
+    en: 'Add a plan so that dealers and stations can sell it.',
+    hi: 'प्लान जोड़ें ताकि डीलर और स्टेशन उसे बेच सकें।',
+    gu: 'પ્લાન ઉમેરો જેથી ડીલર અને સ્ટેશન તે વેચી શકે.',
+  },
+} as const satisfies Messages;

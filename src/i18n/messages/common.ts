@@ -28,6 +28,11 @@ export const common = {
     hi: 'लिखा हुआ जाँचें या फ़िल्टर बदलें।',
     gu: 'જોડણી તપાસો અથવા ફિલ્ટર બદલો.',
   },
+  reportFilter: {
+    en: 'Report filter',
+    hi: 'रिपोर्ट का फ़िल्टर',
+    gu: 'રિપોર્ટનું ફિલ્ટર',
+  },
   lastUpdated: {
     en: 'Last updated {{time}}',
     hi: 'आख़िरी अपडेट: {{time}}',

@@ -3,6 +3,7 @@ import type {FastifyInstance} from 'fastify';
 import {route} from '../../http/route';
 import {listAmcContracts, readAmcContract} from './amc.queries';
 import {cancelAmcContract, createAmcContract} from './amc.service';
+import {listAmcLeads} from './amcLeads.service';
 import {
   createAmcPlan,
   listAmcPlans,
@@ -22,6 +23,9 @@ export function amcRoutes(app: FastifyInstance): void {
   );
   route(app, amcEndpoints.cancel, (context, {params, body}) =>
     cancelAmcContract(context, params.id, body.reason),
+  );
+  route(app, amcEndpoints.leads, (context, {query}) =>
+    listAmcLeads(context, query),
   );
 
   route(app, amcPlanEndpoints.list, (context, {query}) =>

@@ -13,8 +13,8 @@ interface PaymentRecord {
   paidBy: string;
 }
 
-/** What is stored of a bank transfer that head office has made. */
-export function paymentRecord(
+/** The stored columns of a bank transfer. `paidOn` defaults to `today` and must not be later. */
+export function buildPaymentRecord(
   {user, now, today}: Context,
   {reference, paidOn}: BankPayment,
 ): PaymentRecord {

@@ -2,14 +2,14 @@ import {
   AppError,
   formatRupees,
   found,
-  netByPartner,
+  sumPayoutsByPartner,
   sumRupees,
   type Page,
   type PaidPayouts,
   type PartnerDue,
   type PartnerDueQuery,
   type PayoutLine,
-  type PayoutPayment,
+  type BulkPayment,
   type PayoutQuery,
   type PayoutTotals,
 } from '@pumpsetu/domain';
@@ -27,7 +27,7 @@ import {amcContracts} from '../amc/amc.tables';
 import {branches} from '../branches/branches.tables';
 import {notify} from '../inbox/notify';
 import {users} from '../users/users.tables';
-import {paymentRecord} from './paymentRecord';
+import {buildPaymentRecord} from './paymentRecord';
 import {payouts} from './payouts.tables';
 
 const isDue = eq(payouts.status, 'due');
@@ -120,17 +120,17 @@ export function listPartnerDues(
 
 export async function payPayouts(
   context: Context,
-  payment: PayoutPayment,
+  payment: BulkPayment,
 ): Promise<PaidPayouts> {
   const {db} = context;
-  const paid = paymentRecord(context, payment);
+  const paymentRecord = buildPaymentRecord(context, payment);
   const ids = [...new Set(payment.ids)];
-  const named = inArray(payouts.id, ids);
-  // Locked in one order, so that two payments which share lines take turns.
+  const idFilter = inArray(payouts.id, ids);
+  // A fixed lock order prevents a deadlock between payments whose `ids` overlap.
   const lines = await db
     .select()
     .from(payouts)
-    .where(named)
+    .where(idFilter)
     .orderBy(payouts.id)
     .for('update');
   if (lines.length < ids.length) {
@@ -139,7 +139,7 @@ export async function payPayouts(
   if (lines.some(line => line.status !== 'due')) {
     throw new AppError('payout_not_due');
   }
-  for (const [partnerId, net] of netByPartner(lines)) {
+  for (const [partnerId, net] of sumPayoutsByPartner(lines)) {
     if (net < 0) {
       throw new AppError('payout_net_negative');
     }
@@ -150,8 +150,8 @@ export async function payPayouts(
   }
   const items = await db
     .update(payouts)
-    .set({...paid, status: 'paid'})
-    .where(named)
+    .set({...paymentRecord, status: 'paid'})
+    .where(idFilter)
     .returning();
   return {items, total: sumRupees(items.map(line => line.amount))};
 }

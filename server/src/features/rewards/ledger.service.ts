@@ -15,8 +15,9 @@ import type {Context} from '../../http/context';
 import {ownScope} from '../../http/ownScope';
 import {notify} from '../inbox/notify';
 import {users} from '../users/users.tables';
+import {getPointsBalance} from './getPointsBalance';
 import {rewardEntries, rewardSchemes} from './rewards.tables';
-import {declineUncoveredRequests, lockSpending, totalPoints} from './standing';
+import {declineUncoveredRequests, lockSpending} from './standing';
 
 export async function listRewardEntries(
   {db, user}: Context,
@@ -49,13 +50,9 @@ export async function listRewardEntries(
       ),
     )
     .orderBy(desc(rewardEntries.createdAt), desc(rewardEntries.position));
-  const total = db
-    .select({balance: totalPoints()})
-    .from(rewardEntries)
-    .where(eq(rewardEntries.userId, userId ?? user.id));
-  const [page, {balance}] = await Promise.all([
+  const [page, balance] = await Promise.all([
     readPage(entries, query),
-    onlyRow(total),
+    getPointsBalance(db, userId ?? user.id),
   ]);
   return {...page, balance};
 }

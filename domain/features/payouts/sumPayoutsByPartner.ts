@@ -1,8 +1,8 @@
 import {sumRupees, type Rupees} from '../../values/money';
 import type {Payout} from './payouts.contract';
 
-/** What each partner gets from these lines, once offsetting ones are taken off. */
-export function netByPartner(
+/** The net amount of `lines` per `partnerId`; offsetting lines are negative. */
+export function sumPayoutsByPartner(
   lines: readonly Pick<Payout, 'partnerId' | 'amount'>[],
 ): Map<string, Rupees> {
   const nets = new Map<string, Rupees>();

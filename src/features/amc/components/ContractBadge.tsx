@@ -1,0 +1,22 @@
+import type {AmcStatus} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {Badge} from '../../../shared';
+import type {Tone} from '../../../theme';
+
+const STATUS_TONES: Record<AmcStatus, Tone> = {
+  active: 'green',
+  expired: 'gray',
+  cancelled: 'red',
+};
+
+interface ContractBadgeProps {
+  status: AmcStatus;
+}
+
+export function ContractBadge({status}: ContractBadgeProps): ReactElement {
+  const {t} = useWording();
+  return (
+    <Badge tone={STATUS_TONES[status]} label={t(`amc.status.${status}`)} />
+  );
+}

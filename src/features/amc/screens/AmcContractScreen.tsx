@@ -1,0 +1,109 @@
+import {can, formatRupees, type AmcContract} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {useRecord} from '../../../services/api';
+import {amcApi} from '../../../services/api/endpoints/amc.api';
+import {useProfile} from '../../../services/session';
+import {
+  Button,
+  CallButton,
+  Callout,
+  dotted,
+  Fact,
+  Icon,
+  Panel,
+  Screen,
+  SummaryCard,
+  useGo,
+  WhenLoaded,
+} from '../../../shared';
+import {Colors} from '../../../theme';
+import {PayoutBadge} from '../../payouts';
+import {ContractBadge} from '../components/ContractBadge';
+import {ContractTerms} from '../components/ContractTerms';
+
+interface ContractDetailsProps {
+  contract: AmcContract;
+}
+
+function ContractDetails({contract}: ContractDetailsProps): ReactElement {
+  const {t, dayText} = useWording();
+  const go = useGo();
+  const isHeadOffice = can(useProfile().role, 'administer');
+  const {serial, payout, cancelReason} = contract;
+
+  return (
+    <>
+      {cancelReason ? (
+        <Callout
+          tone="amber"
+          icon="close-circle-outline"
+          message={t('amc.cancelReason', {reason: cancelReason})}
+        />
+      ) : null}
+      <SummaryCard
+        icon="water-outline"
+        tone="blue"
+        title={contract.modelName}
+        subtitle={serial}
+        trailing={<Icon name="chevron-forward" color={Colors.textSoft} />}
+        onPress={() => go.to('Pump', {serial})}
+      />
+      <SummaryCard
+        icon="person-outline"
+        title={contract.customerName}
+        subtitle={contract.customerMobile}
+        trailing={
+          <CallButton
+            name={contract.customerName}
+            number={contract.customerMobile}
+          />
+        }
+      />
+      <Panel>
+        <ContractTerms {...contract} />
+        <Fact label={t('amc.soldBy')} value={contract.sellerName} />
+      </Panel>
+      {payout && (
+        <SummaryCard
+          icon="wallet-outline"
+          tone="violet"
+          title={t('amc.payoutAmount', {amount: formatRupees(payout.amount)})}
+          subtitle={dotted(
+            t('amc.payoutShare', {percent: contract.payoutPct}),
+            payout.paidOn && dayText(payout.paidOn),
+            payout.reference,
+          )}
+          trailing={<PayoutBadge payout={payout} />}
+          onPress={() =>
+            go.to('Payouts', isHeadOffice ? {partnerId: payout.partnerId} : {})
+          }
+        />
+      )}
+      {isHeadOffice && contract.status === 'active' && (
+        <Button
+          kind="outline"
+          label={t('amc.openCorrections')}
+          onPress={() => go.to('Corrections', {serial})}
+        />
+      )}
+    </>
+  );
+}
+
+export function AmcContractScreen({
+  id,
+}: ScreenParams['AmcContract']): ReactElement {
+  const {t} = useWording();
+  const source = useRecord(amcApi.get, {params: {id}});
+  return (
+    <Screen
+      title={t('amc.contract')}
+      layout="form"
+      actions={source.data && <ContractBadge status={source.data.status} />}>
+      <WhenLoaded source={source}>
+        {contract => <ContractDetails contract={contract} />}
+      </WhenLoaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {Button} from '../../../shared';
+import type {Selection} from '../hooks/useSelection';
+
+interface SelectAllButtonProps<Item> {
+  selection: Selection<Item>;
+}
+
+export function SelectAllButton<Item>({
+  selection,
+}: SelectAllButtonProps<Item>): ReactElement | null {
+  const {t} = useWording();
+  const {selectableCount, selectedItems} = selection;
+  if (selectableCount === 0) {
+    return null;
+  }
+  return selectedItems.length === selectableCount ? (
+    <Button
+      kind="plain"
+      label={t('payouts.clearSelection')}
+      onPress={selection.clearSelection}
+    />
+  ) : (
+    <Button
+      kind="plain"
+      label={t('payouts.selectAll', {total: selectableCount})}
+      onPress={selection.selectAll}
+    />
+  );
+}

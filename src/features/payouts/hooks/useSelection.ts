@@ -1,0 +1,28 @@
+import {xor} from 'lodash-es';
+import {useState} from 'react';
+
+export interface Selection<Item> {
+  selectedItems: Item[];
+  selectableCount: number;
+  isSelected(item: Item): boolean;
+  toggleItem(item: Item): void;
+  selectAll(): void;
+  clearSelection(): void;
+}
+
+/** A multiple selection. An item that leaves `selectableItems` also leaves `selectedItems`. */
+export function useSelection<Item>(
+  selectableItems: Item[],
+  getKey: (item: Item) => string,
+): Selection<Item> {
+  const [keys, setKeys] = useState<string[]>([]);
+  const isSelected = (item: Item): boolean => keys.includes(getKey(item));
+  return {
+    selectedItems: selectableItems.filter(isSelected),
+    selectableCount: selectableItems.length,
+    isSelected,
+    toggleItem: item => setKeys(current => xor(current, [getKey(item)])),
+    selectAll: () => setKeys(selectableItems.map(getKey)),
+    clearSelection: () => setKeys([]),
+  };
+}

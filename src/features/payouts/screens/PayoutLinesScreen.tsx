@@ -1,0 +1,181 @@
+import {
+  can,
+  dayInIndia,
+  formatRupees,
+  PAYOUT_STATUSES,
+  type PayoutLine,
+} from '@pumpsetu/domain';
+import {compact} from 'lodash-es';
+import type {ReactElement, ReactNode} from 'react';
+import {useWording} from '../../../i18n';
+import {usePages, useRecord} from '../../../services/api';
+import {payoutsApi} from '../../../services/api/endpoints/payouts.api';
+import {useProfile} from '../../../services/session';
+import {
+  AppText,
+  Checkbox,
+  Column,
+  dotted,
+  HeroCard,
+  Panel,
+  RecordList,
+  Row,
+  Screen,
+  Summary,
+  type TableColumn,
+} from '../../../shared';
+import {PaymentBar} from '../components/PaymentBar';
+import {PayoutBadge} from '../components/PayoutBadge';
+import {SelectAllButton} from '../components/SelectAllButton';
+import {useSelection} from '../hooks/useSelection';
+
+interface PayoutLinesScreenProps {
+  params: ScreenParams['Payouts'];
+  filters: ReactNode;
+}
+
+export function PayoutLinesScreen({
+  params,
+  filters,
+}: PayoutLinesScreenProps): ReactElement {
+  const {t, dayText} = useWording();
+  const profile = useProfile();
+  const isHeadOffice = can(profile.role, 'administer');
+  const partnerId = isHeadOffice ? params.partnerId : profile.id;
+  const status = PAYOUT_STATUSES.find(value => value === params.status);
+  const lines = usePages(payoutsApi.list, {
+    query: {...params, partnerId, status},
+  });
+  const totals = useRecord(
+    payoutsApi.totals,
+    partnerId ? {query: {partnerId}} : null,
+  );
+  const selection = useSelection(
+    lines.data?.filter(line => line.status === 'due') ?? [],
+    line => line.id,
+  );
+  const canPay = isHeadOffice && status === 'due';
+
+  function reloadAll(): Promise<unknown> {
+    return Promise.all([lines.reload(), partnerId && totals.reload()]);
+  }
+
+  function formatDate(line: PayoutLine): string {
+    return dayText(dayInIndia(line.createdAt));
+  }
+
+  function formatContract(line: PayoutLine): string {
+    return dotted(
+      !partnerId && line.partnerName,
+      line.amount < 0 ? t('payouts.contractCancelled') : line.planName,
+    );
+  }
+
+  function formatPayment({paidOn, reference}: PayoutLine): string {
+    return dotted(
+      paidOn && t('payouts.paidOnDay', {day: dayText(paidOn)}),
+      reference,
+    );
+  }
+
+  function renderCheckbox(line: PayoutLine): ReactElement {
+    return (
+      <Checkbox
+        label={dotted(line.serial, formatRupees(line.amount))}
+        checked={selection.isSelected(line)}
+        onPress={() => selection.toggleItem(line)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={(isHeadOffice && totals.data?.partnerName) || t('nav.Payouts')}
+      layout="list"
+      actions={canPay && <SelectAllButton selection={selection} />}
+      footer={
+        canPay && (
+          <PaymentBar
+            payoutIds={selection.selectedItems.map(line => line.id)}
+            amounts={selection.selectedItems.map(line => line.amount)}
+            onPaid={selection.clearSelection}
+          />
+        )
+      }>
+      <RecordList
+        rows={{...lines, reload: reloadAll}}
+        keyOf={line => line.id}
+        header={
+          <>
+            {totals.data && (
+              <HeroCard
+                label={t('payouts.totalDue')}
+                value={formatRupees(totals.data.due)}
+                caption={t('payouts.totalPaid', {
+                  amount: formatRupees(totals.data.paid),
+                })}
+              />
+            )}
+            {filters}
+          </>
+        }
+        card={line => (
+          <Panel>
+            <Row gap="xs">
+              {canPay && renderCheckbox(line)}
+              <Column grow>
+                <Summary
+                  title={line.serial}
+                  subtitle={dotted(formatContract(line), formatDate(line))}
+                  trailing={
+                    <>
+                      <AppText bold>{formatRupees(line.amount)}</AppText>
+                      <PayoutBadge payout={line} />
+                    </>
+                  }
+                />
+              </Column>
+            </Row>
+            {line.paidOn ? (
+              <AppText size="sm">{formatPayment(line)}</AppText>
+            ) : null}
+          </Panel>
+        )}
+        columns={compact<TableColumn<PayoutLine>>([
+          canPay && {title: '', cell: renderCheckbox, flex: 0.4},
+          {title: t('common.date'), cell: formatDate},
+          {
+            title: t('common.serial'),
+            cell: line => line.serial,
+            bold: true,
+            flex: 1.2,
+          },
+          {title: t('payouts.contract'), cell: formatContract, flex: 2},
+          {
+            title: t('common.status'),
+            cell: line => <PayoutBadge payout={line} />,
+          },
+          status !== 'due' && {
+            title: t('payouts.payment'),
+            cell: formatPayment,
+            flex: 2,
+          },
+          {
+            title: t('common.amount'),
+            cell: line => formatRupees(line.amount),
+            align: 'right',
+            bold: true,
+          },
+        ])}
+        filtered={[params.from, params.to, params.branchId].some(Boolean)}
+        empty={{
+          icon: 'wallet-outline',
+          title: t(
+            status === 'due' ? 'payouts.nothingDue' : 'payouts.noPayouts',
+          ),
+          hint: t('payouts.noPayoutsHint'),
+        }}
+      />
+    </Screen>
+  );
+}

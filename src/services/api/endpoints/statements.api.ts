@@ -1,0 +1,4 @@
+import {statementEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const statementsApi = connect(statementEndpoints);
