@@ -16,4 +16,97 @@ export const approvals = {
     hi: 'पहले कारण लिखें।',
     gu: 'પહેલાં કારણ લખો.',
   },
+  shortcuts: {
+    en: 'Keys: A approves, R rejects',
+    hi: 'कीबोर्ड: A से मंज़ूर, R से नामंज़ूर',
+    gu: 'કીબોર્ડ: A થી મંજૂર, R થી નામંજૂર',
+  },
+  'queue.estimates': {en: 'Estimates', hi: 'एस्टीमेट', gu: 'એસ્ટિમેટ'},
+  'queue.assign': {en: 'To assign', hi: 'सौंपनी हैं', gu: 'સોંપવાની'},
+  'queue.invoices': {en: 'Invoices', hi: 'बिल', gu: 'બિલ'},
+  'queue.spares': {en: 'Spare orders', hi: 'स्पेयर ऑर्डर', gu: 'સ્પેર ઑર્ડર'},
+  'queue.redemptions': {
+    en: 'Redemptions',
+    hi: 'पॉइंट भुनाना',
+    gu: 'પોઇન્ટ વટાવવા',
+  },
+  'queue.flags': {en: 'To check', hi: 'जाँचने हैं', gu: 'તપાસવાના'},
+  none: {
+    en: 'Nothing is waiting here',
+    hi: 'यहाँ कुछ बाकी नहीं',
+    gu: 'અહીં કંઈ બાકી નથી',
+  },
+  noneHint: {
+    en: 'New records appear here, oldest first.',
+    hi: 'नए रिकॉर्ड यहाँ दिखेंगे, सबसे पुराना पहले।',
+    gu: 'નવા રેકોર્ડ અહીં દેખાશે, સૌથી જૂનો પહેલાં.',
+  },
+  nextQueue: {en: 'Next: {{queue}}', hi: 'आगे: {{queue}}', gu: 'આગળ: {{queue}}'},
+  waiting: {en: 'Waiting {{age}}', hi: '{{age}} से बाकी', gu: '{{age}} થી બાકી'},
+  estimateApproved: {
+    en: 'Estimate for {{number}} approved',
+    hi: '{{number}} का एस्टीमेट मंज़ूर हुआ',
+    gu: '{{number}} નો એસ્ટિમેટ મંજૂર થયો',
+  },
+  estimateRejected: {
+    en: 'Estimate for {{number}} rejected',
+    hi: '{{number}} का एस्टीमेट नामंज़ूर हुआ',
+    gu: '{{number}} નો એસ્ટિમેટ નામંજૂર થયો',
+  },
+  invoiceApproved: {
+    en: 'Invoice {{number}} approved',
+    hi: 'बिल {{number}} मंज़ूर हुआ',
+    gu: 'બિલ {{number}} મંજૂર થયું',
+  },
+  invoiceRejected: {
+    en: 'Invoice for {{number}} rejected',
+    hi: '{{number}} का बिल नामंज़ूर हुआ',
+    gu: '{{number}} નું બિલ નામંજૂર થયું',
+  },
+  invoiceTitle: {
+    en: 'Approve this invoice of {{total}}?',
+    hi: '{{total}} का यह बिल मंज़ूर करें?',
+    gu: '{{total}} નું આ બિલ મંજૂર કરવું છે?',
+  },
+  invoiceMessage: {
+    en: 'It becomes final, and {{number}} closes.',
+    hi: 'बिल पक्का हो जाएगा और {{number}} बंद हो जाएगी।',
+    gu: 'બિલ પાકું થઈ જશે અને {{number}} બંધ થશે.',
+  },
+  earlierRepairs: {
+    en: 'Earlier repairs',
+    hi: 'पिछली मरम्मतें',
+    gu: 'અગાઉનાં રિપેરિંગ',
+  },
+  repeatRepair: {
+    en: 'Repeat repair within {{days}} days: {{number}} closed on {{date}}.',
+    hi: '{{days}} दिन में दोबारा मरम्मत: {{number}} {{date}} को पूरी हुई थी।',
+    gu: '{{days}} દિવસમાં ફરી રિપેરિંગ: {{number}} {{date}} ના રોજ પૂરી થઈ હતી.',
+  },
+  repeatedParts: {
+    en: 'Also replaced then: {{parts}}.',
+    hi: 'तब भी बदले गए थे: {{parts}}।',
+    gu: 'ત્યારે પણ બદલાયા હતા: {{parts}}.',
+  },
+  aboveListPrice: {
+    en: '{{part}}: {{rate}} is above the list price of {{listPrice}}.',
+    hi: '{{part}}: {{rate}} सूची भाव {{listPrice}} से ज़्यादा है।',
+    gu: '{{part}}: {{rate}} યાદી ભાવ {{listPrice}} કરતાં વધુ છે.',
+  },
+  incompatiblePart: {
+    en: '{{part}} does not fit this model.',
+    hi: '{{part}} इस मॉडल में नहीं लगता।',
+    gu: '{{part}} આ મોડેલમાં લાગતો નથી.',
+  },
+  assignTo: {
+    en: 'Assign to {{station}}',
+    hi: '{{station}} को सौंपें',
+    gu: '{{station}} ને સોંપો',
+  },
+  allStations: {en: 'All stations', hi: 'सभी स्टेशन', gu: 'બધાં સ્ટેશન'},
+  noStations: {
+    en: 'There is no active service station. Add one under Users.',
+    hi: 'कोई चालू सर्विस स्टेशन नहीं है। यूज़र में जाकर जोड़ें।',
+    gu: 'કોઈ ચાલુ સર્વિસ સ્ટેશન નથી. યુઝરમાં જઈને ઉમેરો.',
+  },
 } as const satisfies Messages;

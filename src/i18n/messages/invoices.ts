@@ -1,3 +1,85 @@
 import type {Messages} from '../messageTypes';
 
-export const invoices = {} as const satisfies Messages;
+export const invoices = {
+  invoice: {en: 'Invoice', hi: 'बिल', gu: 'બિલ'},
+  taxInvoice: {en: 'Tax invoice', hi: 'टैक्स इनवॉइस', gu: 'ટેક્સ ઇન્વૉઇસ'},
+  search: {
+    en: 'Number, serial, mobile or name',
+    hi: 'नंबर, सीरियल, मोबाइल या नाम',
+    gu: 'નંબર, સીરિયલ, મોબાઇલ કે નામ',
+  },
+  none: {en: 'No invoices yet', hi: 'अभी कोई बिल नहीं', gu: 'હજી કોઈ બિલ નથી'},
+  noneHint: {
+    en: 'A station makes the invoice from its job, once head office approves the estimate.',
+    hi: 'हेड ऑफ़िस से एस्टीमेट मंज़ूर होने पर स्टेशन उस काम का बिल बनाता है।',
+    gu: 'હેડ ઑફિસ એસ્ટિમેટ મંજૂર કરે પછી સ્ટેશન તે કામનું બિલ બનાવે છે.',
+  },
+  statement: {en: 'Statement', hi: 'हिसाब', gu: 'હિસાબ'},
+  numberPending: {
+    en: 'Numbered on approval',
+    hi: 'नंबर मंज़ूरी पर मिलेगा',
+    gu: 'નંબર મંજૂરી પછી મળશે',
+  },
+  seller: {en: 'From', hi: 'बिल देने वाला', gu: 'બિલ આપનાર'},
+  buyer: {en: 'Bill to', hi: 'बिल किसके नाम', gu: 'બિલ કોના નામે'},
+  placeOfSupply: {en: 'Place of supply', hi: 'सप्लाई का स्थान', gu: 'સપ્લાયનું સ્થળ'},
+  gstinOf: {
+    en: 'GSTIN {{gstin}}',
+    hi: 'GSTIN {{gstin}}',
+    gu: 'GSTIN {{gstin}}',
+  },
+  'taxCode.part': {en: 'HSN {{code}}', hi: 'HSN {{code}}', gu: 'HSN {{code}}'},
+  'taxCode.labour': {
+    en: 'SAC {{code}}',
+    hi: 'SAC {{code}}',
+    gu: 'SAC {{code}}',
+  },
+  approvedEstimate: {
+    en: 'Approved estimate',
+    hi: 'मंज़ूर एस्टीमेट',
+    gu: 'મંજૂર એસ્ટિમેટ',
+  },
+  discount: {en: 'Discount', hi: 'छूट', gu: 'વળતર'},
+  taxableValue: {en: 'Taxable value', hi: 'कर योग्य राशि', gu: 'કરપાત્ર રકમ'},
+  cgst: {en: 'CGST {{rate}}%', hi: 'CGST {{rate}}%', gu: 'CGST {{rate}}%'},
+  sgst: {en: 'SGST {{rate}}%', hi: 'SGST {{rate}}%', gu: 'SGST {{rate}}%'},
+  igst: {en: 'IGST {{rate}}%', hi: 'IGST {{rate}}%', gu: 'IGST {{rate}}%'},
+  noGst: {
+    en: 'No GST is charged, since the station has no GSTIN.',
+    hi: 'स्टेशन का GSTIN नहीं है, इसलिए GST नहीं लगा है।',
+    gu: 'સ્ટેશનનો GSTIN નથી, તેથી GST લાગ્યો નથી.',
+  },
+  create: {en: 'Create invoice', hi: 'बिल बनाएँ', gu: 'બિલ બનાવો'},
+  correct: {en: 'Correct invoice', hi: 'बिल सुधारें', gu: 'બિલ સુધારો'},
+  changeAmount: {en: 'Change amount', hi: 'राशि बदलें', gu: 'રકમ બદલો'},
+  amount: {
+    en: 'Amount before GST',
+    hi: 'GST से पहले की राशि',
+    gu: 'GST પહેલાંની રકમ',
+  },
+  amountHint: {
+    en: 'At most {{limit}}. Less shows as a discount.',
+    hi: 'ज़्यादा से ज़्यादा {{limit}}। कम राशि छूट के रूप में दिखेगी।',
+    gu: 'વધુમાં વધુ {{limit}}. ઓછી રકમ વળતર તરીકે દેખાશે.',
+  },
+  submit: {en: 'Submit invoice', hi: 'बिल भेजें', gu: 'બિલ મોકલો'},
+  submitTitle: {
+    en: 'Submit an invoice of {{total}}?',
+    hi: '{{total}} का बिल भेजें?',
+    gu: '{{total}} નું બિલ મોકલવું છે?',
+  },
+  submitted: {
+    en: 'Invoice sent to head office',
+    hi: 'बिल हेड ऑफ़िस को भेज दिया',
+    gu: 'બિલ હેડ ઑફિસને મોકલી દીધું',
+  },
+
+  'status.draft': {en: 'Draft', hi: 'ड्राफ़्ट', gu: 'ડ્રાફ્ટ'},
+  'status.pending_ho': {
+    en: 'Awaiting approval',
+    hi: 'मंज़ूरी बाकी',
+    gu: 'મંજૂરી બાકી',
+  },
+  'status.approved': {en: 'Approved', hi: 'मंज़ूर', gu: 'મંજૂર'},
+  'status.rejected': {en: 'Rejected', hi: 'नामंज़ूर', gu: 'નામંજૂર'},
+} as const satisfies Messages;
