@@ -1,6 +1,6 @@
 import type {Profile} from '@pumpsetu/domain';
 import {useEffect, type ReactElement} from 'react';
-import {useCatalogAhead} from '../features/catalog';
+import {useCatalogPrefetch} from '../features/catalog';
 import {useNotifier} from '../features/inbox';
 import {ConnectionBanner, OutboxProvider} from '../features/sync';
 import {SignedInUser} from '../services/session';
@@ -16,7 +16,7 @@ interface SignedInAppProps {
 export function SignedInApp({profile}: SignedInAppProps): ReactElement {
   // The next person on a shared phone must not read this one's last message.
   useEffect(() => hideToast, []);
-  useCatalogAhead();
+  useCatalogPrefetch();
   useNotifier();
 
   return (

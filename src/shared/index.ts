@@ -33,6 +33,7 @@ export * from './components/ui/IconButton';
 export * from './components/ui/InputBox';
 export * from './components/ui/LookupSheet';
 export * from './components/ui/MenuRow';
+export * from './components/ui/Nameplate';
 export * from './components/ui/OptionSheet';
 export * from './components/ui/Overlays';
 export * from './components/ui/Panel';

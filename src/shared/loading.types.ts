@@ -9,6 +9,8 @@ export interface Loading<Data> {
 }
 
 export interface LoadingRows<Item> extends Loading<Item[]> {
+  /** Identifies the search and filters. When it changes, the list scrolls to the top. */
+  filterKey?: string;
   hasMore: boolean;
   loadMore(): void;
 }

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import {IdParams, type Endpoints} from '../../http/endpoint';
 import {pageOf, searchQuery} from '../../http/paging';
 import * as field from '../../input/field';
+import {packProblem} from '../../input/problems';
 import {PhotoUrl} from '../media';
 import {TaxCode} from '../settings';
 import {Model, Part, PHASES} from './catalog.records';
@@ -17,6 +18,37 @@ const Specs = v.pipe(
     v.pipe(v.union([v.string(), v.number()]), v.transform(String), SpecValue),
   ),
   v.maxEntries(MAX_SPECS),
+);
+
+/** Parses a form's name and value rows into `specs`. A duplicate is reported on its `name`. */
+export const SpecEntries = v.pipe(
+  v.array(v.object({name: SpecName, value: SpecValue})),
+  v.rawTransform(({dataset: {value: entries}, addIssue}) => {
+    entries.forEach((entry, index) => {
+      if (entries.findIndex(({name}) => name === entry.name) < index) {
+        addIssue({
+          message: packProblem('spec_named_twice'),
+          path: [
+            {
+              type: 'array',
+              origin: 'value',
+              input: entries,
+              key: index,
+              value: entry,
+            },
+            {
+              type: 'object',
+              origin: 'value',
+              input: entry,
+              key: 'name',
+              value: entry.name,
+            },
+          ],
+        });
+      }
+    });
+    return Object.fromEntries(entries.map(({name, value}) => [name, value]));
+  }),
 );
 
 /** A code is not here: it is the key by which imports find the record. */

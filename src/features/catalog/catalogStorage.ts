@@ -1,11 +1,14 @@
 import {PackedCatalog} from '@pumpsetu/domain';
 import * as v from 'valibot';
 import {services} from '../../services/services';
+import {runExclusive} from '../../services/storage/mutex';
 import {createStoredValue} from '../../services/storage/storage.service';
 
 // At three bytes a letter, a chunk stays well under the 2 MB that Android can read back.
 const CHUNK_LENGTH = 250_000;
 const CHUNK_PREFIX = 'catalog/chunk/';
+// Without the lock, a write could delete chunks that another read or write is using.
+const LOCK_NAME = 'catalog';
 
 const Contents = v.object({version: v.string(), keys: v.array(v.string())});
 const FromJson = v.pipe(v.string(), v.parseJson(), PackedCatalog);
@@ -16,7 +19,7 @@ export async function storedCatalogVersion(): Promise<string | undefined> {
   return (await contents.read())?.version;
 }
 
-export async function readStoredCatalog(): Promise<PackedCatalog | undefined> {
+async function readChunks(): Promise<PackedCatalog | undefined> {
   const keys = (await contents.read())?.keys ?? [];
   const chunks = await Promise.all(
     keys.map(key => createStoredValue(key, v.string()).read()),
@@ -25,8 +28,8 @@ export async function readStoredCatalog(): Promise<PackedCatalog | undefined> {
   return result.success ? result.output : undefined;
 }
 
-/** The old copy stays whole until one last write names the new one. */
-export async function storeCatalog(packed: PackedCatalog): Promise<void> {
+/** Writes `contents` last, so an interrupted write leaves the previous version intact. */
+async function writeChunks(packed: PackedCatalog): Promise<void> {
   const {version} = packed;
   const json = JSON.stringify(packed);
   const keys: string[] = [];
@@ -45,4 +48,12 @@ export async function storeCatalog(packed: PackedCatalog): Promise<void> {
       key => key.startsWith(CHUNK_PREFIX) && !keys.includes(key),
     ),
   );
+}
+
+export function readStoredCatalog(): Promise<PackedCatalog | undefined> {
+  return runExclusive(LOCK_NAME, readChunks);
+}
+
+export function storeCatalog(packed: PackedCatalog): Promise<void> {
+  return runExclusive(LOCK_NAME, () => writeChunks(packed));
 }

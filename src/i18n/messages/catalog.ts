@@ -18,9 +18,9 @@ export const catalog = {
     gu: 'પાર્ટનું નામ કે કોડ',
   },
   typeMore: {
-    en: 'Type at least {{least}} characters to search.',
-    hi: 'खोजने के लिए कम से कम {{least}} अक्षर लिखें।',
-    gu: 'શોધવા માટે ઓછામાં ઓછા {{least}} અક્ષર લખો.',
+    en: 'Type at least {{minLength}} characters to search.',
+    hi: 'खोजने के लिए कम से कम {{minLength}} अक्षर लिखें।',
+    gu: 'શોધવા માટે ઓછામાં ઓછા {{minLength}} અક્ષર લખો.',
   },
   'none.models': {
     en: 'No models yet',
@@ -66,4 +66,97 @@ export const catalog = {
     gu: 'બીજાં મોડેલ માટે',
   },
   retired: {en: 'Retired', hi: 'बंद', gu: 'બંધ'},
+
+  category: {en: 'Category', hi: 'श्रेणी', gu: 'શ્રેણી'},
+  warranty: {en: 'Warranty', hi: 'वारंटी', gu: 'વોરંટી'},
+  months_one: {
+    en: '{{count}} month',
+    hi: '{{count}} महीना',
+    gu: '{{count}} મહિનો',
+  },
+  months_other: {
+    en: '{{count}} months',
+    hi: '{{count}} महीने',
+    gu: '{{count}} મહિના',
+  },
+  hsn: {en: 'HSN code', hi: 'HSN कोड', gu: 'HSN કોડ'},
+  fittedModels: {
+    en: 'Models that it fits',
+    hi: 'किन मॉडलों में लगता है',
+    gu: 'કયાં મોડેલમાં લાગે',
+  },
+  noFittedModels: {
+    en: 'No model is listed for this part',
+    hi: 'इस पार्ट के लिए कोई मॉडल दर्ज नहीं है',
+    gu: 'આ પાર્ટ માટે કોઈ મોડેલ નોંધેલું નથી',
+  },
+  noFittingParts: {
+    en: 'No part is listed for this model',
+    hi: 'इस मॉडल के लिए कोई पार्ट दर्ज नहीं है',
+    gu: 'આ મોડેલ માટે કોઈ પાર્ટ નોંધેલો નથી',
+  },
+  orderPart: {en: 'Order this part', hi: 'यह पार्ट मँगाएँ', gu: 'આ પાર્ટ મંગાવો'},
+
+  editModel: {en: 'Edit model', hi: 'मॉडल बदलें', gu: 'મોડેલ બદલો'},
+  modelSaved: {en: 'Model saved', hi: 'मॉडल सेव हो गया', gu: 'મોડેલ સાચવી લીધું'},
+  picture: {en: 'Picture', hi: 'तस्वीर', gu: 'ફોટો'},
+  warrantyMonths: {
+    en: 'Warranty (months)',
+    hi: 'वारंटी (महीने)',
+    gu: 'વોરંટી (મહિના)',
+  },
+  warrantyMonthsHint: {
+    en: 'Warranties already registered keep their end date.',
+    hi: 'पहले से दर्ज वारंटी की आख़िरी तारीख नहीं बदलेगी।',
+    gu: 'અગાઉ નોંધાયેલી વોરંટીની છેલ્લી તારીખ બદલાશે નહીં.',
+  },
+  specs: {en: 'Specifications', hi: 'तकनीकी जानकारी', gu: 'ટેકનિકલ વિગતો'},
+  specName: {
+    en: 'Specification {{number}}',
+    hi: 'जानकारी {{number}}',
+    gu: 'વિગત {{number}}',
+  },
+  specValue: {
+    en: 'Value {{number}}',
+    hi: 'मान {{number}}',
+    gu: 'માપ {{number}}',
+  },
+  removeSpec: {
+    en: 'Remove specification {{number}}',
+    hi: 'जानकारी {{number}} हटाएँ',
+    gu: 'વિગત {{number}} કાઢી નાખો',
+  },
+
+  editPart: {en: 'Edit part', hi: 'पार्ट बदलें', gu: 'પાર્ટ બદલો'},
+  partSaved: {en: 'Part saved', hi: 'पार्ट सेव हो गया', gu: 'પાર્ટ સાચવી લીધો'},
+  priceHint: {
+    en: 'Estimates and orders already sent keep their price.',
+    hi: 'पहले भेजे गए एस्टिमेट और ऑर्डर का भाव नहीं बदलेगा।',
+    gu: 'અગાઉ મોકલેલા એસ્ટિમેટ અને ઑર્ડરનો ભાવ બદલાશે નહીં.',
+  },
+  addModel: {en: 'Add model', hi: 'मॉडल जोड़ें', gu: 'મોડેલ ઉમેરો'},
+  showMore: {en: 'Show more', hi: 'और दिखाएँ', gu: 'વધુ બતાવો'},
+  retire: {en: 'Retire part', hi: 'पार्ट बंद करें', gu: 'પાર્ટ બંધ કરો'},
+  retireTitle: {
+    en: 'Retire {{code}}?',
+    hi: '{{code}} बंद करें?',
+    gu: '{{code}} બંધ કરવો છે?',
+  },
+  retireMessage: {
+    en: 'Only head office will find it in the catalog, and stations cannot order it.',
+    hi: 'यह कैटलॉग में सिर्फ़ हेड ऑफ़िस को दिखेगा और स्टेशन इसे मँगा नहीं सकेंगे।',
+    gu: 'તે કેટલોગમાં ફક્ત હેડ ઑફિસને દેખાશે અને સ્ટેશનો તેને મંગાવી નહીં શકે.',
+  },
+  retiredToast: {en: 'Part retired', hi: 'पार्ट बंद कर दिया', gu: 'પાર્ટ બંધ કર્યો'},
+  retiredNotice: {
+    en: 'This part is retired and is no longer supplied.',
+    hi: 'यह पार्ट बंद हो चुका है और अब नहीं मिलता।',
+    gu: 'આ પાર્ટ બંધ થયો છે અને હવે મળતો નથી.',
+  },
+  restore: {en: 'Supply again', hi: 'फिर चालू करें', gu: 'ફરી ચાલુ કરો'},
+  restoredToast: {
+    en: 'Part is supplied again',
+    hi: 'पार्ट फिर चालू हो गया',
+    gu: 'પાર્ટ ફરી ચાલુ થયો',
+  },
 } as const satisfies Messages;

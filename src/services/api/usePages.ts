@@ -1,6 +1,10 @@
 import type {Endpoint, Page, ReplyOf, RequestOf} from '@pumpsetu/domain';
 import {useIsFocused} from '@react-navigation/native';
-import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
+import {
+  hashKey,
+  keepPreviousData,
+  useInfiniteQuery,
+} from '@tanstack/react-query';
 import {uniqBy} from 'lodash-es';
 import {useMemo} from 'react';
 import {useShallow} from 'zustand/react/shallow';
@@ -77,6 +81,7 @@ export function usePages<E extends Endpoint>(
     ...toLoading(query, items, cached[0]?.updatedAt),
     firstPage: pages?.[0] as ReplyOf<E> | undefined,
     outdated: query.isPlaceholderData && cached.length === 0,
+    filterKey: hashKey([request]),
     hasMore: query.hasNextPage,
     loadMore() {
       if (query.hasNextPage && !query.isFetchingNextPage) {

@@ -1,7 +1,8 @@
-import {formatRupees, type Part} from '@pumpsetu/domain';
+import type {Part} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
-import {AppText, Badge, dotted, SummaryCard} from '../../../shared';
+import {dotted, SummaryCard} from '../../../shared';
+import {PartPrice} from './PartPrice';
 
 interface PartCardProps {
   part: Part;
@@ -30,13 +31,7 @@ export function PartCard({
           : count > 0 &&
               (modelId ? t('catalog.forOthers') : t('catalog.fits', {count})),
       )}
-      trailing={
-        part.active ? (
-          <AppText bold>{formatRupees(part.price)}</AppText>
-        ) : (
-          <Badge tone="gray" label={t('catalog.retired')} />
-        )
-      }
+      trailing={<PartPrice part={part} />}
       onPress={onPress}
     />
   );

@@ -9,7 +9,7 @@ import {
   type Part,
   type PartsQuery,
 } from '@pumpsetu/domain';
-import {isEqual} from 'lodash-es';
+import {hashKey} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 import {usePages} from '../../../services/api';
 import {catalogApi} from '../../../services/api/endpoints/catalog.api';
@@ -17,37 +17,43 @@ import {useProfile} from '../../../services/session';
 import type {LoadingRows} from '../../../shared';
 import {useCatalog} from './useCatalog';
 
-type Unpaged<Query> = Omit<Query, keyof PageRequest>;
+export type ModelFilter = Omit<ModelsQuery, keyof PageRequest>;
+export type PartFilter = Omit<PartsQuery, keyof PageRequest>;
 
-/** Rows from the device's copy, a page at a time; null while there is no copy. */
-function useDeviceRows<Query, Item>(
-  find: (catalog: Catalog, query: Query & PageRequest) => Page<Item>,
-  query: Query,
+/** Pages through the cached catalog. Returns null while the device has none. */
+function useCachedRows<Filter, Item>(
+  findPage: (catalog: Catalog, query: Filter & PageRequest) => Page<Item>,
+  filter: Filter,
 ): LoadingRows<Item> | null {
   const {catalog, reload} = useCatalog();
-  const [asked, setAsked] = useState({query, size: PAGE_SIZE});
-  if (!isEqual(asked.query, query)) {
-    setAsked({query, size: PAGE_SIZE});
+  const filterKey = hashKey([filter]);
+  const [request, setRequest] = useState({filter, filterKey, size: PAGE_SIZE});
+  if (request.filterKey !== filterKey) {
+    setRequest({filter, filterKey, size: PAGE_SIZE});
   }
-  const found = useMemo(
-    () => catalog && find(catalog, {...asked.query, page: 1, size: asked.size}),
-    [catalog, find, asked],
+  const page = useMemo(
+    () =>
+      catalog &&
+      findPage(catalog, {...request.filter, page: 1, size: request.size}),
+    [catalog, findPage, request],
   );
 
-  return found === null
-    ? null
-    : {
-        data: found?.items,
-        error: null,
-        updatedAt: 0,
-        reload,
-        hasMore: found?.hasMore ?? false,
-        loadMore() {
-          if (found?.hasMore) {
-            setAsked({query, size: asked.size + PAGE_SIZE});
-          }
-        },
-      };
+  if (page === null) {
+    return null;
+  }
+  return {
+    data: page?.items,
+    error: null,
+    updatedAt: 0,
+    reload,
+    filterKey,
+    hasMore: page?.hasMore ?? false,
+    loadMore() {
+      if (page?.hasMore) {
+        setRequest({...request, size: request.size + PAGE_SIZE});
+      }
+    },
+  };
 }
 
 function findModels(catalog: Catalog, query: ModelsQuery): Page<Model> {
@@ -58,16 +64,24 @@ function findParts(catalog: Catalog, query: PartsQuery): Page<Part> {
   return catalog.findParts(query);
 }
 
-/** The server answers until the catalog has reached the device. */
-export function useModels(query: Unpaged<ModelsQuery>): LoadingRows<Model> {
-  const own = useDeviceRows(findModels, query);
-  const served = usePages(catalogApi.models, {query}, {enabled: !own});
-  return own ?? served;
+/** Reads from the cached catalog, falling back to the API until it is downloaded. */
+export function useModels(filter: ModelFilter): LoadingRows<Model> {
+  const cachedRows = useCachedRows(findModels, filter);
+  const remoteRows = usePages(
+    catalogApi.models,
+    {query: filter},
+    {enabled: !cachedRows},
+  );
+  return cachedRows ?? remoteRows;
 }
 
-export function useParts(filters: Unpaged<PartsQuery>): LoadingRows<Part> {
-  const query = {...filters, ...partsListedFor(useProfile().role)};
-  const own = useDeviceRows(findParts, query);
-  const served = usePages(catalogApi.parts, {query}, {enabled: !own});
-  return own ?? served;
+export function useParts(filter: PartFilter): LoadingRows<Part> {
+  const query = {...filter, ...partsListedFor(useProfile().role)};
+  const cachedRows = useCachedRows(findParts, query);
+  const remoteRows = usePages(
+    catalogApi.parts,
+    {query},
+    {enabled: !cachedRows},
+  );
+  return cachedRows ?? remoteRows;
 }

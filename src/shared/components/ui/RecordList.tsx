@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
-import type {ReactElement, ReactNode} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useWording} from '../../../i18n';
 import {Spacing} from '../../../theme';
@@ -54,6 +54,11 @@ export function RecordList<Item>({
       }
     : empty;
 
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [rows.filterKey]);
+
   function renderItem({item}: {item: Item}): ReactElement {
     const open = onOpen && ((): void => onOpen(item));
     return table ? (
@@ -67,6 +72,8 @@ export function RecordList<Item>({
     <View style={styles.list}>
       {controls ? <View style={styles.controls}>{controls}</View> : null}
       <FlashList
+        ref={listRef}
+        testID="record-list"
         data={rows.data}
         renderItem={renderItem}
         keyExtractor={keyOf}

@@ -1,0 +1,91 @@
+import {can, MIN_SEARCH_LENGTH} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {useProfile} from '../../../services/session';
+import {
+  AppText,
+  ChipStrip,
+  Screen,
+  SearchBox,
+  Segments,
+  useGo,
+  useSearch,
+  type BlankStateProps,
+} from '../../../shared';
+import {parseRatingFilter} from '../catalog.utils';
+import {ModelChip} from '../components/ModelChip';
+import {ModelList} from '../components/ModelList';
+import {PartList} from '../components/PartList';
+import {RatingChips} from '../components/RatingChips';
+
+const TABS = ['models', 'parts'] as const;
+
+export function CatalogScreen(params: ScreenParams['Catalog']): ReactElement {
+  const {t} = useWording();
+  const go = useGo();
+  const canImport = can(useProfile().role, 'administer');
+  const search = useSearch();
+  const tab = params.tab === 'parts' ? 'parts' : 'models';
+  const modelId = tab === 'parts' ? params.modelId : undefined;
+  const ratingFilter = parseRatingFilter(params);
+  const isQueryTooShort =
+    search.q !== '' && search.q.length < MIN_SEARCH_LENGTH;
+  const filter = {...ratingFilter, modelId, q: isQueryTooShort ? '' : search.q};
+  const List = tab === 'parts' ? PartList : ModelList;
+
+  const empty: BlankStateProps = {
+    icon: 'book-outline',
+    title: t(`catalog.none.${tab}`),
+    hint: t('catalog.noneHint'),
+    action: canImport
+      ? {label: t('nav.Imports'), onPress: () => go.to('Imports')}
+      : undefined,
+  };
+  const controls = (
+    <>
+      <SearchBox search={search} placeholder={t(`catalog.search.${tab}`)} />
+      {isQueryTooShort && (
+        <AppText size="xs" soft>
+          {t('catalog.typeMore', {minLength: MIN_SEARCH_LENGTH})}
+        </AppText>
+      )}
+      <ChipStrip>
+        {modelId ? (
+          <ModelChip
+            modelId={modelId}
+            highlighted
+            onRemove={() => go.setParams({modelId: undefined})}
+          />
+        ) : (
+          <RatingChips
+            filter={ratingFilter}
+            onChange={(name, value) =>
+              go.setParams({[name]: value?.toString()})
+            }
+          />
+        )}
+      </ChipStrip>
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('nav.Catalog')}
+      layout="list"
+      actions={
+        <Segments
+          label={t('nav.Catalog')}
+          options={TABS.map(value => ({value, label: t(`catalog.${value}`)}))}
+          value={tab}
+          onChange={value => go.setParams({tab: value})}
+        />
+      }>
+      <List
+        filter={filter}
+        controls={controls}
+        filtered={Object.values(filter).some(Boolean)}
+        empty={empty}
+      />
+    </Screen>
+  );
+}
