@@ -1,4 +1,5 @@
 import {can} from '../../access/permissions';
+import type {Role} from '../../access/roles';
 import type {PumpViewer} from './personalDetails';
 import type {Pump} from './pumps.contract';
 import {isUnsold} from './whereabouts';
@@ -7,9 +8,9 @@ const PUMP_ACTIONS = [
   'receive',
   'sale',
   'warranty',
+  'correct',
   'complaint',
   'amc',
-  'correct',
 ] as const;
 export type PumpAction = (typeof PUMP_ACTIONS)[number];
 
@@ -26,22 +27,57 @@ export function isInOtherStock(
   );
 }
 
-/** What this user can do with this pump now, the likeliest first. */
-export function pumpActions(viewer: PumpViewer, pump: Pump): PumpAction[] {
+/** Lists the actions that `viewer` may take on `pump`, the most likely first. */
+export function listPumpActions(viewer: PumpViewer, pump: Pump): PumpAction[] {
   const {id, role} = viewer;
-  const inUse = pump.replacedBy === null;
-  const claimable = inUse && !isInOtherStock(viewer, pump);
-  const registered = pump.status === 'registered';
-  const anotherOwners =
-    role === 'customer' && registered && pump.customerId !== id;
+  const isInUse = pump.replacedBy === null;
+  const hasOtherOwner =
+    role === 'customer' &&
+    pump.status === 'registered' &&
+    pump.customerId !== id;
+  const isAmcEligible =
+    isInUse && !isInOtherStock(viewer, pump) && pump.amc?.status !== 'active';
 
-  const offered: Record<PumpAction, boolean> = {
+  const isAllowed: Record<PumpAction, boolean> = {
     receive: pump.whereabouts === 'dispatched' && pump.dealerId === id,
-    sale: can(role, 'recordSale') && claimable && isUnsold(pump),
-    warranty: can(role, 'registerWarranty') && claimable && !registered,
-    complaint: can(role, 'raiseComplaint') && inUse && !anotherOwners,
-    amc: can(role, 'sellAmc') && claimable && pump.amc?.status !== 'active',
+    sale: can(role, 'recordSale') && !findClaimError(viewer, pump, 'sale'),
+    warranty:
+      can(role, 'registerWarranty') &&
+      !findClaimError(viewer, pump, 'warranty'),
     correct: can(role, 'administer'),
+    complaint: can(role, 'raiseComplaint') && isInUse && !hasOtherOwner,
+    amc: can(role, 'sellAmc') && isAmcEligible,
   };
-  return PUMP_ACTIONS.filter(action => offered[action]);
+  return PUMP_ACTIONS.filter(action => isAllowed[action]);
+}
+
+export type ClaimPurpose = 'sale' | 'warranty';
+export type ClaimErrorCode =
+  'pump_replaced' | 'already_registered' | 'in_other_stock';
+
+/** Returns the error that forbids `viewer` to sell or register `pump`, or null if it is allowed. */
+export function findClaimError(
+  viewer: Pick<PumpViewer, 'id' | 'role'>,
+  pump: Pick<Pump, 'status' | 'whereabouts' | 'dealerId' | 'replacedBy'>,
+  purpose: ClaimPurpose,
+): ClaimErrorCode | null {
+  if (pump.replacedBy) {
+    return 'pump_replaced';
+  }
+  const isDuplicate =
+    purpose === 'sale' ? !isUnsold(pump) : pump.status === 'registered';
+  if (isDuplicate) {
+    return 'already_registered';
+  }
+  return isInOtherStock(viewer, pump) ? 'in_other_stock' : null;
+}
+
+/** Lists the actions of `role` whose forms can be queued without a serial lookup. */
+export function listOfflineActions(role: Role): PumpAction[] {
+  const isAllowed: Partial<Record<PumpAction, boolean>> = {
+    sale: can(role, 'recordSale'),
+    warranty: can(role, 'registerWarranty'),
+    complaint: can(role, 'raiseComplaint'),
+  };
+  return PUMP_ACTIONS.filter(action => isAllowed[action]);
 }

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import type {Endpoints} from '../../http/endpoint';
 import * as field from '../../input/field';
+import {packProblem} from '../../input/problems';
+import {cleanCode} from '../../values/typed';
 
 const MAX_SERIALS_AT_ONCE = 5000;
 
@@ -8,6 +10,20 @@ const SerialList = v.pipe(
   v.array(field.serial),
   v.minLength(1),
   v.maxLength(MAX_SERIALS_AT_ONCE),
+);
+
+/** Pasted text with one serial per line, or serials separated by commas, semicolons or tabs. */
+export const SerialLines = v.pipe(
+  v.string(),
+  v.transform(text =>
+    text
+      .split(/[\r\n\t,;]/)
+      .map(cleanCode)
+      .filter(Boolean),
+  ),
+  v.minLength(1, packProblem('required')),
+  v.maxLength(MAX_SERIALS_AT_ONCE),
+  v.check(serials => v.is(SerialList, serials), packProblem('invalid_serial')),
 );
 
 export const DispatchInput = v.object({

@@ -9,7 +9,7 @@ interface NoticeTarget {
 const TARGETS: Record<(typeof NOTICE_TARGETS)[NoticeKind], NoticeTarget> = {
   stock: {
     destination: 'Stock',
-    open: go => go.to('Stock', {status: 'in_stock'}),
+    open: go => go.to('Stock', {status: 'dispatched'}),
   },
   pump: {
     destination: 'MyProducts',

@@ -1,4 +1,7 @@
 import type {NoParams, ScreenRoutes} from '../../shared';
+import {MyProductsScreen} from './screens/MyProductsScreen';
+import {PumpScreen} from './screens/PumpScreen';
+import {SerialsScreen} from './screens/SerialsScreen';
 
 declare global {
   interface ScreenParams {
@@ -8,4 +11,16 @@ declare global {
   }
 }
 
-export const pumpsScreens = {} satisfies ScreenRoutes;
+export const pumpsScreens = {
+  Pump: {path: 'pump/:serial', permission: 'signedIn', component: PumpScreen},
+  MyProducts: {
+    path: 'my-products',
+    permission: 'ownPumps',
+    component: MyProductsScreen,
+  },
+  Serials: {
+    path: 'serials',
+    permission: 'administer',
+    component: SerialsScreen,
+  },
+} satisfies ScreenRoutes;

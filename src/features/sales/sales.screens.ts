@@ -1,4 +1,6 @@
 import type {ScreenRoutes} from '../../shared';
+import {SaleFormScreen} from './screens/SaleFormScreen';
+import {SalesScreen} from './screens/SalesScreen';
 
 declare global {
   interface ScreenParams {
@@ -13,4 +15,11 @@ declare global {
   }
 }
 
-export const salesScreens = {} satisfies ScreenRoutes;
+export const salesScreens = {
+  Sales: {path: 'sales', permission: 'readSales', component: SalesScreen},
+  SaleForm: {
+    path: 'pump/:serial/sale',
+    permission: 'recordSale',
+    component: SaleFormScreen,
+  },
+} satisfies ScreenRoutes;

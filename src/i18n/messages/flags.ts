@@ -36,4 +36,13 @@ export const flags = {
     hi: 'शिकायत देर से पहुँची, और कवर उसके लिखने की तारीख से तय हुआ',
     gu: 'ફરિયાદ મોડી પહોંચી, અને કવર તે લખ્યાની તારીખથી નક્કી થયું',
   },
+  note: {en: 'Note (optional)', hi: 'टिप्पणी (ज़रूरी नहीं)', gu: 'નોંધ (મરજિયાત)'},
+  clear: {en: 'Mark checked', hi: 'जाँच पूरी करें', gu: 'તપાસ પૂરી કરો'},
+  cleared: {en: 'Marked as checked', hi: 'जाँच पूरी हुई', gu: 'તપાસ પૂરી થઈ'},
+  enteredBy: {
+    en: 'Entered by {{name}}',
+    hi: '{{name}} ने दर्ज किया',
+    gu: '{{name}} એ નોંધ્યું',
+  },
+  openComplaint: {en: 'Open complaint', hi: 'शिकायत खोलें', gu: 'ફરિયાદ ખોલો'},
 } as const satisfies Messages;

@@ -13,10 +13,7 @@ import {and, eq} from 'drizzle-orm';
 import type {Db} from '../../db/database';
 import type {Context} from '../../http/context';
 import {clearFlagsOfRecord} from '../flags/flags.service';
-import {
-  buildAlreadyRegisteredError,
-  assertNotReplaced,
-} from '../pumps/claimPump';
+import {buildAlreadyRegisteredError} from '../pumps/claimPump';
 import {lockPump, type LockedPump} from '../pumps/lockPump';
 import {returnToStock, updatePump} from '../pumps/updatePump';
 import {awardPoints, undoPoints} from '../rewards/awardPoints';
@@ -124,7 +121,9 @@ export async function reverseSale(
 ): Promise<Sale> {
   const {db, now} = context;
   const {pump} = await lockSale(db, id);
-  assertNotReplaced(pump);
+  if (pump.replacedBy) {
+    throw new AppError('pump_replaced', {serial: pump.replacedBy});
+  }
 
   await db.update(sales).set({reversedAt: now}).where(eq(sales.id, id));
   await recordCorrection(context, pump, {

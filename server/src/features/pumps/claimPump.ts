@@ -1,8 +1,6 @@
 import {
   AppError,
-  fieldError,
-  isInOtherStock,
-  isUnsold,
+  findClaimError,
   maskHolder,
   whereaboutsOf,
 } from '@pumpsetu/domain';
@@ -23,12 +21,6 @@ export async function buildAlreadyRegisteredError(
   });
 }
 
-export function assertNotReplaced({replacedBy}: LockedPump): void {
-  if (replacedBy) {
-    throw fieldError('serial', 'pump_replaced', {serial: replacedBy});
-  }
-}
-
 /** Locks the pump, and throws unless the user may use it for `purpose`. */
 export async function claimPump(
   {db, user}: Context,
@@ -36,14 +28,16 @@ export async function claimPump(
   purpose: 'sale' | 'warranty',
 ): Promise<LockedPump> {
   const pump = await lockPump(db, serial);
-  assertNotReplaced(pump);
-  const isDuplicate =
-    purpose === 'sale' ? !isUnsold(pump) : pump.status === 'registered';
-  if (isDuplicate) {
+  const errorCode = findClaimError(
+    user,
+    {...pump, whereabouts: whereaboutsOf(pump)},
+    purpose,
+  );
+  if (errorCode === 'already_registered') {
     throw await buildAlreadyRegisteredError(db, serial);
   }
-  if (isInOtherStock(user, {...pump, whereabouts: whereaboutsOf(pump)})) {
-    throw new AppError('in_other_stock');
+  if (errorCode) {
+    throw new AppError(errorCode, {serial: pump.replacedBy ?? serial});
   }
   return pump;
 }

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
-import {Button} from '../../../shared';
-import type {Selection} from '../hooks/useSelection';
+import {Button, type Selection} from '../../../shared';
 
 interface SelectAllButtonProps<Item> {
   selection: Selection<Item>;

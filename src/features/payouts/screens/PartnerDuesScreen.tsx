@@ -18,10 +18,10 @@ import {
   Tappable,
   useGo,
   useSearch,
+  useSelection,
 } from '../../../shared';
 import {PaymentBar} from '../components/PaymentBar';
 import {SelectAllButton} from '../components/SelectAllButton';
-import {useSelection} from '../hooks/useSelection';
 
 /** A negative net amount is carried forward until new payouts cover it. */
 function isPayable(due: PartnerDue): boolean {

@@ -23,11 +23,11 @@ import {
   Screen,
   Summary,
   type TableColumn,
+  useSelection,
 } from '../../../shared';
 import {PaymentBar} from '../components/PaymentBar';
 import {PayoutBadge} from '../components/PayoutBadge';
 import {SelectAllButton} from '../components/SelectAllButton';
-import {useSelection} from '../hooks/useSelection';
 
 interface PayoutLinesScreenProps {
   params: ScreenParams['Payouts'];

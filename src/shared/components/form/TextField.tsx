@@ -17,6 +17,12 @@ const KEYBOARDS = {
   article: {multiline: true, style: {minHeight: 160}},
   name: {autoCapitalize: 'words', autoCorrect: false},
   code: {autoCapitalize: 'characters', autoCorrect: false},
+  codeList: {
+    autoCapitalize: 'characters',
+    autoCorrect: false,
+    multiline: true,
+    style: {maxHeight: 160},
+  },
   phone: {inputMode: 'tel'},
   email: {...AS_TYPED, inputMode: 'email'},
   whole: {inputMode: 'numeric'},

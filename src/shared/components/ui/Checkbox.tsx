@@ -12,6 +12,19 @@ interface CheckboxProps {
   onPress(): void;
 }
 
+/** The box alone, for a row that is itself the checkbox. */
+export function CheckboxIcon({
+  checked,
+}: Pick<CheckboxProps, 'checked'>): ReactElement {
+  return (
+    <Icon
+      name={checked ? 'checkbox' : 'square-outline'}
+      size={24}
+      color={checked ? Colors.primary : Colors.textSoft}
+    />
+  );
+}
+
 export function Checkbox({
   label,
   checked,
@@ -24,11 +37,7 @@ export function Checkbox({
       aria-label={label}
       aria-checked={checked}
       style={styles.target}>
-      <Icon
-        name={checked ? 'checkbox' : 'square-outline'}
-        size={24}
-        color={checked ? Colors.primary : Colors.textSoft}
-      />
+      <CheckboxIcon checked={checked} />
     </Tappable>
   );
 }

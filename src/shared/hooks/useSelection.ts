@@ -3,6 +3,8 @@ import {useState} from 'react';
 
 export interface Selection<Item> {
   selectedItems: Item[];
+  /** Includes the keys of items that the current search or filter hides. */
+  selectedKeys: string[];
   selectableCount: number;
   isSelected(item: Item): boolean;
   toggleItem(item: Item): void;
@@ -19,6 +21,7 @@ export function useSelection<Item>(
   const isSelected = (item: Item): boolean => keys.includes(getKey(item));
   return {
     selectedItems: selectableItems.filter(isSelected),
+    selectedKeys: keys,
     selectableCount: selectableItems.length,
     isSelected,
     toggleItem: item => setKeys(current => xor(current, [getKey(item)])),

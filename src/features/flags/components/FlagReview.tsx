@@ -1,0 +1,89 @@
+import type {Flag} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {flagsApi} from '../../../services/api/endpoints/flags.api';
+import {
+  Button,
+  CallButton,
+  Callout,
+  Column,
+  DecisionBar,
+  dotted,
+  Row,
+  SectionTitle,
+  showToast,
+  SummaryCard,
+  useGo,
+  WhenLoaded,
+} from '../../../shared';
+import {PumpDetails, usePump} from '../../pumps';
+
+interface FlagReviewProps {
+  flag: Flag;
+  onDecided(): void;
+}
+
+/** Head office's detail pane for an open flag. */
+export function FlagReview({flag, onDecided}: FlagReviewProps): ReactElement {
+  const {t, timeText} = useWording();
+  const go = useGo();
+  const {id, serial, enteredByName} = flag;
+  const lookup = usePump(serial);
+
+  async function clearFlag(note: string): Promise<void> {
+    await flagsApi.clear({params: {id}, body: {note}});
+    showToast(t('flags.cleared'));
+    onDecided();
+  }
+
+  return (
+    <Column gap="md">
+      <SectionTitle title={dotted(t(`sync.kind.${flag.recordKind}`), serial)} />
+      <Callout
+        tone="amber"
+        icon="flag-outline"
+        message={t(`flags.reason.${flag.reason}`)}
+      />
+      <SummaryCard
+        icon="person-outline"
+        title={t('flags.enteredBy', {name: enteredByName})}
+        subtitle={dotted(
+          t(`common.role.${flag.enteredByRole}`),
+          flag.enteredByMobile,
+          timeText(flag.createdAt),
+        )}
+        trailing={
+          <CallButton name={enteredByName} number={flag.enteredByMobile} />
+        }
+      />
+      <Row wrap>
+        {flag.recordKind === 'complaint' && (
+          <Button
+            kind="outline"
+            label={t('flags.openComplaint')}
+            onPress={() => go.to('Complaint', {id: flag.recordId})}
+          />
+        )}
+        <Button
+          kind="outline"
+          label={t('pumps.action.correct')}
+          onPress={() => go.to('Corrections', {serial})}
+        />
+        <Button
+          kind="outline"
+          label={t('pumps.history')}
+          onPress={() => go.to('Pump', {serial})}
+        />
+      </Row>
+      <WhenLoaded source={lookup}>
+        {pump => <PumpDetails pump={pump} />}
+      </WhenLoaded>
+      <DecisionBar
+        key={id}
+        remarkLabel={t('flags.note')}
+        approveLabel={t('flags.clear')}
+        onApprove={clearFlag}
+      />
+    </Column>
+  );
+}

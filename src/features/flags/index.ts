@@ -1,0 +1,2 @@
+export {FlagCard} from './components/FlagCard';
+export {FlagReview} from './components/FlagReview';

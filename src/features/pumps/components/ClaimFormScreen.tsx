@@ -1,0 +1,93 @@
+import {findClaimError, type ClaimPurpose} from '@pumpsetu/domain';
+import type {ReactElement, ReactNode} from 'react';
+import type {FieldValues} from 'react-hook-form';
+import {useWording} from '../../../i18n';
+import {useProfile} from '../../../services/session';
+import {
+  Button,
+  FormScreen,
+  Screen,
+  SummaryCard,
+  useGo,
+  type SchemaForm,
+} from '../../../shared';
+import {usePump} from '../hooks/usePump';
+import {ClaimErrorCallout} from './ClaimErrorCallout';
+import {PumpCard} from './PumpCard';
+import {isUnknownSerialError, SerialNotFound} from './SerialNotFound';
+
+interface ClaimFormScreenProps<Input extends FieldValues> {
+  purpose: ClaimPurpose;
+  serial: string;
+  form: SchemaForm<Input>;
+  submitLabel: string;
+  /** Keeps the fields visible whatever the lookup returns. */
+  isEditingQueuedItem: boolean;
+  children: ReactNode;
+}
+
+/**
+ * The frame of the sale and warranty forms. The fields never wait for the
+ * lookup, and are hidden only if it rules the pump out before any input.
+ */
+export function ClaimFormScreen<Input extends FieldValues>({
+  purpose,
+  serial,
+  form,
+  submitLabel,
+  isEditingQueuedItem,
+  children,
+}: ClaimFormScreenProps<Input>): ReactElement {
+  const {t} = useWording();
+  const go = useGo();
+  const profile = useProfile();
+  const {data: pump, error} = usePump(serial);
+  const title = t(`pumps.action.${purpose}`);
+  const errorCode = pump && findClaimError(profile, pump, purpose);
+  const hasInput = form.dirty || form.busy || isEditingQueuedItem;
+  const openScanner = (): void => go.instead('ScanFor', {purpose});
+
+  if (!hasInput && isUnknownSerialError(error)) {
+    return (
+      <Screen title={title} layout="form">
+        <SerialNotFound serial={serial} onScanAnother={openScanner} />
+      </Screen>
+    );
+  }
+  // With an `error`, `pump` is a cached copy that may be outdated, so it only warns.
+  if (!hasInput && !error && errorCode) {
+    return (
+      <Screen
+        title={title}
+        layout="form"
+        footer={
+          <Button label={t('pumps.scanAnother')} onPress={openScanner} />
+        }>
+        <ClaimErrorCallout code={errorCode} pump={pump} />
+        <PumpCard pump={pump} />
+        <Button
+          kind="outline"
+          label={t('pumps.open')}
+          onPress={() => go.instead('Pump', {serial})}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen form={form} title={title} submitLabel={submitLabel}>
+      {errorCode && !form.busy && (
+        <ClaimErrorCallout code={errorCode} pump={pump} />
+      )}
+      {pump ? (
+        <PumpCard pump={pump} />
+      ) : (
+        <SummaryCard
+          icon="water-outline"
+          title={serial}
+          subtitle={t(error ? 'pumps.unchecked' : 'pumps.checking')}
+        />
+      )}
+      {children}
+    </FormScreen>
+  );
+}

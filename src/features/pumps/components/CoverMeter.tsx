@@ -1,0 +1,49 @@
+import {
+  coverStatus,
+  dayInIndia,
+  shareLeft,
+  type CoverPeriod,
+} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useWording} from '../../../i18n';
+import {AppText, Badge, Column, Row} from '../../../shared';
+import {Colors, Radius} from '../../../theme';
+import {formatCoverPeriod} from '../pumps.utils';
+
+interface CoverMeterProps {
+  kind: 'warranty' | 'amc';
+  period: CoverPeriod;
+}
+
+/** Derives the status from the dates, so that a cached pump is still correct offline. */
+export function CoverMeter({kind, period}: CoverMeterProps): ReactElement {
+  const i18n = useWording();
+  const today = dayInIndia(new Date());
+  const status = coverStatus(period, today);
+  const remainingPercent = shareLeft(period, today) * 100;
+
+  return (
+    <Column gap="sm">
+      <Row wrap spread gap="xs">
+        <Badge
+          tone={status === 'active' ? 'green' : 'gray'}
+          label={i18n.t(`pumps.cover.${kind}.${status}`)}
+        />
+        <AppText size="sm" soft>
+          {formatCoverPeriod(i18n, period)}
+        </AppText>
+      </Row>
+      {status === 'active' && (
+        <View aria-hidden style={styles.track}>
+          <View style={[styles.fill, {width: `${remainingPercent}%`}]} />
+        </View>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {borderRadius: Radius.round, backgroundColor: Colors.line},
+  fill: {height: 6, borderRadius: Radius.round, backgroundColor: Colors.done},
+});

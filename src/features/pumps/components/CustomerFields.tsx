@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import type {Path} from 'react-hook-form';
+import {useWording} from '../../../i18n';
+import {TextField, type SchemaForm} from '../../../shared';
+
+interface CustomerValues {
+  customerMobile?: string;
+  customerName?: string;
+}
+
+interface CustomerFieldsProps<Input extends CustomerValues> {
+  form: SchemaForm<Input>;
+}
+
+export function CustomerFields<Input extends CustomerValues>({
+  form,
+}: CustomerFieldsProps<Input>): ReactElement {
+  const {t} = useWording();
+  return (
+    <>
+      <TextField
+        form={form}
+        name={'customerMobile' as Path<Input>}
+        kind="phone"
+        label={t('common.customerMobile')}
+      />
+      <TextField
+        form={form}
+        name={'customerName' as Path<Input>}
+        kind="name"
+        label={t('common.customerName')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {
+  Button,
+  Column,
+  ErrorCallout,
+  Placeholder,
+  SummaryCard,
+  useGo,
+} from '../../../shared';
+import {PendingCards} from '../../sync';
+import {useOwnPumps} from '../hooks/useOwnPumps';
+import {OwnPumpCard} from './OwnPumpCard';
+
+const MAX_CARD_COUNT = 3;
+
+/** The customer's first pumps for Home, each with its complaint button. */
+export function OwnPumps(): ReactElement {
+  const {t} = useWording();
+  const go = useGo();
+  const {pumps, emptyState} = useOwnPumps();
+
+  if (!pumps.data) {
+    return pumps.error ? (
+      <ErrorCallout error={pumps.error} onRetry={pumps.reload} />
+    ) : (
+      <Placeholder rows={1} />
+    );
+  }
+  return (
+    <Column gap="sm">
+      <PendingCards kinds={['warranty']} />
+      {pumps.data.length === 0 && emptyState && (
+        <SummaryCard
+          icon={emptyState.icon}
+          tone={emptyState.tone}
+          title={emptyState.title}
+          subtitle={emptyState.hint}>
+          {emptyState.action && <Button {...emptyState.action} />}
+        </SummaryCard>
+      )}
+      {pumps.data.slice(0, MAX_CARD_COUNT).map(pump => (
+        <OwnPumpCard key={pump.serial} pump={pump} />
+      ))}
+      {pumps.data.length > MAX_CARD_COUNT && (
+        <Button
+          kind="plain"
+          label={t('pumps.seeAll')}
+          onPress={() => go.to('MyProducts')}
+        />
+      )}
+    </Column>
+  );
+}

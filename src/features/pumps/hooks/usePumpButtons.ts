@@ -1,0 +1,60 @@
+import {
+  isTransientError,
+  listOfflineActions,
+  listPumpActions,
+  type Pump,
+  type PumpAction,
+} from '@pumpsetu/domain';
+import {useWording} from '../../../i18n';
+import {stockApi} from '../../../services/api/endpoints/stock.api';
+import {useProfile} from '../../../services/session';
+import {
+  showToast,
+  useAction,
+  useGo,
+  type ButtonProps,
+  type Loading,
+} from '../../../shared';
+
+const ACTION_TARGETS = {
+  sale: {screen: 'SaleForm', icon: 'cart-outline'},
+  warranty: {screen: 'WarrantyForm', icon: 'shield-checkmark-outline'},
+  complaint: {screen: 'ComplaintForm', icon: 'construct-outline'},
+  amc: {screen: 'AmcForm', icon: 'calendar-outline'},
+  correct: {screen: 'Corrections', icon: 'create-outline'},
+} as const;
+
+/** Returns a button for each action that the user may take on `serial`, the main one first. */
+export function usePumpButtons(
+  serial: string,
+  lookup: Loading<Pump>,
+): ButtonProps[] {
+  const {t} = useWording();
+  const go = useGo();
+  const profile = useProfile();
+  const receiveAction = useAction(async () => {
+    const {count} = await stockApi.receive({body: {serials: [serial]}});
+    showToast(t('stock.received', {count}));
+  });
+
+  function toButton(action: PumpAction): ButtonProps {
+    const label = t(`pumps.action.${action}`);
+    if (action === 'receive') {
+      return {
+        label,
+        icon: 'cube-outline',
+        busy: receiveAction.busy,
+        onPress: receiveAction.run,
+      };
+    }
+    const {screen, icon} = ACTION_TARGETS[action];
+    return {label, icon, onPress: () => go.to(screen, {serial})};
+  }
+
+  if (lookup.data) {
+    return listPumpActions(profile, lookup.data).map(toButton);
+  }
+  return isTransientError(lookup.error)
+    ? listOfflineActions(profile.role).map(toButton)
+    : [];
+}

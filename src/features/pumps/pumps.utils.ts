@@ -1,0 +1,19 @@
+import {dayInIndia, type CoverPeriod} from '@pumpsetu/domain';
+import type {Wording} from '../../i18n';
+
+/** Describes `period` as future, running or ended, relative to the current day. */
+export function formatCoverPeriod(
+  {t, dayText}: Wording,
+  {startDate, endDate}: CoverPeriod,
+): string {
+  const today = dayInIndia(new Date());
+  if (today < startDate) {
+    return t('pumps.coverPeriod', {
+      from: dayText(startDate),
+      to: dayText(endDate),
+    });
+  }
+  return t(today <= endDate ? 'pumps.activeUntil' : 'pumps.endedOn', {
+    date: dayText(endDate),
+  });
+}

@@ -1,0 +1,125 @@
+import {WHEREABOUTS} from '@pumpsetu/domain';
+import {useState, type ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {usePages} from '../../../services/api';
+import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
+import {
+  Button,
+  ButtonBar,
+  ChipMenu,
+  ChipStrip,
+  LookupChip,
+  Screen,
+  SearchBox,
+  useGo,
+  useSearch,
+  useSelection,
+} from '../../../shared';
+import {modelLookup} from '../../catalog';
+import {userLookup} from '../../users';
+import {DispatchSheet} from '../components/DispatchSheet';
+import {PumpList} from '../components/PumpList';
+
+const dealerLookup = userLookup('dealer');
+
+export function SerialsScreen({
+  dealerId,
+  modelId,
+  ...params
+}: ScreenParams['Serials']): ReactElement {
+  const {t} = useWording();
+  const go = useGo();
+  const search = useSearch();
+  const status = WHEREABOUTS.find(value => value === params.status);
+  const pumps = usePages(pumpsApi.list, {
+    query: {q: search.q, status, dealerId, modelId},
+  });
+  const firstPump = pumps.outdated ? undefined : pumps.data?.[0];
+  const selection = useSelection(pumps.data ?? [], pump => pump.serial);
+  const count = selection.selectedKeys.length;
+  const [isSelecting, setIsSelecting] = useState(false);
+  const [isDispatchOpen, setIsDispatchOpen] = useState(false);
+
+  function endSelection(): void {
+    selection.clearSelection();
+    setIsSelecting(false);
+    setIsDispatchOpen(false);
+  }
+
+  const selectButton = isSelecting
+    ? {label: t('pumps.selectShown'), onPress: selection.selectAll}
+    : {label: t('pumps.select'), onPress: () => setIsSelecting(true)};
+  const dispatchButton = {
+    label: count > 0 ? t('pumps.dispatchCount', {count}) : t('pumps.dispatch'),
+    onPress: () => setIsDispatchOpen(true),
+  };
+
+  return (
+    <Screen
+      title={t('nav.Serials')}
+      layout="list"
+      actions={
+        isSelecting && (
+          <Button
+            kind="plain"
+            label={t('common.cancel')}
+            onPress={endSelection}
+          />
+        )
+      }
+      footer={<ButtonBar buttons={[selectButton, dispatchButton]} />}>
+      <PumpList
+        rows={pumps}
+        showsParties
+        selection={isSelecting ? selection : undefined}
+        controls={
+          <>
+            <SearchBox search={search} placeholder={t('pumps.search')} />
+            <ChipStrip>
+              <ChipMenu
+                label={t('common.status')}
+                value={status}
+                options={[
+                  {value: undefined, label: t('common.all')},
+                  ...WHEREABOUTS.map(value => ({
+                    value,
+                    label: t(`pumps.at.${value}`),
+                  })),
+                ]}
+                onChange={value => go.setParams({status: value})}
+              />
+              <LookupChip
+                label={t('common.role.dealer')}
+                lookup={dealerLookup}
+                value={dealerId}
+                valueLabel={firstPump?.dealerName}
+                onChange={value => go.setParams({dealerId: value})}
+              />
+              <LookupChip
+                label={t('common.model')}
+                lookup={modelLookup}
+                value={modelId}
+                valueLabel={firstPump?.model.name}
+                onChange={value => go.setParams({modelId: value})}
+              />
+            </ChipStrip>
+          </>
+        }
+        filtered={[search.q, status, dealerId, modelId].some(Boolean)}
+        empty={{
+          icon: 'barcode-outline',
+          title: t('pumps.noSerials'),
+          hint: t('pumps.noSerialsHint'),
+          action: {label: t('nav.Imports'), onPress: () => go.to('Imports')},
+        }}
+      />
+      {isDispatchOpen && (
+        <DispatchSheet
+          serials={selection.selectedKeys}
+          onSent={endSelection}
+          onClose={() => setIsDispatchOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

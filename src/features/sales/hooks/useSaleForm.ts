@@ -1,0 +1,62 @@
+import {dayInIndia, SaleInput, type SaleReceipt} from '@pumpsetu/domain';
+import {omit} from 'lodash-es';
+import {useState} from 'react';
+import * as v from 'valibot';
+import {useWording} from '../../../i18n';
+import {
+  showToast,
+  useGo,
+  useSchemaForm,
+  type SchemaForm,
+} from '../../../shared';
+import {useQueuedForm} from '../../sync';
+
+const {warranty, ...saleEntries} = SaleInput.entries;
+
+// With the switch off, `warranty` is neither validated nor sent.
+const SaleValues = v.variant('hasWarranty', [
+  v.object({hasWarranty: v.literal(false), ...saleEntries}),
+  v.object({hasWarranty: v.literal(true), ...saleEntries, warranty}),
+]);
+
+interface SaleFormState {
+  form: SchemaForm<v.InferInput<typeof SaleValues>>;
+  isEditingQueuedItem: boolean;
+  /** Set once the server has stored the sale. */
+  receipt: SaleReceipt | undefined;
+}
+
+export function useSaleForm({
+  serial,
+  queuedId,
+}: ScreenParams['SaleForm']): SaleFormState {
+  const {t} = useWording();
+  const go = useGo();
+  const {draft, send} = useQueuedForm('sale', queuedId);
+  const [receipt, setReceipt] = useState<SaleReceipt>();
+
+  const form = useSchemaForm(SaleValues, {
+    defaults: {
+      serial,
+      customerMobile: '',
+      customerName: '',
+      saleDate: dayInIndia(new Date()),
+      invoiceNo: '',
+      mechanicMobile: '',
+      hasWarranty: Boolean(draft?.body.warranty),
+      warranty: {location: ''},
+      ...draft?.body,
+    },
+    async onSubmit(values) {
+      const result = await send(omit(values, 'hasWarranty'));
+      if (result.sent) {
+        setReceipt(result.response);
+      } else {
+        showToast(t('sales.queued'));
+        go.instead('Sales');
+      }
+    },
+  });
+
+  return {form, receipt, isEditingQueuedItem: draft !== undefined};
+}

@@ -1,0 +1,115 @@
+import {can} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {usePages} from '../../../services/api';
+import {salesApi} from '../../../services/api/endpoints/sales.api';
+import {useProfile} from '../../../services/session';
+import {
+  AppText,
+  Button,
+  ChipStrip,
+  dotted,
+  openDestination,
+  RecordList,
+  ReportFilterChip,
+  Screen,
+  SearchBox,
+  SummaryCard,
+  useGo,
+  useSearch,
+} from '../../../shared';
+import {PendingCards, usePendingItems} from '../../sync';
+import {SaleBadge} from '../components/SaleBadge';
+
+export function SalesScreen({
+  sellerId,
+  modelId,
+  from,
+  to,
+  branchId,
+}: ScreenParams['Sales']): ReactElement {
+  const {t, dayText} = useWording();
+  const go = useGo();
+  const profile = useProfile();
+  const search = useSearch();
+  const filters = {sellerId, modelId, from, to, branchId};
+  const hasFilters = Object.values(filters).some(Boolean);
+  const sales = usePages(salesApi.list, {query: {q: search.q, ...filters}});
+  const hasPendingSales = usePendingItems(['sale']).length > 0;
+  const addButton = can(profile.role, 'recordSale')
+    ? {label: t('sales.add'), onPress: () => openDestination(go, 'NewSale')}
+    : undefined;
+
+  return (
+    <Screen
+      title={t('nav.Sales')}
+      layout="list"
+      actions={addButton && <Button kind="plain" icon="add" {...addButton} />}>
+      <RecordList
+        rows={sales}
+        keyOf={sale => sale.id}
+        onOpen={({serial}) => go.to('Pump', {serial})}
+        controls={
+          <>
+            <SearchBox search={search} placeholder={t('sales.search')} />
+            {hasFilters && (
+              <ChipStrip>
+                <ReportFilterChip params={filters} />
+              </ChipStrip>
+            )}
+          </>
+        }
+        header={<PendingCards kinds={['sale']} />}
+        card={(sale, onPress) => (
+          <SummaryCard
+            title={sale.customerName}
+            subtitle={sale.serial}
+            trailing={<SaleBadge sale={sale} />}
+            onPress={onPress}>
+            <AppText size="sm" soft>
+              {dotted(
+                sale.modelName,
+                dayText(sale.saleDate),
+                sale.invoiceNo,
+                sale.sellerId !== profile.id && sale.sellerName,
+              )}
+            </AppText>
+          </SummaryCard>
+        )}
+        columns={[
+          {title: t('common.date'), cell: sale => dayText(sale.saleDate)},
+          {
+            title: t('common.serial'),
+            cell: sale => sale.serial,
+            bold: true,
+            flex: 1.2,
+          },
+          {title: t('common.model'), cell: sale => sale.modelName, flex: 1.6},
+          {
+            title: t('common.role.customer'),
+            cell: sale => dotted(sale.customerName, sale.customerMobile),
+            flex: 2,
+          },
+          {title: t('sales.invoiceNo'), cell: sale => sale.invoiceNo},
+          {title: t('sales.seller'), cell: sale => sale.sellerName, flex: 1.4},
+          {
+            title: t('common.status'),
+            cell: sale => <SaleBadge sale={sale} />,
+            flex: 1.3,
+          },
+        ]}
+        filtered={search.q !== '' || hasFilters}
+        empty={
+          hasPendingSales
+            ? null
+            : {
+                icon: 'cart-outline',
+                title: t('sales.none'),
+                hint: t('sales.noneHint'),
+                action: addButton,
+              }
+        }
+      />
+    </Screen>
+  );
+}

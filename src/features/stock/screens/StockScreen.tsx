@@ -1,0 +1,102 @@
+import {can, formatCount} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {usePages, useRecord} from '../../../services/api';
+import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
+import {stockApi} from '../../../services/api/endpoints/stock.api';
+import {useProfile} from '../../../services/session';
+import {
+  Button,
+  dotted,
+  Screen,
+  SearchBox,
+  Segments,
+  useGo,
+  useSearch,
+  useSelection,
+} from '../../../shared';
+import {PumpList} from '../../pumps';
+import {PendingCards} from '../../sync';
+import {ReceiveBar} from '../components/ReceiveBar';
+
+const STOCK_STATUSES = ['dispatched', 'with_dealer'] as const;
+
+export function StockScreen(params: ScreenParams['Stock']): ReactElement {
+  const {t} = useWording();
+  const go = useGo();
+  const canReceive = can(useProfile().role, 'receiveStock');
+  const search = useSearch();
+  const {data: counts, reload: reloadCounts} = useRecord(stockApi.counts, {});
+  const dispatchedCount = counts?.toReceive ?? 0;
+  const hasDelivery = canReceive && dispatchedCount > 0;
+  const status =
+    STOCK_STATUSES.find(value => value === params.status) ??
+    (hasDelivery ? 'dispatched' : 'with_dealer');
+  const isReceiving = hasDelivery && status === 'dispatched';
+  const pumps = usePages(pumpsApi.list, {query: {q: search.q, status}});
+  const selection = useSelection(pumps.data ?? [], pump => pump.serial);
+
+  return (
+    <Screen
+      title={t(canReceive ? 'stock.title' : 'stock.dealerTitle')}
+      layout="list"
+      actions={
+        <Button
+          kind="plain"
+          icon="cart-outline"
+          label={t('nav.Sales')}
+          onPress={() => go.to('Sales')}
+        />
+      }
+      footer={
+        isReceiving && (
+          <ReceiveBar
+            selectedSerials={selection.selectedKeys}
+            dispatchedCount={dispatchedCount}
+            onReceived={selection.clearSelection}
+          />
+        )
+      }>
+      <PumpList
+        rows={{
+          ...pumps,
+          reload: () => Promise.all([pumps.reload(), reloadCounts()]),
+        }}
+        selection={isReceiving ? selection : undefined}
+        controls={
+          <>
+            <SearchBox search={search} placeholder={t('common.serial')} />
+            <Segments
+              label={t('common.status')}
+              value={status}
+              options={[
+                {
+                  value: 'dispatched',
+                  label: dotted(
+                    t('pumps.own.dispatched'),
+                    counts && formatCount(counts.toReceive),
+                  ),
+                },
+                {
+                  value: 'with_dealer',
+                  label: dotted(
+                    t('stock.inStock'),
+                    counts && formatCount(counts.inStock),
+                  ),
+                },
+              ]}
+              onChange={value => go.setParams({status: value})}
+            />
+          </>
+        }
+        header={status === 'with_dealer' && <PendingCards kinds={['sale']} />}
+        filtered={search.q !== ''}
+        empty={{
+          icon: 'cube-outline',
+          title: t(`stock.none.${status}`),
+          hint: t(`stock.noneHint.${status}`),
+        }}
+      />
+    </Screen>
+  );
+}
