@@ -1,6 +1,6 @@
 import {isTransientError} from '@pumpsetu/domain';
 import {useNavigation} from '@react-navigation/native';
-import {onlineManager} from '@tanstack/react-query';
+import {isOnline} from '../../../services/api/connection';
 import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
 
 // Shorter than the request timeout: the next screen repeats the lookup and offers Retry.
@@ -23,7 +23,7 @@ export function useSerialLookup(
 ): (serial: string) => Promise<void> {
   const navigation = useNavigation();
   return async serial => {
-    if (onlineManager.isOnline()) {
+    if (isOnline()) {
       await verifySerial(serial);
     }
     // The user may have left the screen during the lookup.
