@@ -2,6 +2,8 @@ import * as v from 'valibot';
 
 export const PHASES = [1, 3] as const;
 
+export const DEFAULT_WARRANTY_MONTHS = 12;
+
 export const Model = v.object({
   id: v.string(),
   code: v.string(),

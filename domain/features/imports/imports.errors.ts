@@ -1,3 +1,4 @@
-import type {ErrorList} from '../../errors/errorList';
+import {fileErrors} from './file.errors';
+import {rowErrors} from './row.errors';
 
-export const importsErrors = {} as const satisfies ErrorList;
+export const importsErrors = {...fileErrors, ...rowErrors};

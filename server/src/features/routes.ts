@@ -12,7 +12,7 @@ import {exportsRoutes} from './exports/exports.routes';
 import {flagsRoutes} from './flags/flags.routes';
 import {helpRoutes} from './help/help.routes';
 import {homeRoutes} from './home/home.routes';
-import {importsRoutes} from './imports/imports.routes';
+import {registerImportRoutes} from './imports/imports.routes';
 import {inboxRoutes} from './inbox/inbox.routes';
 import {registerInvoiceRoutes} from './invoices/invoices.routes';
 import {registerJobRoutes} from './jobs/jobs.routes';
@@ -45,7 +45,7 @@ export const FEATURE_ROUTES: ((app: FastifyInstance) => void)[] = [
   flagsRoutes,
   helpRoutes,
   homeRoutes,
-  importsRoutes,
+  registerImportRoutes,
   inboxRoutes,
   registerInvoiceRoutes,
   registerJobRoutes,

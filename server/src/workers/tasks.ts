@@ -1,12 +1,14 @@
-// The worker threads' entry. List here whatever would hold up other requests.
+// The worker threads' entry point. Lists the tasks that would block the event loop.
 import {AppError, type Problem} from '@pumpsetu/domain';
+import {packRefusedRows} from '../features/imports/packRefusedRows';
+import {parseImportFile} from '../features/imports/parseImportFile';
 import {packWorkbook} from '../features/spreadsheets/packWorkbook';
 
-const TASKS = {packWorkbook};
+const TASKS = {packRefusedRows, packWorkbook, parseImportFile};
 
 export type Tasks = typeof TASKS;
 
-export type TaskOutcome<Result> = {result: Result} | {refusal: Problem};
+export type TaskOutcome<Result> = {result: Result} | {error: Problem};
 
 export default async function runTask({
   name,
@@ -18,9 +20,9 @@ export default async function runTask({
   try {
     return {result: await TASKS[name](input)};
   } catch (error) {
-    // An error loses its class on the way to another thread.
+    // Structured cloning does not preserve an error's class.
     if (error instanceof AppError) {
-      return {refusal: {code: error.code, details: error.details}};
+      return {error: {code: error.code, details: error.details}};
     }
     throw error;
   }

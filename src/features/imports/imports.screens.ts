@@ -1,4 +1,5 @@
 import type {ScreenRoutes} from '../../shared';
+import {ImportsScreen} from './screens/ImportsScreen';
 
 declare global {
   interface ScreenParams {
@@ -6,4 +7,10 @@ declare global {
   }
 }
 
-export const importsScreens = {} satisfies ScreenRoutes;
+export const importsScreens = {
+  Imports: {
+    path: 'admin/imports',
+    permission: 'administer',
+    component: ImportsScreen,
+  },
+} satisfies ScreenRoutes;

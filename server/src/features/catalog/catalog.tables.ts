@@ -1,3 +1,4 @@
+import {DEFAULT_WARRANTY_MONTHS} from '@pumpsetu/domain';
 import {sql} from 'drizzle-orm';
 import {
   boolean,
@@ -31,7 +32,7 @@ export const models = pgTable('models', {
   stage: integer().notNull(),
   phase: integer().$type<1 | 3>().notNull(),
   category: text().notNull(),
-  warrantyMonths: integer().notNull().default(12),
+  warrantyMonths: integer().notNull().default(DEFAULT_WARRANTY_MONTHS),
   specs: jsonb().$type<Record<string, string>>().notNull().default({}),
   imageUrl: text(),
 });

@@ -2,7 +2,7 @@ import {Zip, ZipDeflate} from 'fflate';
 import {
   escapeXml,
   MAIN_NAMESPACE,
-  sheetXml,
+  buildSheetXml,
   STYLES_XML,
   type PackedSheet,
 } from './sheetXml';
@@ -13,32 +13,32 @@ const RELATION =
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
 
 interface Part {
-  /** Its place under xl/. */
+  /** Relative to xl/. */
   path: string;
   kind: string;
   xml: Iterable<string>;
 }
 
-// Excel opens no workbook with a long or repeated tab name, or one with these marks.
-function tabNames(sheets: PackedSheet[]): string[] {
+// Excel opens no workbook with a long or repeated tab name, or one with these characters.
+function getSheetNames(sheets: PackedSheet[]): string[] {
   const names = sheets.map(({name}) =>
     name
       .replace(/[\\/?*[\]:']/g, ' ')
       .slice(0, 28)
       .trim(),
   );
-  const folded = names.map(name => name.toLowerCase());
+  const lowerCaseNames = names.map(name => name.toLowerCase());
   return names.map((name, index) =>
-    name && folded.indexOf(name.toLowerCase()) === index
+    name && lowerCaseNames.indexOf(name.toLowerCase()) === index
       ? name
       : `${name} ${index + 1}`,
   );
 }
 
-function workbookXml(sheets: PackedSheet[]): string[] {
+function buildWorkbookXml(sheets: PackedSheet[]): string[] {
   return [
     `<workbook xmlns="${MAIN_NAMESPACE}" xmlns:r="${RELATION}"><sheets>`,
-    ...tabNames(sheets).map(
+    ...getSheetNames(sheets).map(
       (name, index) =>
         `<sheet name="${escapeXml(name)}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
     ),
@@ -46,7 +46,7 @@ function workbookXml(sheets: PackedSheet[]): string[] {
   ];
 }
 
-function relationsXml(targets: Omit<Part, 'xml'>[]): string[] {
+function buildRelationshipsXml(targets: Omit<Part, 'xml'>[]): string[] {
   return [
     `<Relationships xmlns="${PACKAGE}/relationships">`,
     ...targets.map(
@@ -57,7 +57,7 @@ function relationsXml(targets: Omit<Part, 'xml'>[]): string[] {
   ];
 }
 
-function contentTypesXml(parts: Part[]): string[] {
+function buildContentTypesXml(parts: Part[]): string[] {
   return [
     `<Types xmlns="${PACKAGE}/content-types">`,
     '<Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>',
@@ -80,12 +80,12 @@ export function packWorkbook(sheets: PackedSheet[]): Uint8Array {
     chunks.push(chunk);
   });
 
-  function add(path: string, xml: Iterable<string>): void {
+  function addEntry(path: string, xml: Iterable<string>): void {
     const entry = new ZipDeflate(path, {level: 2});
     zip.add(entry);
     entry.push(Buffer.from(DECLARATION));
-    for (const piece of xml) {
-      entry.push(Buffer.from(piece));
+    for (const chunk of xml) {
+      entry.push(Buffer.from(chunk));
     }
     entry.push(new Uint8Array(), true);
   }
@@ -94,21 +94,21 @@ export function packWorkbook(sheets: PackedSheet[]): Uint8Array {
     ...sheets.map((sheet, index) => ({
       path: `worksheets/sheet${index + 1}.xml`,
       kind: 'worksheet',
-      xml: sheetXml(sheet),
+      xml: buildSheetXml(sheet),
     })),
     {path: 'styles.xml', kind: 'styles', xml: [STYLES_XML]},
   ];
   const parts = [
-    {path: 'workbook.xml', kind: 'sheet.main', xml: workbookXml(sheets)},
+    {path: 'workbook.xml', kind: 'sheet.main', xml: buildWorkbookXml(sheets)},
     ...contents,
   ];
-  add('[Content_Types].xml', contentTypesXml(parts));
-  add(
+  addEntry('[Content_Types].xml', buildContentTypesXml(parts));
+  addEntry(
     '_rels/.rels',
-    relationsXml([{path: 'xl/workbook.xml', kind: 'officeDocument'}]),
+    buildRelationshipsXml([{path: 'xl/workbook.xml', kind: 'officeDocument'}]),
   );
-  add('xl/_rels/workbook.xml.rels', relationsXml(contents));
-  parts.forEach(({path, xml}) => add(`xl/${path}`, xml));
+  addEntry('xl/_rels/workbook.xml.rels', buildRelationshipsXml(contents));
+  parts.forEach(({path, xml}) => addEntry(`xl/${path}`, xml));
   zip.end();
   return Buffer.concat(chunks);
 }

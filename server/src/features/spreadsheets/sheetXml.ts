@@ -34,7 +34,7 @@ const TYPES = Object.keys(FORMATS);
 const HEADER_STYLE = 1;
 const FIRST_CUSTOM_FORMAT = 164;
 
-function styleOf(type: ColumnType): number {
+function getStyleIndex(type: ColumnType): number {
   return HEADER_STYLE + 1 + TYPES.indexOf(type);
 }
 
@@ -62,22 +62,28 @@ export const STYLES_XML = [
 /** Excel spells what XML forbids as _x0001_, so text that looks like that is escaped too. */
 export function escapeXml(text: string): string {
   return text
-    .replace(/[&<>"]/g, mark => `&#${mark.charCodeAt(0)};`)
+    .replace(/[&<>"]/g, character => `&#${character.charCodeAt(0)};`)
     .replace(
       /[^\t\n\x20-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]|_(?=x[\dA-Fa-f]{4})/gu,
-      mark =>
-        `_x${mark.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
+      character =>
+        `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
     );
 }
 
 /** A, B … Z, AA, from 0. */
-export function columnLetters(index: number): string {
+export function getColumnLetters(index: number): string {
   const last = String.fromCharCode(65 + (index % 26));
-  return index < 26 ? last : columnLetters(Math.floor(index / 26) - 1) + last;
+  return index < 26
+    ? last
+    : getColumnLetters(Math.floor(index / 26) - 1) + last;
 }
 
 // A string cell is never a formula, whatever it starts with.
-function textCell(address: string, text: string, style: number): string {
+function buildTextCellXml(
+  address: string,
+  text: string,
+  style: number,
+): string {
   return `<c r="${address}" s="${style}" t="inlineStr"><is><t xml:space="preserve">${escapeXml(text)}</t></is></c>`;
 }
 
@@ -94,45 +100,49 @@ function toNumber(type: ColumnType, value: string | number): number {
   }
 }
 
-function cellXml(address: string, type: ColumnType, value: SheetValue): string {
+function buildCellXml(
+  address: string,
+  type: ColumnType,
+  value: SheetValue,
+): string {
   if (value === null || value === undefined || value === '') {
     return '';
   }
   if (typeof value === 'object') {
-    return cellXml(address, value.type, value.value);
+    return buildCellXml(address, value.type, value.value);
   }
   const number = type === 'text' ? NaN : toNumber(type, value);
   return Number.isFinite(number)
-    ? `<c r="${address}" s="${styleOf(type)}"><v>${number}</v></c>`
-    : textCell(address, String(value), styleOf('text'));
+    ? `<c r="${address}" s="${getStyleIndex(type)}"><v>${number}</v></c>`
+    : buildTextCellXml(address, String(value), getStyleIndex('text'));
 }
 
-function columnsXml({columns, batches}: PackedSheet): string {
+function buildColumnsXml({columns, batches}: PackedSheet): string {
   const firstRows: SheetValue[][] = JSON.parse(batches[0] ?? '[]');
   const definitions = columns.map(({title, type}, index) => {
     const lengths = firstRows.map(row => String(row[index] ?? '').length);
     const width = Math.min(Math.max(12, title.length, ...lengths) + 4, 70);
     // The column's own style keeps a serial that is typed in later as text.
-    return `<col min="${index + 1}" max="${index + 1}" width="${width}" style="${styleOf(type)}" customWidth="1"/>`;
+    return `<col min="${index + 1}" max="${index + 1}" width="${width}" style="${getStyleIndex(type)}" customWidth="1"/>`;
   });
   return `<cols>${definitions.join('')}</cols>`;
 }
 
 /** A worksheet's XML, a batch of rows at a time. */
-export function* sheetXml(sheet: PackedSheet): Generator<string> {
+export function* buildSheetXml(sheet: PackedSheet): Generator<string> {
   const {columns, batches} = sheet;
   const titles = columns.map(({title}, index) =>
-    textCell(`${columnLetters(index)}1`, title, HEADER_STYLE),
+    buildTextCellXml(`${getColumnLetters(index)}1`, title, HEADER_STYLE),
   );
   yield `<worksheet xmlns="${MAIN_NAMESPACE}"><sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>`;
-  yield `${columnsXml(sheet)}<sheetData><row r="1">${titles.join('')}</row>`;
+  yield `${buildColumnsXml(sheet)}<sheetData><row r="1">${titles.join('')}</row>`;
 
   let last = 1;
   for (const batch of batches) {
     const rows = (JSON.parse(batch) as SheetValue[][]).map(values => {
       const row = ++last;
       const cells = columns.map(({type}, index) =>
-        cellXml(columnLetters(index) + row, type, values[index]),
+        buildCellXml(getColumnLetters(index) + row, type, values[index]),
       );
       return `<row r="${row}">${cells.join('')}</row>`;
     });
@@ -141,5 +151,5 @@ export function* sheetXml(sheet: PackedSheet): Generator<string> {
     }
     yield rows.join('');
   }
-  yield `</sheetData><autoFilter ref="A1:${columnLetters(columns.length - 1)}${last}"/></worksheet>`;
+  yield `</sheetData><autoFilter ref="A1:${getColumnLetters(columns.length - 1)}${last}"/></worksheet>`;
 }

@@ -1,6 +1,6 @@
 import type {FileReply} from '@pumpsetu/domain';
-import {setImmediate as letOthersRun} from 'node:timers/promises';
-import {inWorker} from '../../workers/inWorker';
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
+import {runInWorker} from '../../workers/runInWorker';
 import type {ColumnType, PackedSheet, SheetValue} from './sheetXml';
 
 export const XLSX_TYPE =
@@ -33,7 +33,7 @@ async function packSheet<Item>({
     batch.push(columns.map(column => column.value(item)));
     if (batch.length === BATCH_ROWS) {
       batches.push(JSON.stringify(batch.splice(0)));
-      await letOthersRun();
+      await yieldToEventLoop();
     }
   }
   return {
@@ -55,6 +55,6 @@ export async function writeWorkbook<Items extends unknown[]>(
   return {
     name: `${name}.xlsx`,
     type: XLSX_TYPE,
-    bytes: await inWorker('packWorkbook', packed),
+    bytes: await runInWorker('packWorkbook', packed),
   };
 }

@@ -16,13 +16,16 @@ export function useAskToDiscard(): () => Promise<boolean> {
     });
 }
 
-/** Asks before a screen with unsaved typing is left. */
-export function useDiscardGuard(unsaved: boolean): void {
+/** Asks before a screen with unsaved data is left. `confirmLeaving` replaces the default dialog. */
+export function useDiscardGuard(
+  unsaved: boolean,
+  confirmLeaving?: () => Promise<boolean>,
+): void {
   const navigation = useNavigation();
   const askToDiscard = useAskToDiscard();
 
   usePreventRemove(unsaved, async ({data}) => {
-    if (await askToDiscard()) {
+    if (await (confirmLeaving ?? askToDiscard)()) {
       navigation.dispatch(data.action);
     }
   });

@@ -4,34 +4,34 @@ import {Piscina} from 'piscina';
 import type {TaskOutcome, Tasks} from './tasks';
 
 const pool = new Piscina({
-  // tasks.ts lies beside this file, and tasks.mjs beside its bundle.
+  // tasks.ts is beside this file, and tasks.mjs is beside its bundle.
   filename: new URL(`tasks${extname(import.meta.url)}`, import.meta.url).href,
-  // Threads start when needed and give their memory back when idle.
+  // Threads start on demand and release their memory when idle.
   minThreads: 0,
   maxThreads: 2,
   idleTimeout: 30_000,
   resourceLimits: {maxOldGenerationSizeMb: 400},
 });
 
-type ResultOf<Name extends keyof Tasks> = Awaited<ReturnType<Tasks[Name]>>;
+type TaskResult<Name extends keyof Tasks> = Awaited<ReturnType<Tasks[Name]>>;
 
 /**
- * Runs a task off the event loop. Its input and result are copied between
- * threads, so a long list travels best as a few strings of JSON.
+ * Runs a task in a worker thread. `input` and the result are cloned on the
+ * event loop, so pass a long list as a few JSON strings.
  */
-export async function inWorker<Name extends keyof Tasks>(
+export async function runInWorker<Name extends keyof Tasks>(
   name: Name,
   input: Parameters<Tasks[Name]>[0],
-): Promise<ResultOf<Name>> {
-  const outcome: TaskOutcome<ResultOf<Name>> = await pool
+): Promise<TaskResult<Name>> {
+  const outcome: TaskOutcome<TaskResult<Name>> = await pool
     .run({name, input})
     .catch((error: NodeJS.ErrnoException) => {
       throw error.code === 'ERR_WORKER_OUT_OF_MEMORY'
         ? new AppError('too_much_data')
         : error;
     });
-  if ('refusal' in outcome) {
-    throw new AppError(outcome.refusal.code, outcome.refusal.details);
+  if ('error' in outcome) {
+    throw new AppError(outcome.error.code, outcome.error.details);
   }
   return outcome.result;
 }

@@ -1,0 +1,4 @@
+import {importEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const importsApi = connect(importEndpoints);
