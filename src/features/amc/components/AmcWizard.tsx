@@ -1,12 +1,35 @@
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
-import {Button, Screen, SubmitButton, useDiscardGuard} from '../../../shared';
+import {
+  Button,
+  Screen,
+  SubmitButton,
+  useDiscardGuard,
+  useInputDelay,
+} from '../../../shared';
 import {PumpCard} from '../../pumps';
-import {useAmcForm, type AmcFormData} from '../hooks/useAmcForm';
+import {useAmcForm, type AmcForm, type AmcFormData} from '../hooks/useAmcForm';
 import {CustomerStep} from './CustomerStep';
 import {FormProgress} from './FormProgress';
 import {PlanStep} from './PlanStep';
 import {ReviewStep} from './ReviewStep';
+
+interface CreateContractButtonProps {
+  form: AmcForm['reviewForm'];
+}
+
+/** Starts disabled: it replaces Next, and a double tap on Next must not create the contract. */
+function CreateContractButton({form}: CreateContractButtonProps): ReactElement {
+  const {t} = useWording();
+  const isInputEnabled = useInputDelay();
+  return (
+    <SubmitButton
+      form={form}
+      submitLabel={t('amc.submit')}
+      disabled={!isInputEnabled}
+    />
+  );
+}
 
 export function AmcWizard(data: AmcFormData): ReactElement {
   const {t} = useWording();
@@ -17,7 +40,7 @@ export function AmcWizard(data: AmcFormData): ReactElement {
   const submitButtons = {
     plan: <SubmitButton form={planForm} submitLabel={t('amc.next')} />,
     customer: <SubmitButton form={customerForm} submitLabel={t('amc.next')} />,
-    review: <SubmitButton form={reviewForm} submitLabel={t('amc.submit')} />,
+    review: <CreateContractButton form={reviewForm} />,
   };
 
   return (

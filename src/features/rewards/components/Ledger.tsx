@@ -9,6 +9,7 @@ import {
   ChipStrip,
   dotted,
   RecordList,
+  ReportFilterChip,
   SummaryCard,
   useGo,
 } from '../../../shared';
@@ -61,6 +62,7 @@ export function Ledger({
         <>
           {header}
           <ChipStrip>
+            <ReportFilterChip params={{from, to, branchId}} />
             <ChipMenu
               label={t('common.month')}
               value={month}

@@ -10,6 +10,7 @@ import {
   ChipStrip,
   dotted,
   RecordList,
+  ReportFilterChip,
   Screen,
   SearchBox,
   SummaryCard,
@@ -57,6 +58,7 @@ export function PartnerPointsScreen({
               placeholder={t('rewards.searchPartners')}
             />
             <ChipStrip>
+              <ReportFilterChip params={{branchId}} />
               <ChipChoice
                 label={t('rewards.role')}
                 value={role}

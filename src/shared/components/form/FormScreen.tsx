@@ -17,14 +17,20 @@ interface SubmitProps<Input extends FieldValues> {
 export function SubmitButton<Input extends FieldValues>({
   form,
   submitLabel,
-}: SubmitProps<Input>): ReactElement {
+  disabled,
+}: SubmitProps<Input> & {disabled?: boolean}): ReactElement {
   return (
     <>
       <ErrorCallout
         error={form.failure}
         onRetry={isTransientError(form.failure) ? form.submit : undefined}
       />
-      <Button label={submitLabel} busy={form.busy} onPress={form.submit} />
+      <Button
+        label={submitLabel}
+        busy={form.busy}
+        disabled={disabled}
+        onPress={form.submit}
+      />
     </>
   );
 }
