@@ -21,6 +21,8 @@ const PERMISSIONS = {
   readComplaints: ['customer', 'dealer', 'ss', 'ho'],
   raiseComplaint: ['customer', 'dealer', 'ho'],
   repair: ['ss'],
+  /** Drafts, due times and head office's remarks. */
+  readJobInternals: ['ss', 'ho'],
   readInvoices: ['ss', 'ho'],
 
   readSpareOrders: ['ss', 'ho'],

@@ -1,4 +1,8 @@
 import type {ScreenRoutes} from '../../shared';
+import {ComplaintFormScreen} from './screens/ComplaintFormScreen';
+import {ComplaintScreen} from './screens/ComplaintScreen';
+import {ComplaintsScreen} from './screens/ComplaintsScreen';
+import {WorkQueueScreen} from './screens/WorkQueueScreen';
 
 declare global {
   interface ScreenParams {
@@ -19,4 +23,25 @@ declare global {
   }
 }
 
-export const complaintsScreens = {} satisfies ScreenRoutes;
+export const complaintsScreens = {
+  Complaints: {
+    path: 'complaints',
+    permission: 'readComplaints',
+    component: ComplaintsScreen,
+  },
+  ComplaintForm: {
+    path: 'complaints/new',
+    permission: 'raiseComplaint',
+    component: ComplaintFormScreen,
+  },
+  Complaint: {
+    path: 'complaints/:id',
+    permission: 'readComplaints',
+    component: ComplaintScreen,
+  },
+  WorkQueue: {
+    path: 'work-queue',
+    permission: 'repair',
+    component: WorkQueueScreen,
+  },
+} satisfies ScreenRoutes;

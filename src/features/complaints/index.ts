@@ -1,1 +1,5 @@
 export {complaintsScreens} from './complaints.screens';
+export {formatAge, formatHeadline} from './complaints.utils';
+export {CustomerCard} from './components/ContactCards';
+export {useStationLookup} from './hooks/useStationLookup';
+export {useAssignment} from './hooks/useAssignment';

@@ -1,1 +1,3 @@
+export {InvoiceCard} from './components/InvoiceCard';
+export {InvoiceDetails} from './components/InvoiceDetails';
 export {invoicesScreens} from './invoices.screens';

@@ -1,4 +1,6 @@
 import type {ScreenRoutes} from '../../shared';
+import {InvoiceScreen} from './screens/InvoiceScreen';
+import {InvoicesScreen} from './screens/InvoicesScreen';
 
 declare global {
   interface ScreenParams {
@@ -14,4 +16,15 @@ declare global {
   }
 }
 
-export const invoicesScreens = {} satisfies ScreenRoutes;
+export const invoicesScreens = {
+  Invoices: {
+    path: 'invoices',
+    permission: 'readInvoices',
+    component: InvoicesScreen,
+  },
+  Invoice: {
+    path: 'invoices/:id',
+    permission: 'readComplaints',
+    component: InvoiceScreen,
+  },
+} satisfies ScreenRoutes;

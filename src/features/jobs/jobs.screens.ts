@@ -1,4 +1,5 @@
 import type {ScreenRoutes} from '../../shared';
+import {JobCardScreen} from './screens/JobCardScreen';
 
 declare global {
   interface ScreenParams {
@@ -6,4 +7,10 @@ declare global {
   }
 }
 
-export const jobsScreens = {} satisfies ScreenRoutes;
+export const jobsScreens = {
+  JobCard: {
+    path: 'complaints/:complaintId/job-card',
+    permission: 'repair',
+    component: JobCardScreen,
+  },
+} satisfies ScreenRoutes;

@@ -1,7 +1,7 @@
 export {ConnectionBanner} from './components/ConnectionBanner';
 export {OutboxProvider} from './components/OutboxProvider';
 export {PendingCards} from './components/PendingCards';
-export {useDraft} from './hooks/useDraft';
+export {useDraft, type Draft} from './hooks/useDraft';
 export {useIdempotencyKey} from './hooks/useIdempotencyKey';
 export {useOnline} from './hooks/useOnline';
 export {usePendingItems} from './hooks/usePendingItems';

@@ -435,4 +435,5 @@ export const complaints = {
     hi: 'हेड ऑफ़िस जो शिकायतें आपको सौंपेगा, वे यहाँ दिखेंगी।',
     gu: 'હેડ ઑફિસ તમને જે ફરિયાદો સોંપશે તે અહીં દેખાશે.',
   },
+  allJobs: {en: 'All jobs', hi: 'सभी काम', gu: 'બધાં કામ'},
 } as const satisfies Messages;

@@ -22,7 +22,11 @@ export const invoices = {
   },
   seller: {en: 'From', hi: 'बिल देने वाला', gu: 'બિલ આપનાર'},
   buyer: {en: 'Bill to', hi: 'बिल किसके नाम', gu: 'બિલ કોના નામે'},
-  placeOfSupply: {en: 'Place of supply', hi: 'सप्लाई का स्थान', gu: 'સપ્લાયનું સ્થળ'},
+  placeOfSupply: {
+    en: 'Place of supply: {{state}}',
+    hi: 'सप्लाई का स्थान: {{state}}',
+    gu: 'સપ્લાયનું સ્થળ: {{state}}',
+  },
   gstinOf: {
     en: 'GSTIN {{gstin}}',
     hi: 'GSTIN {{gstin}}',

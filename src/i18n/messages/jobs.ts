@@ -36,7 +36,7 @@ export const jobs = {
   labour: {en: 'Labour', hi: 'मज़दूरी', gu: 'મજૂરી'},
   total: {en: 'Total before GST', hi: 'GST से पहले कुल', gu: 'GST પહેલાં કુલ'},
   payer: {en: 'Paid by', hi: 'भुगतान करेगा', gu: 'ચુકવણી કરનાર'},
-  orderSpares: {en: 'Order these parts', hi: 'ये पार्ट मँगाएँ', gu: 'આ પાર્ટ મંગાવો'},
+  orderSpares: {en: 'Order spares', hi: 'स्पेयर मँगाएँ', gu: 'સ્પેર મંગાવો'},
   submit: {en: 'Submit estimate', hi: 'एस्टीमेट भेजें', gu: 'એસ્ટિમેટ મોકલો'},
   submitTitle: {
     en: 'Submit an estimate of {{total}}?',
@@ -87,5 +87,16 @@ export const jobs = {
     en: 'Under AMC until {{date}}',
     hi: '{{date}} तक AMC में',
     gu: '{{date}} સુધી AMC માં',
+  },
+  code: {en: 'Code', hi: 'कोड', gu: 'કોડ'},
+  'paidBy.ho': {
+    en: 'Head office pays',
+    hi: 'भुगतान हेड ऑफ़िस करेगा',
+    gu: 'ચુકવણી હેડ ઑફિસ કરશે',
+  },
+  'paidBy.customer': {
+    en: 'The customer pays',
+    hi: 'भुगतान ग्राहक करेगा',
+    gu: 'ચુકવણી ગ્રાહક કરશે',
   },
 } as const satisfies Messages;

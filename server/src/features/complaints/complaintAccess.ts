@@ -1,4 +1,4 @@
-import {AppError, found} from '@pumpsetu/domain';
+import {AppError, can, found} from '@pumpsetu/domain';
 import {and, eq, getTableColumns, sql, type SQL} from 'drizzle-orm';
 import type {Actor, Context} from '../../http/context';
 import {complaints, type StoredComplaint} from './complaints.tables';
@@ -62,7 +62,7 @@ export async function lockComplaint(
 
 /** Head office's remarks are addressed to the station, not to customers or dealers. */
 export function canSeeRemarks({role}: Actor): boolean {
-  return role === 'ho' || role === 'ss';
+  return can(role, 'readJobInternals');
 }
 
 /** A dealer who did not sell the pump may see only an address that they entered. */

@@ -1,0 +1,85 @@
+import type {StationOption} from '@pumpsetu/domain';
+import {unionBy} from 'lodash-es';
+import {useState, type ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {
+  Callout,
+  DecisionBar,
+  LookupSheet,
+  NotLoaded,
+  OptionCard,
+  SectionTitle,
+  useGo,
+} from '../../../shared';
+import {CustomerCard, useAssignment, useStationLookup} from '../../complaints';
+import type {DecisionProps} from '../approvals.types';
+import {useSuggestedStations} from '../hooks/useSuggestedStations';
+import {ReportedFault} from './ReportedFault';
+
+export function AssignmentDecision({
+  review,
+  onDecided,
+}: DecisionProps): ReactElement {
+  const {t} = useWording();
+  const go = useGo();
+  const {id, number} = review;
+  const lookup = useStationLookup(id);
+  const assignStation = useAssignment({id, number, ssId: null});
+  const suggestions = useSuggestedStations(id);
+  const [pickedStation, setPickedStation] = useState<StationOption>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const stations = unionBy(
+    suggestions.data?.items,
+    pickedStation ? [pickedStation] : [],
+    'id',
+  );
+  const selected = pickedStation ?? stations[0];
+
+  return (
+    <>
+      <ReportedFault complaint={review} />
+      <CustomerCard complaint={review} />
+      <SectionTitle
+        title={t('complaints.station')}
+        action={{
+          icon: 'search-outline',
+          label: t('approvals.allStations'),
+          onPress: () => setIsSheetOpen(true),
+        }}
+      />
+      {!suggestions.data && <NotLoaded source={suggestions} />}
+      {suggestions.data && !selected && (
+        <Callout
+          tone="amber"
+          message={t('approvals.noStations')}
+          action={{label: t('nav.Users'), onPress: () => go.to('Users')}}
+        />
+      )}
+      {stations.map(station => (
+        <OptionCard
+          key={station.id}
+          option={lookup.toOption(station)}
+          chosen={station.id === selected?.id}
+          onPress={() => setPickedStation(station)}
+        />
+      ))}
+      {selected && (
+        <DecisionBar
+          remarkLabel={null}
+          approveLabel={t('approvals.assignTo', {station: selected.name})}
+          onApprove={() => assignStation(selected).then(onDecided)}
+        />
+      )}
+      {isSheetOpen && (
+        <LookupSheet
+          title={t('approvals.allStations')}
+          lookup={lookup}
+          chosen={selected?.id}
+          onPick={setPickedStation}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

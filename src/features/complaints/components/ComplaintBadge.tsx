@@ -1,0 +1,47 @@
+import type {ComplaintState, ComplaintStatus} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {Badge} from '../../../shared';
+import type {Tone} from '../../../theme';
+
+type DisplayStatus = ComplaintStatus | 'invoice_rejected';
+
+const STATUS_TONES: Record<DisplayStatus, Tone> = {
+  open: 'amber',
+  assigned: 'violet',
+  accepted: 'blue',
+  inspected: 'blue',
+  estimate_pending: 'amber',
+  estimate_approved: 'blue',
+  estimate_rejected: 'red',
+  in_repair: 'blue',
+  invoice_pending: 'amber',
+  invoice_rejected: 'red',
+  closed: 'green',
+  cancelled: 'gray',
+};
+
+function getDisplayStatus({
+  status,
+  needsRevision,
+}: ComplaintState): DisplayStatus {
+  if (!needsRevision) {
+    return status;
+  }
+  return status === 'inspected' ? 'estimate_rejected' : 'invoice_rejected';
+}
+
+interface ComplaintBadgeProps {
+  complaint: ComplaintState;
+}
+
+export function ComplaintBadge({complaint}: ComplaintBadgeProps): ReactElement {
+  const {t} = useWording();
+  const status = getDisplayStatus(complaint);
+  return (
+    <Badge
+      tone={STATUS_TONES[status]}
+      label={t(`complaints.status.${status}`)}
+    />
+  );
+}

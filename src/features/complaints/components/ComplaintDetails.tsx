@@ -1,0 +1,74 @@
+import {can, canTransition, type Complaint} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {useProfile} from '../../../services/session';
+import {Icon, Panel, SummaryCard, Timeline, useGo} from '../../../shared';
+import {Colors} from '../../../theme';
+import {InvoiceCard} from '../../invoices';
+import {EstimatePanel} from '../../jobs';
+import {PhotoStrip} from '../../media';
+import {FAULT_ICONS} from '../complaints.utils';
+import {buildTimelineSteps} from '../timelineSteps';
+import {CancelButton} from './CancelButton';
+import {CustomerCard, StationCard} from './ContactCards';
+import {ProgressCallout} from './ProgressCallout';
+import {RatingPanel} from './RatingPanel';
+
+interface ComplaintDetailsProps {
+  complaint: Complaint;
+}
+
+export function ComplaintDetails({
+  complaint,
+}: ComplaintDetailsProps): ReactElement {
+  const wording = useWording();
+  const {t} = wording;
+  const go = useGo();
+  const {role} = useProfile();
+  const {serial, category, jobCard, invoice} = complaint;
+  const timeline = (
+    <Panel>
+      <Timeline steps={buildTimelineSteps(wording, complaint)} />
+    </Panel>
+  );
+  // Customers and dealers follow progress: they get the timeline first, and no drafts.
+  const isStaff = can(role, 'readJobInternals');
+  const isShown = ({status}: {status: string}): boolean =>
+    isStaff || (status !== 'draft' && status !== 'rejected');
+
+  return (
+    <>
+      <ProgressCallout complaint={complaint} />
+      {complaint.status === 'closed' && <RatingPanel complaint={complaint} />}
+      {role !== 'customer' && <CustomerCard complaint={complaint} />}
+      {role !== 'ss' && <StationCard complaint={complaint} />}
+      {!isStaff && timeline}
+      <SummaryCard
+        icon={FAULT_ICONS[category]}
+        tone="red"
+        title={t(`complaints.category.${category}`)}
+        subtitle={complaint.description}>
+        <PhotoStrip urls={complaint.photoUrls} />
+      </SummaryCard>
+      <SummaryCard
+        icon="water-outline"
+        tone="blue"
+        title={complaint.modelName}
+        subtitle={serial}
+        trailing={<Icon name="chevron-forward" color={Colors.textSoft} />}
+        onPress={() => go.to('Pump', {serial})}
+      />
+      {invoice && isShown(invoice) && (
+        <InvoiceCard
+          invoice={invoice}
+          subtitle={t(`jobs.paidBy.${invoice.payer}`)}
+        />
+      )}
+      {jobCard && isShown(jobCard) && <EstimatePanel jobCard={jobCard} />}
+      {isStaff && timeline}
+      {canTransition(complaint, 'cancel') && (
+        <CancelButton complaint={complaint} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import {
+  formatRupees,
+  getCustomerCharge,
+  type Complaint,
+} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording, type Translate} from '../../../i18n';
+import {useProfile} from '../../../services/session';
+import {Callout} from '../../../shared';
+
+function formatProgress(t: Translate, {status}: Complaint): string {
+  return status === 'estimate_approved' || status === 'estimate_rejected'
+    ? t(`complaints.status.${status}`)
+    : t(`complaints.progress.${status}`);
+}
+
+function formatCharge(
+  t: Translate,
+  complaint: Complaint,
+  isCustomer: boolean,
+): string {
+  const charge = getCustomerCharge(complaint);
+  const group = isCustomer ? 'youPay' : 'customerPays';
+  switch (charge.kind) {
+    case 'unknown':
+      return t('complaints.charge.unknown');
+    case 'nothing':
+      return t(`complaints.${group}.nothing`);
+    default:
+      return t(`complaints.${group}.${charge.kind}`, {
+        amount: formatRupees(charge.amount),
+      });
+  }
+}
+
+interface ProgressCalloutProps {
+  complaint: Complaint;
+}
+
+/** States the repair's progress and what the customer pays. */
+export function ProgressCallout({
+  complaint,
+}: ProgressCalloutProps): ReactElement {
+  const {t} = useWording();
+  const isCustomer = useProfile().role === 'customer';
+  if (complaint.status === 'cancelled') {
+    return <Callout tone="gray" title={formatProgress(t, complaint)} />;
+  }
+  const cover = t(`complaints.cover.${complaint.coveredBy ?? 'none'}`);
+  return (
+    <Callout
+      tone={complaint.status === 'closed' ? 'green' : 'blue'}
+      title={isCustomer ? formatProgress(t, complaint) : undefined}
+      message={`${cover} ${formatCharge(t, complaint, isCustomer)}`}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {usePages} from '../../../services/api';
+import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
+import {useProfile} from '../../../services/session';
+import {
+  Button,
+  dotted,
+  Icon,
+  RecordList,
+  Screen,
+  SearchBox,
+  SectionTitle,
+  SummaryCard,
+  useGo,
+  useSearch,
+} from '../../../shared';
+import {Colors} from '../../../theme';
+
+/** Lists known pumps first, since an installed pump's QR label is usually out of reach. */
+export function PumpChooser(): ReactElement {
+  const {t} = useWording();
+  const go = useGo();
+  const isCustomer = useProfile().role === 'customer';
+  const search = useSearch();
+  const {q} = search;
+  const pumps = usePages(pumpsApi.list, {
+    query: isCustomer ? {} : {q, status: q ? undefined : 'registered'},
+  });
+
+  return (
+    <Screen
+      title={t('complaints.raise')}
+      layout="list"
+      footer={
+        <Button
+          kind="outline"
+          icon="scan-outline"
+          label={t('complaints.scanPump')}
+          onPress={() => go.instead('ScanFor', {purpose: 'complaint'})}
+        />
+      }>
+      <RecordList
+        rows={pumps}
+        keyOf={pump => pump.serial}
+        onOpen={({serial}) => go.instead('ComplaintForm', {serial})}
+        controls={
+          <>
+            <SectionTitle title={t('complaints.choosePump')} />
+            {!isCustomer && (
+              <SearchBox
+                search={search}
+                placeholder={t('complaints.searchPump')}
+              />
+            )}
+          </>
+        }
+        card={(pump, open) => (
+          <SummaryCard
+            icon="water-outline"
+            tone="blue"
+            title={pump.model.name}
+            subtitle={dotted(
+              pump.serial,
+              !isCustomer && pump.holder?.name,
+              pump.warranty?.location,
+            )}
+            trailing={<Icon name="chevron-forward" color={Colors.textSoft} />}
+            onPress={open}
+          />
+        )}
+        filtered={q !== ''}
+        empty={{
+          icon: 'water-outline',
+          title: t('complaints.noPumps'),
+          hint: t('complaints.noPumpsHint'),
+        }}
+      />
+    </Screen>
+  );
+}

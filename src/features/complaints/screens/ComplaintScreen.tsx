@@ -1,0 +1,62 @@
+import {
+  canTransition,
+  getNextActor,
+  type Complaint,
+  type Role,
+} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {useRecord} from '../../../services/api';
+import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
+import {useProfile} from '../../../services/session';
+import {Screen, WhenLoaded} from '../../../shared';
+import {ComplaintBadge} from '../components/ComplaintBadge';
+import {ComplaintDetails} from '../components/ComplaintDetails';
+import {HeadOfficeActions} from '../components/HeadOfficeActions';
+import {OverdueBadge} from '../components/OverdueBadge';
+import {StationActions} from '../components/StationActions';
+
+function renderFooter(role: Role, complaint: Complaint): ReactElement | null {
+  const nextActor = getNextActor(complaint);
+  if (
+    role === 'ss' &&
+    (nextActor === 'station' || complaint.status === 'estimate_pending')
+  ) {
+    return <StationActions complaint={complaint} />;
+  }
+  if (
+    role === 'ho' &&
+    (nextActor === 'ho' || canTransition(complaint, 'reassign'))
+  ) {
+    return <HeadOfficeActions complaint={complaint} />;
+  }
+  return null;
+}
+
+export function ComplaintScreen({id}: ScreenParams['Complaint']): ReactElement {
+  const {t} = useWording();
+  const {role} = useProfile();
+  const source = useRecord(complaintsApi.get, {params: {id}});
+  const complaint = source.data;
+  return (
+    <Screen
+      title={
+        complaint
+          ? t('complaints.title', {number: complaint.number})
+          : t('complaints.complaint')
+      }
+      actions={
+        complaint && (
+          <>
+            <OverdueBadge complaint={complaint} />
+            <ComplaintBadge complaint={complaint} />
+          </>
+        )
+      }
+      footer={complaint && renderFooter(role, complaint)}>
+      <WhenLoaded source={source}>
+        {loaded => <ComplaintDetails complaint={loaded} />}
+      </WhenLoaded>
+    </Screen>
+  );
+}
