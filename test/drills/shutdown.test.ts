@@ -1,0 +1,58 @@
+import {sql} from 'drizzle-orm';
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {connect} from '../../server/src/db/connect';
+import {createTestSale} from '../support/pumpRecords';
+import {createCluster, waitUntil} from './support/cluster';
+import {assertSalesStoredOnce, startSalesLoad} from './support/salesLoad';
+
+async function hasBlockedQuery(db) {
+  const {rowCount} = await db.execute(
+    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return rowCount > 0;
+}
+
+const isRefusingConnections = client =>
+  client.get('/health').then(
+    () => false,
+    error => error.cause?.code === 'ECONNREFUSED',
+  );
+
+test('SIGTERM completes the in-flight request, then exits with code 0', async context => {
+  const cluster = await createCluster(context);
+  const server = await cluster.startServer();
+  const world = await cluster.openWorld(server.url);
+  const dealer = await world.user('dealer');
+  const {serial} = await world.pump({dealerId: dealer.id});
+
+  // A table lock keeps the sale in flight until the server has stopped listening.
+  const lockClient = await connect(cluster.databaseUrl);
+  await lockClient.query('begin; lock table sales');
+  const sale = createTestSale(dealer, serial);
+  await waitUntil(() => hasBlockedQuery(world.db));
+  const exit = server.stop('SIGTERM');
+  await waitUntil(() => isRefusingConnections(world.anonymous));
+  await lockClient.end();
+
+  assert.equal((await sale).serial, serial);
+  assert.deepEqual(await exit, [0, null]);
+});
+
+test('SIGTERM under load drains keep-alive connections without losing a sale', async context => {
+  const cluster = await createCluster(context);
+  const servers = await Promise.all([
+    cluster.startServer(),
+    cluster.startServer(),
+  ]);
+  const world = await cluster.openWorld(servers[0].url);
+  const load = await startSalesLoad(
+    world,
+    servers.map(({url}) => url),
+  );
+  await waitUntil(() => load.acknowledgedIds.length >= 100);
+
+  assert.deepEqual(await servers[0].stop('SIGTERM'), [0, null]);
+  await load.completion;
+  await assertSalesStoredOnce(world, load.acknowledgedIds);
+});

@@ -1,0 +1,49 @@
+import {randomBytes} from 'node:crypto';
+import type {TestContext} from 'node:test';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {openDatabase, type Database} from '../../../server/src/db/database';
+import {startBuiltServer} from '../../support/builtServer';
+import {throwawayDatabase} from '../../support/database';
+import {createWorld} from '../../support/world';
+
+const TOKEN_SECRET = randomBytes(32).toString('hex');
+const WAIT_TIMEOUT_MS = 120_000;
+
+/** An empty database and the server processes started on it, all removed when the test ends. */
+export async function createCluster(context: TestContext) {
+  const {url: databaseUrl, drop: dropDatabase} = await throwawayDatabase();
+  const servers: Awaited<ReturnType<typeof startBuiltServer>>[] = [];
+  let database: Database | undefined;
+
+  context.after(async () => {
+    await Promise.all(servers.map(server => server.stop('SIGKILL')));
+    await database?.close();
+    await dropDatabase();
+  });
+
+  return {
+    databaseUrl,
+    async startServer() {
+      const server = await startBuiltServer(databaseUrl, {
+        TOKEN_SECRET,
+        LOG_LEVEL: 'silent',
+      });
+      servers.push(server);
+      return server;
+    },
+    async openWorld(serverUrl: string) {
+      database ??= await openDatabase(databaseUrl);
+      return createWorld(serverUrl, database.db);
+    },
+  };
+}
+
+export async function waitUntil(condition: () => boolean | Promise<boolean>) {
+  const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
+  while (!(await condition())) {
+    if (Date.now() > deadlineMs) {
+      throw new Error(`Timed out after ${WAIT_TIMEOUT_MS} ms: ${condition}`);
+    }
+    await sleep(10);
+  }
+}
