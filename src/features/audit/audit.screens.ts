@@ -1,9 +1,16 @@
-import type {NoParams, ScreenRoutes} from '../../shared';
+import type {ScreenRoutes} from '../../shared';
+import {ChangeLogScreen} from './screens/ChangeLogScreen';
 
 declare global {
   interface ScreenParams {
-    ChangeLog: NoParams;
+    ChangeLog: {subject?: string; q?: string};
   }
 }
 
-export const auditScreens = {} satisfies ScreenRoutes;
+export const auditScreens = {
+  ChangeLog: {
+    path: 'admin/change-log',
+    permission: 'administer',
+    component: ChangeLogScreen,
+  },
+} satisfies ScreenRoutes;

@@ -39,7 +39,7 @@ export const users = {
     gu: 'GSTIN વિના સ્ટેશનના ઇન્વૉઇસમાં GST નહીં લાગે.',
   },
   addedOn: {en: 'Added on', hi: 'जुड़ने की तारीख', gu: 'ઉમેર્યાની તારીખ'},
-  login: {en: 'Login', hi: 'लॉगिन', gu: 'લૉગિન'},
+  moreDetails: {en: 'More details', hi: 'और जानकारी', gu: 'વધુ વિગત'},
   noLogin: {en: 'No login', hi: 'लॉगिन नहीं', gu: 'લૉગિન નથી'},
   loginIdHint: {
     en: 'English letters or digits, such as a dealer code or mobile.',

@@ -9,10 +9,16 @@ export {expect};
 export const DESKTOP = {width: 1366, height: 768};
 
 /** Each test gets the production build on an empty database of its own. */
-export const test = base.extend<{world: World; watchful: void}>({
-  world: async ({}, provide) => {
+export const test = base.extend<{
+  serverSettings: Record<string, string>;
+  world: World;
+  browserErrorCheck: void;
+}>({
+  serverSettings: [{}, {option: true}],
+
+  world: async ({serverSettings}, provide) => {
     const throwaway = await throwawayDatabase();
-    const server = await startBuiltServer(throwaway.url);
+    const server = await startBuiltServer(throwaway.url, serverSettings);
     const database = await openDatabase(throwaway.url);
     await provide(createWorld(server.url, database.db));
     await Promise.all([server.stop('SIGKILL'), database.close()]);
@@ -21,21 +27,28 @@ export const test = base.extend<{world: World; watchful: void}>({
 
   baseURL: ({world}, provide) => provide(world.url),
 
-  // Every test also shows that the app throws nothing and calls no other host.
-  watchful: [
+  // Fails any test on an uncaught error, a content policy violation or a cross-origin request.
+  browserErrorCheck: [
     async ({context, baseURL}, provide) => {
-      const faults: string[] = [];
-      context.on('weberror', fault => faults.push(String(fault.error().stack)));
+      const errors: string[] = [];
+      context.on('weberror', webError =>
+        errors.push(String(webError.error().stack)),
+      );
+      context.on('console', message => {
+        if (message.text().includes('Content Security Policy')) {
+          errors.push(message.text());
+        }
+      });
       context.on('request', request => {
         if (
           /^(http|ws)/.test(request.url()) &&
           new URL(request.url()).origin !== baseURL
         ) {
-          faults.push(`Request to ${request.url()}`);
+          errors.push(`Request to ${request.url()}`);
         }
       });
       await provide();
-      expect(faults).toEqual([]);
+      expect(errors).toEqual([]);
     },
     {auto: true},
   ],

@@ -3,13 +3,7 @@ import {useEffect, useState, type ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {usersApi} from '../../../services/api/endpoints/users.api';
 import {useProfile} from '../../../services/session';
-import {
-  FormScreen,
-  SectionTitle,
-  SelectField,
-  useGo,
-  useSchemaForm,
-} from '../../../shared';
+import {FormScreen, SelectField, useGo, useSchemaForm} from '../../../shared';
 import {hasGstinField} from '../users.utils';
 import {IssuedPasswordField, LoginIdField} from './CredentialFields';
 import {IssuedCredentials} from './IssuedCredentials';
@@ -83,11 +77,10 @@ export function NewUserForm({initialRole}: NewUserFormProps): ReactElement {
       <UserDetailFields
         form={form}
         role={role}
-        branchName={profile.branch.name}
-      />
-      <SectionTitle title={t('users.login')} />
-      <LoginIdField form={form} name="loginId" />
-      <IssuedPasswordField form={form} name="password" />
+        branchName={profile.branch.name}>
+        <LoginIdField form={form} name="loginId" />
+        <IssuedPasswordField form={form} name="password" />
+      </UserDetailFields>
     </FormScreen>
   );
 }

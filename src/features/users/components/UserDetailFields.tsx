@@ -1,9 +1,10 @@
 import type {Role, UserDetails} from '@pumpsetu/domain';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import type {FieldValues, Path} from 'react-hook-form';
 import {useWording} from '../../../i18n';
 import {
   LookupField,
+  SectionTitle,
   SegmentsField,
   TextField,
   type FieldProps,
@@ -22,6 +23,8 @@ interface UserDetailFieldsProps<Input extends FieldValues> {
   role: Role;
   branchName: string;
   dealerName?: string;
+  /** The credential fields, rendered before the optional details. */
+  children: ReactNode;
 }
 
 export function UserDetailFields<Input extends FieldValues>({
@@ -29,6 +32,7 @@ export function UserDetailFields<Input extends FieldValues>({
   role,
   branchName,
   dealerName,
+  children,
 }: UserDetailFieldsProps<Input>): ReactElement {
   const {t} = useWording();
 
@@ -62,6 +66,8 @@ export function UserDetailFields<Input extends FieldValues>({
           initialText={dealerName}
         />
       )}
+      {children}
+      <SectionTitle title={t('users.moreDetails')} />
       <SegmentsField
         {...bindField('language')}
         label={t('profile.language')}

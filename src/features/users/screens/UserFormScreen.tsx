@@ -40,9 +40,9 @@ function EditUserForm({user}: EditUserFormProps): ReactElement {
         form={form}
         role={user.role}
         branchName={user.branchName}
-        dealerName={user.dealerName ?? undefined}
-      />
-      {user.loginId !== null && <LoginIdField form={form} name="loginId" />}
+        dealerName={user.dealerName ?? undefined}>
+        {user.loginId !== null && <LoginIdField form={form} name="loginId" />}
+      </UserDetailFields>
     </FormScreen>
   );
 }

@@ -99,6 +99,14 @@ export function UserScreen({id}: ScreenParams['User']): ReactElement {
                 onPress={() => setIsSheetOpen(true)}
               />
             )}
+            <Button
+              kind="outline"
+              icon="time-outline"
+              label={t('nav.ChangeLog')}
+              onPress={() =>
+                go.to('ChangeLog', {subject: 'user', q: user.name})
+              }
+            />
             <ActivationButton user={user} />
             {isSheetOpen && (
               <CredentialsSheet

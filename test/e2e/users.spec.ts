@@ -1,0 +1,115 @@
+import type {Page} from '@playwright/test';
+import {caller, ok, refused} from '../support/caller';
+import {createTestWarranty} from '../support/pumpRecords';
+import {
+  button,
+  DESKTOP,
+  expect,
+  field,
+  signIn,
+  test,
+  text,
+} from './support/fixtures';
+
+const getDialogButton = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', {name, exact: true});
+
+test('a mechanic created with a generated password signs in attached to their dealer', async ({
+  page,
+  world,
+}) => {
+  const dealer = await world.user('dealer', {name: 'Ambika Machinery'});
+  await signIn(page, await world.user('ho'), 'admin/users');
+  await page.getByRole('radio', {name: 'Mechanic'}).click();
+  await button(page, 'Add user').first().click();
+  await field(page, 'Name').fill('Gondal Rewinding');
+  await field(page, 'Mobile').fill('+91 98250 12345');
+  await button(page, /^Dealer/).click();
+  await page.getByRole('dialog').getByText(dealer.name).click();
+  await field(page, 'Login ID').fill('Gondal1');
+  await button(page, 'Generate password').click();
+  await expect(field(page, 'Password')).toHaveValue(/^\w{4}-\w{4}-\w{4}$/);
+  const password = await field(page, 'Password').inputValue();
+  await button(page, 'Create user').click();
+
+  await expect(text(page, password)).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(text(page, 'Gondal Rewinding')).toBeVisible();
+  await expect(page.getByText(password)).toHaveCount(0);
+  const {profile} = await ok(
+    world.anonymous.post('/auth/login', {loginId: 'gondal1', password}),
+  );
+  expect(profile).toMatchObject({role: 'mechanic', dealerId: dealer.id});
+});
+
+test('head office deactivates, reactivates and resets a login', async ({
+  page,
+  world,
+}) => {
+  const dealer = await world.user('dealer', {name: 'Ambika Machinery'});
+  const signInAsDealer = (password: string) =>
+    world.anonymous.post('/auth/login', {loginId: dealer.loginId, password});
+  await page.setViewportSize(DESKTOP);
+  await signIn(page, await world.user('ho'), 'admin/users');
+  await page.getByRole('searchbox').fill(dealer.mobile);
+  await expect(button(page, /Head office/)).toHaveCount(0);
+  await text(page, dealer.name).click();
+
+  await button(page, 'Deactivate').click();
+  await getDialogButton(page, 'Deactivate').click();
+  await expect(text(page, 'Account deactivated')).toBeVisible();
+  await refused(signInAsDealer(dealer.password), 403, 'account_disabled');
+
+  await button(page, 'Reactivate').click();
+  await button(page, 'Reset password').click();
+  await field(page, 'Password').fill('second password');
+  await getDialogButton(page, 'Save').click();
+  await expect(text(page, 'It will not be shown again')).toBeVisible();
+  await ok(signInAsDealer('second password'));
+});
+
+test('a customer entered by a dealer sees their pump after getting a login', async ({
+  page,
+  world,
+}) => {
+  const dealer = await world.user('dealer');
+  const {serial} = await world.pump({dealerId: dealer.id});
+  await createTestWarranty(dealer, serial, {
+    customerName: 'Sample Customer',
+    customerMobile: '9876504321',
+  });
+  await signIn(page, await world.user('ho'), 'admin/users?role=customer');
+  await text(page, 'No login').click();
+  await button(page, 'Issue login').click();
+  await field(page, 'Password').fill('first password');
+  await getDialogButton(page, 'Save').click();
+  await button(page, 'Done').click();
+
+  const {accessToken} = await ok(
+    world.anonymous.post('/auth/login', {
+      loginId: '9876504321',
+      password: 'first password',
+    }),
+  );
+  const {items} = await ok(caller(world.url, accessToken).get('/warranties'));
+  expect(items).toMatchObject([{serial}]);
+});
+
+test('an edit appears in the change log with its old and new values', async ({
+  page,
+  world,
+}) => {
+  const ho = await world.user('ho');
+  const dealer = await world.user('dealer');
+  await signIn(page, ho, `admin/users/${dealer.id}`);
+  await button(page, 'Edit').click();
+  await field(page, 'Mobile').fill('9825012345');
+  await page.getByRole('radio', {name: 'ગુજરાતી'}).click();
+  await button(page, 'Save').click();
+  await button(page, 'Change log').click();
+
+  await expect(text(page, `Changed by ${ho.name}`)).toBeVisible();
+  await expect(page.getByRole('main')).toContainText(
+    new RegExp(`Mobile${dealer.mobile}.9825012345LanguageEnglish.ગુજરાતી`),
+  );
+});
