@@ -4,6 +4,7 @@ import {after, test} from 'node:test';
 import {ok, refused} from '../support/caller';
 import {
   buildSaleInput,
+  createDealerWithPump,
   createTestRewardRules,
   createTestSale,
   getPump,
@@ -20,14 +21,8 @@ after(() => server.stop());
 const ho = await server.user('ho');
 await createTestRewardRules(ho);
 
-async function createDealerWithPump() {
-  const dealer = await server.user('dealer');
-  const {serial} = await server.pump({dealerId: dealer.id});
-  return {dealer, serial};
-}
-
 test('a sale marks the pump as sold and starts no warranty', async () => {
-  const {dealer, serial} = await createDealerWithPump();
+  const {dealer, serial} = await createDealerWithPump(server);
   await createTestSale(dealer, serial);
 
   const {status, soldBy, saleDate, warranty} = await getPump(dealer, serial);
@@ -38,7 +33,7 @@ test('a sale marks the pump as sold and starts no warranty', async () => {
 });
 
 test('the receipt and the ledger hold the points of the sale rule', async () => {
-  const {dealer, serial} = await createDealerWithPump();
+  const {dealer, serial} = await createDealerWithPump(server);
   const receipt = await createTestSale(dealer, serial);
 
   assert.equal(receipt.points, TEST_POINTS.dealerSale);
@@ -46,7 +41,7 @@ test('the receipt and the ledger hold the points of the sale rule', async () => 
 });
 
 test('serial and customerMobile are normalised', async () => {
-  const {dealer, serial} = await createDealerWithPump();
+  const {dealer, serial} = await createDealerWithPump(server);
   const sale = await createTestSale(dealer, ` ${serial.toLowerCase()} `, {
     customerMobile: '+91 ૯૮૭૬૫-०४३२१',
   });
@@ -55,7 +50,7 @@ test('serial and customerMobile are normalised', async () => {
 });
 
 test('an unknown serial returns 404', async () => {
-  const {dealer} = await createDealerWithPump();
+  const {dealer} = await createDealerWithPump(server);
   await refused(
     dealer.post('/sales', buildSaleInput('UNKNOWN1')),
     404,
@@ -64,7 +59,7 @@ test('an unknown serial returns 404', async () => {
 });
 
 test('the next saleDate is rejected at 23:59 IST', async t => {
-  const {dealer, serial} = await createDealerWithPump();
+  const {dealer, serial} = await createDealerWithPump(server);
   t.after(() => server.setTime(START_TIME));
   server.setTime('2027-02-28T23:59:00+05:30');
 
@@ -78,7 +73,7 @@ test('the next saleDate is rejected at 23:59 IST', async t => {
 });
 
 test('the current saleDate is accepted at 00:30 IST', async t => {
-  const {dealer, serial} = await createDealerWithPump();
+  const {dealer, serial} = await createDealerWithPump(server);
   t.after(() => server.setTime(START_TIME));
   server.setTime('2027-03-01T00:30:00+05:30');
 
@@ -87,7 +82,7 @@ test('the current saleDate is accepted at 00:30 IST', async t => {
 });
 
 test('a second sale returns 409 with the masked buyer', async () => {
-  const {dealer, serial} = await createDealerWithPump();
+  const {dealer, serial} = await createDealerWithPump(server);
   await createTestSale(dealer, serial);
 
   const error = await refused(
@@ -102,7 +97,7 @@ test('a second sale returns 409 with the masked buyer', async () => {
 });
 
 test("a dealer cannot sell a pump in another dealer's stock", async () => {
-  const {serial} = await createDealerWithPump();
+  const {serial} = await createDealerWithPump(server);
   const otherDealer = await server.user('dealer');
   await refused(
     otherDealer.post('/sales', buildSaleInput(serial)),
@@ -119,7 +114,7 @@ test("a dealer's sale of a factory pump is accepted and flagged", async () => {
 });
 
 test("an attached mechanic's sale from the dealer's stock is not flagged", async () => {
-  const {dealer, serial} = await createDealerWithPump();
+  const {dealer, serial} = await createDealerWithPump(server);
   await createTestSale(
     await server.user('mechanic', {dealerId: dealer.id}),
     serial,
@@ -129,21 +124,21 @@ test("an attached mechanic's sale from the dealer's stock is not flagged", async
 });
 
 test("an unattached mechanic's sale is flagged", async () => {
-  const {serial} = await createDealerWithPump();
+  const {serial} = await createDealerWithPump(server);
   await createTestSale(await server.user('mechanic'), serial);
 
   assert.deepEqual(await listFlagReasons(ho, serial), ['not_from_stock']);
 });
 
 test("the holding dealer is notified of another user's sale", async () => {
-  const {dealer, serial} = await createDealerWithPump();
+  const {dealer, serial} = await createDealerWithPump(server);
   await createTestSale(await server.user('mechanic'), serial);
 
   assert.deepEqual(await listNoticeKinds(dealer), ['stock_sold_elsewhere']);
 });
 
 test('the dealer and the helping mechanic each earn under their own rule', async () => {
-  const {dealer, serial} = await createDealerWithPump();
+  const {dealer, serial} = await createDealerWithPump(server);
   const mechanic = await server.user('mechanic');
   await createTestSale(dealer, serial, {mechanicMobile: mechanic.mobile});
 
@@ -152,7 +147,7 @@ test('the dealer and the helping mechanic each earn under their own rule', async
 });
 
 test('an unknown mechanicMobile is a field error', async () => {
-  const {dealer, serial} = await createDealerWithPump();
+  const {dealer, serial} = await createDealerWithPump(server);
   const input = buildSaleInput(serial, {mechanicMobile: '9000000999'});
 
   const error = await refused(
@@ -164,7 +159,7 @@ test('an unknown mechanicMobile is a field error', async () => {
 });
 
 test('the warranty option registers the pump to the buyer from saleDate', async () => {
-  const {dealer, serial} = await createDealerWithPump();
+  const {dealer, serial} = await createDealerWithPump(server);
   const {warranty, points} = await createTestSale(dealer, serial, {
     warranty: {location: 'Gondal'},
   });
@@ -177,7 +172,7 @@ test('the warranty option registers the pump to the buyer from saleDate', async 
 });
 
 test('a mechanic cannot use the warranty option', async () => {
-  const {serial} = await createDealerWithPump();
+  const {serial} = await createDealerWithPump(server);
   const mechanic = await server.user('mechanic');
   const input = buildSaleInput(serial, {warranty: {location: 'Gondal'}});
 
@@ -185,7 +180,7 @@ test('a mechanic cannot use the warranty option', async () => {
 });
 
 test('20 concurrent sales of one serial store one sale and one reward entry', async () => {
-  const {dealer, serial} = await createDealerWithPump();
+  const {dealer, serial} = await createDealerWithPump(server);
   const responses = await Promise.all(
     Array.from({length: 20}, () =>
       dealer.post('/sales', buildSaleInput(serial)),
@@ -199,7 +194,7 @@ test('20 concurrent sales of one serial store one sale and one reward entry', as
 });
 
 test('20 concurrent requests with one Idempotency-Key all get the first receipt', async () => {
-  const {dealer, serial} = await createDealerWithPump();
+  const {dealer, serial} = await createDealerWithPump(server);
   const headers = {'idempotency-key': randomUUID()};
   const receipts = await Promise.all(
     Array.from({length: 20}, () =>
@@ -212,7 +207,7 @@ test('20 concurrent requests with one Idempotency-Key all get the first receipt'
 });
 
 test('an Idempotency-Key reused with another body returns 422', async () => {
-  const {dealer, serial} = await createDealerWithPump();
+  const {dealer, serial} = await createDealerWithPump(server);
   const otherPump = await server.pump({dealerId: dealer.id});
   const headers = {'idempotency-key': randomUUID()};
   await ok(dealer.post('/sales', buildSaleInput(serial), headers));

@@ -1,5 +1,5 @@
 import {ok} from './caller';
-import type {TestUser} from './world';
+import type {TestUser, World} from './world';
 
 /** Earlier than every test clock and later than the default manufacture date. */
 export const SALE_DATE = '2024-03-01';
@@ -22,6 +22,49 @@ export function buildWarrantyInput(serial: string, overrides: object = {}) {
     location: 'Survey 42, Gondal',
     ...overrides,
   };
+}
+
+export async function createDealerWithPump(world: World) {
+  const dealer = await world.user('dealer');
+  const {serial} = await world.pump({dealerId: dealer.id});
+  return {dealer, serial};
+}
+
+/** A pump that `dealer` sold to `customer`, who then registered it. */
+export async function createRegisteredPump(world: World) {
+  const {dealer, serial} = await createDealerWithPump(world);
+  const customer = await world.user('customer');
+  const sale = await createTestSale(dealer, serial, toOwnerInput(customer));
+  const warranty = await createTestWarranty(customer, serial);
+  return {dealer, customer, serial, sale, warranty};
+}
+
+export function toOwnerInput({name, mobile}: {name: string; mobile: string}) {
+  return {customerName: name, customerMobile: mobile};
+}
+
+export async function createTestAmc(
+  ho: TestUser,
+  seller: TestUser,
+  serial: string,
+  customer: TestUser,
+) {
+  const plan = await ok(
+    ho.post('/amc-plans', {
+      name: `Care ${serial}`,
+      months: 12,
+      price: 2000,
+      payoutPct: 10,
+    }),
+  );
+  return ok(
+    seller.post('/amc-contracts', {
+      serial,
+      planId: plan.id,
+      paymentMode: 'cash',
+      ...toOwnerInput(customer),
+    }),
+  );
 }
 
 export function createTestSale(
