@@ -14,16 +14,16 @@ import {
   withDatabaseName,
 } from './localDatabase';
 import {consoleCodeSender} from './consoleCodeSender';
-import {addTestLogins, TEST_LOGINS, TEST_PASSWORD} from './testLogins';
+import {addDemoData} from './demo/addDemoData';
+import {addHeadOfficeLogin, TEST_LOGIN_IDS, TEST_PASSWORD} from './testLogins';
 import {watchWebApp} from './watchWebApp';
 
 await runCommand(async () => {
   const {empty} = parseArgs({options: {empty: {type: 'boolean'}}}).values;
-  const usual = localDatabaseUrl();
+  const defaultUrl = localDatabaseUrl();
   const url = empty
-    ? withDatabaseName(usual, `${databaseNameOf(usual)}_empty`)
-    : usual;
-  const logins = TEST_LOGINS.filter(({role}) => !empty || role === 'ho');
+    ? withDatabaseName(defaultUrl, `${databaseNameOf(defaultUrl)}_empty`)
+    : defaultUrl;
   const config = readConfig(ServerConfig, {
     TOKEN_SECRET: randomBytes(32).toString('hex'),
     ...environment(),
@@ -32,9 +32,13 @@ await runCommand(async () => {
   await createDatabaseIfMissing(url);
   const database = await openDatabase(url);
   if ((await database.db.$count(users)) === 0) {
-    await database.transaction(db =>
-      addTestLogins(db, logins, new Date().toISOString()),
-    );
+    await database.transaction(async db => {
+      await addHeadOfficeLogin(db, new Date().toISOString());
+      if (!empty) {
+        console.log('Loading demo data…');
+        await addDemoData(db, config, new Date());
+      }
+    });
   }
 
   const app = await buildApp({
@@ -47,9 +51,7 @@ await runCommand(async () => {
   const address = await startListening(app, '127.0.0.1', config.PORT);
   console.log(`PumpSetu is running at ${address}/app/`);
   if (await holdsTestLogins(database.db)) {
-    console.log(
-      `Test logins: ${logins.map(({loginId}) => loginId).join(', ')}`,
-    );
+    console.log(`Test logins: ${empty ? 'ho' : TEST_LOGIN_IDS.join(', ')}`);
     console.log(`Password: ${TEST_PASSWORD}`);
   }
 });

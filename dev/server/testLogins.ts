@@ -1,4 +1,4 @@
-import type {Instant, Role} from '@pumpsetu/domain';
+import type {Instant} from '@pumpsetu/domain';
 import type {Db} from '../../server/src/db/database';
 import {onlyRow} from '../../server/src/db/queries';
 import {hashPassword} from '../../server/src/features/auth/passwords';
@@ -8,48 +8,20 @@ import {users} from '../../server/src/features/users/users.tables';
 
 export const TEST_PASSWORD = 'pumpsetu-demo';
 
-interface TestLogin {
-  loginId: string;
-  role: Role;
-  name: string;
-  mobile: string;
-}
-
-export const TEST_LOGINS: TestLogin[] = [
-  {loginId: 'ho', role: 'ho', name: 'Service Manager', mobile: '9000000001'},
-  {
-    loginId: 'dealer',
-    role: 'dealer',
-    name: 'Ambika Machinery',
-    mobile: '9000000002',
-  },
-  {
-    loginId: 'mechanic',
-    role: 'mechanic',
-    name: 'Sample Mechanic',
-    mobile: '9000000003',
-  },
-  {
-    loginId: 'station',
-    role: 'ss',
-    name: 'Gondal Pump Care',
-    mobile: '9000000004',
-  },
-  {
-    loginId: 'customer',
-    role: 'customer',
-    name: 'Sample Customer',
-    mobile: '9000000005',
-  },
+export const TEST_LOGIN_IDS = [
+  'ho',
+  'dealer',
+  'newdealer',
+  'mechanic',
+  'station',
+  'customer',
 ];
 
-/** Adds the logins and marks the database, so that `npm run serve` refuses it. */
-export async function addTestLogins(
+/** Adds the `ho` login and marks the database, so that `npm run serve` rejects it. */
+export async function addHeadOfficeLogin(
   db: Db,
-  logins: TestLogin[],
   createdAt: Instant,
 ): Promise<void> {
-  const passwordHash = await hashPassword(TEST_PASSWORD);
   await db.insert(settings).values({holdsTestLogins: true});
   const branch = await onlyRow(
     db
@@ -61,13 +33,14 @@ export async function addTestLogins(
       })
       .returning(),
   );
-  await db.insert(users).values(
-    logins.map(login => ({
-      ...login,
-      passwordHash,
-      passwordIssued: false,
-      branchId: branch.id,
-      createdAt,
-    })),
-  );
+  await db.insert(users).values({
+    loginId: 'ho',
+    role: 'ho',
+    name: 'Service Manager',
+    mobile: '9000000001',
+    passwordHash: await hashPassword(TEST_PASSWORD),
+    passwordIssued: false,
+    branchId: branch.id,
+    createdAt,
+  });
 }

@@ -5,12 +5,10 @@ import type {
   parts,
 } from '../../../server/src/features/catalog/catalog.tables';
 import {BUILDS, PART_KINDS, SERIES, type Series} from './catalogRanges';
+import {createRandomInt, type RandomInt} from './random';
 
 type DemoModel = Omit<typeof models.$inferSelect, 'id' | 'imageUrl'>;
 type DemoPart = Omit<typeof parts.$inferSelect, 'id'> & {fits: string[]};
-
-/** Gives a whole number from 0 up to, but not including, `limit`. */
-type Dice = (limit: number) => number;
 
 const PART_COUNT = 12_000;
 const MOST_FITS = 20;
@@ -19,29 +17,25 @@ const MOST_FITS = 20;
 export const DEMO_MODEL_CODE = 'V6-075-10';
 export const DEMO_PART_CODE = 'IMP-6014';
 
-function seededDice(seed: number): Dice {
-  let state = seed;
-  return limit => {
-    state = (state * 48_271) % 2_147_483_647;
-    return state % limit;
-  };
-}
-
-/** Some of the items, in their own order. */
-function someOf<Item>(items: Item[], count: number, roll: Dice): Item[] {
-  let wanted = count;
-  return items.filter((_, at) => {
-    const taken = roll(items.length - at) < wanted;
-    wanted -= Number(taken);
-    return taken;
+/** Returns `count` random elements of `items`, in their original order. */
+function sampleItems<Item>(
+  items: Item[],
+  count: number,
+  getRandomInt: RandomInt,
+): Item[] {
+  let remainingCount = count;
+  return items.filter((_, index) => {
+    const isSelected = getRandomInt(items.length - index) < remainingCount;
+    remainingCount -= Number(isSelected);
+    return isSelected;
   });
 }
 
-function everyModelOf(series: Series): DemoModel[] {
-  const [fewest, most] = series.stages;
+function buildAllModels(series: Series): DemoModel[] {
+  const [minStage, maxStage] = series.stages;
   const stages = Array.from(
-    {length: most - fewest + 1},
-    (_, at) => fewest + at,
+    {length: maxStage - minStage + 1},
+    (_, index) => minStage + index,
   );
   return series.hps.flatMap(hp =>
     stages.flatMap(stage =>
@@ -74,23 +68,27 @@ function everyModelOf(series: Series): DemoModel[] {
   );
 }
 
-function modelsOf(series: Series, roll: Dice): DemoModel[] {
-  const all = everyModelOf(series);
+function sampleModels(series: Series, getRandomInt: RandomInt): DemoModel[] {
+  const all = buildAllModels(series);
   const fixed = all.filter(model => model.code === DEMO_MODEL_CODE);
   const others = all.filter(model => model.code !== DEMO_MODEL_CODE);
   return [
     ...fixed,
-    ...someOf(others, series.modelCount - fixed.length, roll),
+    ...sampleItems(others, series.modelCount - fixed.length, getRandomInt),
   ].sort((one, other) => (one.code < other.code ? -1 : 1));
 }
 
-function partsOf(series: Series, codes: string[], roll: Dice): DemoPart[] {
+function buildParts(
+  series: Series,
+  codes: string[],
+  getRandomInt: RandomInt,
+): DemoPart[] {
   const all = PART_KINDS.flatMap(kind =>
     kind.types.flatMap(type =>
-      kind.sizes.map((size, at) => ({
+      kind.sizes.map((size, index) => ({
         kind,
         name: `${kind.name}, ${series.code} ${type}, ${size}`,
-        bigness: at / (kind.sizes.length - 1),
+        relativeSize: index / (kind.sizes.length - 1),
       })),
     ),
   );
@@ -98,41 +96,46 @@ function partsOf(series: Series, codes: string[], roll: Dice): DemoPart[] {
   const block = Number(series.code[1]) || 5 + SERIES.indexOf(series);
   const counts = new Map<string, number>();
 
-  return someOf(all, PART_COUNT / SERIES.length, roll).map(
-    ({kind: {prefix, price, hsn}, name, bigness}) => {
+  return sampleItems(all, PART_COUNT / SERIES.length, getRandomInt).map(
+    ({kind: {prefix, price, hsn}, name, relativeSize}) => {
       const number = (counts.get(prefix) ?? block * 1000) + 1;
       counts.set(prefix, number);
       // A part suits pumps of about the same power, which lie side by side.
-      const from = Math.max(0, roll(codes.length) - MOST_FITS);
-      const near = codes.slice(from, from + 2 * MOST_FITS);
-      const scale = series.dearness * (0.7 + 0.6 * bigness + roll(20) / 100);
+      const from = Math.max(0, getRandomInt(codes.length) - MOST_FITS);
+      const nearbyCodes = codes.slice(from, from + 2 * MOST_FITS);
+      const scale =
+        series.dearness * (0.7 + 0.6 * relativeSize + getRandomInt(20) / 100);
       return {
         code: `${prefix}-${number}`,
         name,
         price: Math.ceil((price * scale) / 5) * 5,
         hsn,
-        active: roll(100) > 0,
-        fits: someOf(near, 5 + roll(MOST_FITS - 4), roll),
+        active: getRandomInt(100) > 0,
+        fits: sampleItems(
+          nearbyCodes,
+          5 + getRandomInt(MOST_FITS - 4),
+          getRandomInt,
+        ),
       };
     },
   );
 }
 
-function demoCatalog(): {modelRows: DemoModel[]; partRows: DemoPart[]} {
-  const roll = seededDice(20_270_301);
+function buildDemoCatalog(): {modelRows: DemoModel[]; partRows: DemoPart[]} {
+  const getRandomInt = createRandomInt(20_270_301);
   const modelRows: DemoModel[] = [];
   const partRows = SERIES.flatMap(series => {
-    const made = modelsOf(series, roll);
-    modelRows.push(...made);
-    const codes = made.map(model => model.code);
-    return partsOf(series, codes, roll);
+    const seriesModels = sampleModels(series, getRandomInt);
+    modelRows.push(...seriesModels);
+    const codes = seriesModels.map(model => model.code);
+    return buildParts(series, codes, getRandomInt);
   });
-  const at = modelRows.findIndex(model => model.code === DEMO_MODEL_CODE);
+  const index = modelRows.findIndex(model => model.code === DEMO_MODEL_CODE);
   const impeller = {
     name: 'Impeller, V6 radial',
     price: 500,
     active: true,
-    fits: modelRows.slice(at, at + 14).map(model => model.code),
+    fits: modelRows.slice(index, index + 14).map(model => model.code),
   };
   return {
     modelRows,
@@ -144,7 +147,7 @@ function demoCatalog(): {modelRows: DemoModel[]; partRows: DemoPart[]} {
 
 /** Loads the same 2,500 models and 12,000 parts every time. */
 export async function addDemoCatalog(db: Db): Promise<void> {
-  const {modelRows, partRows} = demoCatalog();
+  const {modelRows, partRows} = buildDemoCatalog();
   const partsJson = JSON.stringify(partRows);
   await db.execute(sql`
     insert into models (code, name, hp, stage, phase, category, warranty_months, specs)

@@ -1,3 +1,4 @@
+import {userInfo} from 'node:os';
 import pg from 'pg';
 import {SetupError} from '../setupError';
 
@@ -27,6 +28,10 @@ function describeConnectionError(
 
 /** One connection, or a SetupError that says how to get one. */
 export async function connect(url: string): Promise<pg.Client> {
+  // pg's default role is $USER, which containers often leave unset.
+  if (!new pg.Client(url).user) {
+    pg.defaults.user = userInfo().username;
+  }
   const client = new pg.Client({
     connectionString: url,
     connectionTimeoutMillis: 10_000,

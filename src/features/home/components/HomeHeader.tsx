@@ -3,6 +3,8 @@ import type {ReactElement} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useWording} from '../../../i18n';
+import {useRecord} from '../../../services/api';
+import {homeApi} from '../../../services/api/endpoints/home.api';
 import {useProfile} from '../../../services/session';
 import {
   AppText,
@@ -13,10 +15,13 @@ import {
   useIsWide,
 } from '../../../shared';
 import {Colors, Radius, Size, Spacing} from '../../../theme';
+import {InboxBell} from '../../inbox';
+import {FigureStrip} from './FigureStrip';
 
 export function HomeHeader(): ReactElement {
   const {t} = useWording();
   const {name, role, branch} = useProfile();
+  const summary = useRecord(homeApi.getSummary, {}).data;
   const {top} = useSafeAreaInsets();
   const wide = useIsWide();
   const underStatusBar = useIsFocused() && !wide;
@@ -44,7 +49,9 @@ export function HomeHeader(): ReactElement {
               {dotted(t(`common.role.${role}`), branch.name)}
             </AppText>
           </Column>
+          <InboxBell unreadCount={summary?.unreadCount ?? 0} />
         </Row>
+        {role !== 'customer' && <FigureStrip figures={summary?.figures} />}
       </View>
     </View>
   );

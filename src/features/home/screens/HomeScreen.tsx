@@ -2,6 +2,8 @@ import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {Callout, Screen, useGo} from '../../../shared';
+import {NewsFeed} from '../../news';
+import {OwnPumps} from '../../pumps';
 import {HomeHeader} from '../components/HomeHeader';
 import {TileGrid} from '../components/TileGrid';
 
@@ -23,7 +25,9 @@ export function HomeScreen(): ReactElement {
           }}
         />
       )}
+      {profile.role === 'customer' && <OwnPumps />}
       <TileGrid />
+      <NewsFeed />
     </Screen>
   );
 }

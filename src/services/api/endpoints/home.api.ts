@@ -1,0 +1,4 @@
+import {homeEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const homeApi = connect(homeEndpoints);
