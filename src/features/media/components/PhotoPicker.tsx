@@ -39,21 +39,27 @@ export function PhotoPicker({
 }: PhotoPickerProps): ReactElement {
   const {t, errorText} = useWording();
   const {photos: picker, camera} = services();
-  const [failure, setFailure] = useState<unknown>();
-  const room = max - photos.length;
-  const denied =
-    failure instanceof AppError && failure.code === 'camera_denied';
+  const [pickError, setPickError] = useState<unknown>();
+  const remainingCount = max - photos.length;
+  const isCameraDenied =
+    pickError instanceof AppError && pickError.code === 'camera_denied';
 
-  const add = useAction(async (source: PhotoSource) => {
-    setFailure(undefined);
-    const picked = await picker.pick(source, room).catch(setFailure);
-    if (picked?.length) {
-      onChange([...photos, ...picked]);
+  const addPhotos = useAction(async (source: PhotoSource) => {
+    setPickError(undefined);
+    try {
+      const picked = await picker.pick(source, remainingCount);
+      if (picked.length > 0) {
+        onChange([...photos, ...picked]);
+      }
+    } catch (error) {
+      setPickError(error);
+      // useAction also shows a toast, since the field's error may be behind the form's footer.
+      throw error;
     }
   });
 
-  function remove(index: number): void {
-    onChange(photos.filter((_, other) => other !== index));
+  function removePhoto(removedIndex: number): void {
+    onChange(photos.filter((_, index) => index !== removedIndex));
   }
 
   return (
@@ -61,17 +67,19 @@ export function PhotoPicker({
       <Labelled
         {...labels}
         hint={max > 1 ? t('media.limit', {max}) : undefined}
-        error={failure ? errorText(failure) : undefined}>
-        <PhotoStrip urls={photos} onRemove={add.busy ? undefined : remove}>
-          {room > 0 &&
+        error={pickError ? errorText(pickError) : undefined}>
+        <PhotoStrip
+          urls={photos}
+          onRemove={addPhotos.busy ? undefined : removePhoto}>
+          {remainingCount > 0 &&
             picker.sources.map(source => (
               <Tappable
                 key={source}
                 aria-label={t(`media.add.${source}`)}
-                disabled={add.busy}
-                onPress={() => add.run(source)}
+                disabled={addPhotos.busy}
+                onPress={() => addPhotos.run(source)}
                 style={styles.add}>
-                {add.busy ? (
+                {addPhotos.busy ? (
                   <ActivityIndicator aria-hidden color={Colors.primary} />
                 ) : (
                   <Icon name={ICONS[source]} size={24} color={Colors.primary} />
@@ -83,7 +91,7 @@ export function PhotoPicker({
             ))}
         </PhotoStrip>
       </Labelled>
-      {denied && camera.openSettings && (
+      {isCameraDenied && camera.openSettings && (
         <Button
           kind="outline"
           label={t('media.openSettings')}

@@ -57,32 +57,34 @@ export function CameraPane({onSerial}: CameraPaneProps): ReactElement {
         <CameraProblemCard problem={problem} onRetry={restartCamera} />
       )}
       <View style={[styles.pane, {height}, problem && styles.hidden]}>
-        {isFocused && (
-          <Viewfinder
-            key={retryCount}
-            active={isInForeground}
-            torch={isTorchOn}
-            onCodes={onCodes}
-            onState={setState}
-          />
-        )}
-        <View style={styles.aimingFrame}>
-          <Svg aria-hidden width="100%" height="100%" viewBox="0 0 100 100">
-            <Path
-              d={AIMING_FRAME_PATH}
-              fill="none"
-              stroke={Colors.scrim}
-              strokeWidth={3.5}
-              strokeLinecap="round"
+        <View style={styles.preview}>
+          {isFocused && (
+            <Viewfinder
+              key={retryCount}
+              active={isInForeground}
+              torch={isTorchOn}
+              onCodes={onCodes}
+              onState={setState}
             />
-            <Path
-              d={AIMING_FRAME_PATH}
-              fill="none"
-              stroke={Colors.onPrimary}
-              strokeWidth={2}
-              strokeLinecap="round"
-            />
-          </Svg>
+          )}
+          <View style={styles.aimingFrame}>
+            <Svg aria-hidden width="100%" height="100%" viewBox="0 0 100 100">
+              <Path
+                d={AIMING_FRAME_PATH}
+                fill="none"
+                stroke={Colors.scrim}
+                strokeWidth={3.5}
+                strokeLinecap="round"
+              />
+              <Path
+                d={AIMING_FRAME_PATH}
+                fill="none"
+                stroke={Colors.onPrimary}
+                strokeWidth={2}
+                strokeLinecap="round"
+              />
+            </Svg>
+          </View>
         </View>
         <View aria-live="polite" style={styles.hint}>
           <AppText size="sm" align="center" color={Colors.onPrimary}>
@@ -113,6 +115,7 @@ const styles = StyleSheet.create({
     borderRadius: Radius.card,
   },
   hidden: {display: 'none'},
+  preview: {flex: 1},
   // Taps pass through to the camera's tap-to-focus gesture.
   aimingFrame: {flex: 1, margin: Spacing.xl, pointerEvents: 'none'},
   hint: {padding: Spacing.sm, backgroundColor: Colors.viewfinder},

@@ -1,5 +1,6 @@
 import {isTransientError} from '@pumpsetu/domain';
 import {useNavigation} from '@react-navigation/native';
+import {Keyboard} from 'react-native';
 import {isOnline} from '../../../services/api/connection';
 import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
 
@@ -28,6 +29,7 @@ export function useSerialLookup(
     }
     // The user may have left the screen during the lookup.
     if (navigation.isFocused()) {
+      Keyboard.dismiss();
       openScreen(serial);
     }
   };
