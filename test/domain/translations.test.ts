@@ -55,3 +55,16 @@ test('every plural has both forms', () => {
     [],
   );
 });
+
+const listNestedKeys = (text: string) =>
+  Array.from(text.matchAll(/\$t\((.+?)\)/g), ([, key]) => key);
+
+test('every $t(key) reference names an existing message', () => {
+  const nestedKeys = [...strings.values()].flatMap(({en, hi, gu}) =>
+    listNestedKeys(en + hi + gu),
+  );
+  assert.deepEqual(
+    nestedKeys.filter(key => !strings.has(key)),
+    [],
+  );
+});

@@ -53,16 +53,17 @@ export function openCatalog(packed: PackedCatalog): Catalog {
 
     findModels(query) {
       const {partId} = query;
-      const fitting = partId && new Set(partsById.get(partId)?.modelIds);
+      const fittedModelIds = partId && new Set(partsById.get(partId)?.modelIds);
       return searchModels(query, {
-        keep: model =>
-          isRated(model, query) && (!fitting || fitting.has(model.id)),
+        filter: model =>
+          isRated(model, query) &&
+          (!fittedModelIds || fittedModelIds.has(model.id)),
       });
     },
 
     findParts(query) {
       const {hp, phase, stage, modelId, firstForModelId, active} = query;
-      const wanted =
+      const matchingModelIds =
         (hp || phase || stage || modelId) &&
         new Set(
           rated(query)
@@ -70,10 +71,11 @@ export function openCatalog(packed: PackedCatalog): Catalog {
             .filter(id => !modelId || id === modelId),
         );
       return searchParts(query, {
-        keep: part =>
+        filter: part =>
           (active === undefined || part.active === active) &&
-          (!wanted || part.modelIds.some(id => wanted.has(id))),
-        prefer: firstForModelId
+          (!matchingModelIds ||
+            part.modelIds.some(id => matchingModelIds.has(id))),
+        isPreferred: firstForModelId
           ? part => part.modelIds.includes(firstForModelId)
           : undefined,
       });

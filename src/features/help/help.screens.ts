@@ -1,4 +1,5 @@
 import type {NoParams, ScreenRoutes} from '../../shared';
+import {HelpScreen} from './screens/HelpScreen';
 
 declare global {
   interface ScreenParams {
@@ -6,4 +7,6 @@ declare global {
   }
 }
 
-export const helpScreens = {} satisfies ScreenRoutes;
+export const helpScreens = {
+  Help: {path: 'help', permission: 'signedIn', component: HelpScreen},
+} satisfies ScreenRoutes;

@@ -1,1 +1,2 @@
 export {helpScreens} from './help.screens';
+export {useHelpPrefetch} from './hooks/useHelpPrefetch';

@@ -131,7 +131,7 @@ export const catalog = {
   partSaved: {en: 'Part saved', hi: 'पार्ट सेव हो गया', gu: 'પાર્ટ સાચવી લીધો'},
   priceHint: {
     en: 'Estimates and orders already sent keep their price.',
-    hi: 'पहले भेजे गए एस्टिमेट और ऑर्डर का भाव नहीं बदलेगा।',
+    hi: 'पहले भेजे गए एस्टीमेट और ऑर्डर का भाव नहीं बदलेगा।',
     gu: 'અગાઉ મોકલેલા એસ્ટિમેટ અને ઑર્ડરનો ભાવ બદલાશે નહીં.',
   },
   addModel: {en: 'Add model', hi: 'मॉडल जोड़ें', gu: 'મોડેલ ઉમેરો'},

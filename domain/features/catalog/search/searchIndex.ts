@@ -2,149 +2,172 @@ import type {Page, PageRequest} from '../../../http/paging';
 import {foldTexts, searchWords} from './searchText';
 import {createSpeller} from './slips';
 
-/** With less typed, a search browses. */
+/** A shorter query is ignored, so every item is listed. */
 export const MIN_SEARCH_LENGTH = 2;
 
-const PIECE_LENGTH = 3;
-const MOST_REMEMBERED = 20_000;
+const NGRAM_LENGTH = 3;
+const MAX_CACHE_SIZE = 2000;
 
-interface Choice<Item> {
-  keep(item: Item): boolean;
-  /** These come before the rest, though after an exact code. */
-  prefer?(item: Item): boolean;
+interface SearchOptions<Item> {
+  filter(item: Item): boolean;
+  /** Preferred items rank above the rest, but below an exact code match. */
+  isPreferred?(item: Item): boolean;
 }
 
 type Search<Item> = (
   request: PageRequest & {q: string},
-  choice: Choice<Item>,
+  options: SearchOptions<Item>,
 ) => Page<Item>;
 
-interface Entry<Item> {
+interface IndexEntry<Item> {
   item: Item;
-  row: number;
-  /** Every word between spaces; one with dashes both joined up and split. */
+  index: number;
+  /** Space-delimited words. A hyphenated word appears both joined and split. */
   text: string;
 }
 
-function remembering<Value>(
-  work: (key: string) => Value,
+/** The alternative spellings of one query word. */
+type Term = string[];
+
+function memoize<Value>(
+  computeValue: (key: string) => Value,
 ): (key: string) => Value {
-  const known = new Map<string, Value>();
+  const cache = new Map<string, Value>();
   return key => {
-    if (known.size > MOST_REMEMBERED) {
-      known.clear();
+    if (cache.size > MAX_CACHE_SIZE) {
+      cache.clear();
     }
-    const value = known.get(key) ?? work(key);
-    known.set(key, value);
+    const value = cache.get(key) ?? computeValue(key);
+    cache.set(key, value);
     return value;
   };
 }
 
-function shortest<Item>(lists: Item[][]): Item[] {
-  return lists.reduce((one, other) =>
-    other.length < one.length ? other : one,
+function findShortestList<Item>(lists: Item[][]): Item[] {
+  return lists.reduce((shortest, list) =>
+    list.length < shortest.length ? list : shortest,
   );
 }
 
-/** The text holds every word, in one of its spellings. */
-function holdsAll(text: string, words: string[][]): boolean {
-  return words.every(spellings => spellings.some(word => text.includes(word)));
+function matchesAllTerms(text: string, terms: Term[]): boolean {
+  return terms.every(term => term.some(spelling => text.includes(spelling)));
 }
 
-/** "ring" best finds "Ring" and not "Bearing"; "5" best finds "5" and not "50". */
-function standingAlone(word: string): string {
+/** Anchors `word` so that "ring" does not match "bearing", nor "5" match "50". */
+function addWordBoundaries(word: string): string {
   return /\d$/.test(word) ? ` ${word} ` : ` ${word}`;
 }
 
+function groupByCode<Item extends {code: string}>(
+  items: Item[],
+): Map<string, Item[]> {
+  const codes = foldTexts(items.map(item => item.code))('');
+  const itemsByCode = new Map<string, Item[]>();
+  items.forEach((item, index) => {
+    const code = codes[index]?.replace(/ /g, '');
+    // A code of only punctuation normalizes to '', which would match the empty query.
+    if (code) {
+      itemsByCode.set(code, itemsByCode.get(code)?.concat(item) ?? [item]);
+    }
+  });
+  return itemsByCode;
+}
+
 /**
- * Finds the items whose code and words hold every typed word, in any order. An
- * exact code comes first; equal matches keep the order of `items`. When nothing
- * matches, a word that no item holds is read as the nearest that some item does.
+ * Creates a search over each item's `code` and `getText(item)`. Every query word
+ * must match, in any order. An exact code ranks first, and ties preserve the
+ * order of `items`. A query with no match is retried with its typos corrected.
  */
 export function createSearch<Item extends {code: string}>(
   items: Item[],
-  wordsOf: (item: Item) => string,
+  getText: (item: Item) => string,
 ): Search<Item> {
-  const folded = foldTexts(items.map(item => `${item.code} ${wordsOf(item)}`));
-  const [joined, split] = [folded(''), folded(' ')];
-  const entries = items.map((item, row) => ({
+  const getNormalizedTexts = foldTexts(
+    items.map(item => `${item.code} ${getText(item)}`),
+  );
+  const joinedTexts = getNormalizedTexts('');
+  const splitTexts = getNormalizedTexts(' ');
+  const entries = items.map((item, index) => ({
     item,
-    row,
-    text: ` ${joined[row]} ${split[row]} `,
+    index,
+    text: ` ${joinedTexts[index]} ${splitTexts[index]} `,
   }));
+  const itemsByCode = groupByCode(items);
+  const findCorrections = createSpeller(splitTexts);
 
-  const codes = foldTexts(items.map(item => item.code))('');
-  const byCode = new Map<string, Item[]>();
-  items.forEach((item, row) => {
-    const code = (codes[row] ?? '').replace(/ /g, '');
-    byCode.set(code, byCode.get(code)?.concat(item) ?? [item]);
-  });
-
-  // The index grows as it is used, so that opening the catalog stays quick on a phone.
-  const holdingPiece = remembering(piece =>
-    entries.filter(({text}) => text.includes(piece)),
+  // The n-gram index is built lazily, so that opening the catalog stays fast on a phone.
+  const findByNgram = memoize(ngram =>
+    entries.filter(({text}) => text.includes(ngram)),
   );
 
-  function mayHold(word: string): Entry<Item>[] {
-    return shortest([
-      holdingPiece(word.slice(0, PIECE_LENGTH)),
-      holdingPiece(word.slice(-PIECE_LENGTH)),
+  function findWordCandidates(word: string): IndexEntry<Item>[] {
+    return findShortestList([
+      findByNgram(word.slice(0, NGRAM_LENGTH)),
+      findByNgram(word.slice(-NGRAM_LENGTH)),
     ]);
   }
 
-  function mayHoldAny(spellings: string[]): Entry<Item>[] {
-    const lists = spellings.map(mayHold);
+  function findTermCandidates(term: Term): IndexEntry<Item>[] {
+    const lists = term.map(findWordCandidates);
     return lists.length > 1
-      ? [...new Set(lists.flat())].sort((one, other) => one.row - other.row)
+      ? [...new Set(lists.flat())].sort((a, b) => a.index - b.index)
       : (lists[0] ?? []);
   }
 
-  const nearestWords = createSpeller(split);
-  const spellingsOf = remembering(word =>
-    mayHold(word).some(({text}) => text.includes(word))
+  const correctWord = memoize((word): Term =>
+    findWordCandidates(word).some(({text}) => text.includes(word))
       ? [word]
-      : nearestWords(word),
+      : findCorrections(word),
   );
 
-  function bestMatches(
-    words: string[][],
-    {keep, prefer}: Choice<Item>,
-    needed: number,
+  /** Stops early once `limit` items have the top rank. */
+  function findMatches(
+    terms: Term[],
+    {filter, isPreferred}: SearchOptions<Item>,
+    limit: number,
   ): Item[] {
-    const alone = words.map(spellings => spellings.map(standingAlone));
-    const best: Item[] = [];
-    const ranks: Item[][] = [best, [], [], []];
-    for (const {item, text} of shortest([entries, ...words.map(mayHoldAny)])) {
-      if (holdsAll(text, words) && keep(item)) {
+    const anchoredTerms = terms.map(term => term.map(addWordBoundaries));
+    const candidates = findShortestList([
+      entries,
+      ...terms.map(findTermCandidates),
+    ]);
+    const topMatches: Item[] = [];
+    const matchesByRank: Item[][] = [topMatches, [], [], []];
+    for (const {item, text} of candidates) {
+      if (matchesAllTerms(text, terms) && filter(item)) {
         const rank =
-          (prefer?.(item) === false ? 2 : 0) + (holdsAll(text, alone) ? 0 : 1);
-        ranks[rank]?.push(item);
-        if (best.length === needed) {
-          return best;
+          (isPreferred?.(item) === false ? 2 : 0) +
+          (matchesAllTerms(text, anchoredTerms) ? 0 : 1);
+        matchesByRank[rank]?.push(item);
+        if (topMatches.length === limit) {
+          return topMatches;
         }
       }
     }
-    return best.concat(...ranks.slice(1));
+    return topMatches.concat(...matchesByRank.slice(1));
   }
 
-  return ({q, page, size}, choice) => {
+  return ({q, page, size}, options) => {
     const end = page * size;
     const words = q.trim().length < MIN_SEARCH_LENGTH ? [] : searchWords(q);
-    const exact = byCode.get(words.join(''))?.filter(choice.keep) ?? [];
-    const asTyped = words.map(word => [word]);
-    let found = exact.concat(
-      bestMatches(asTyped, choice, end + 1).filter(
-        item => !exact.includes(item),
-      ),
+    const codeMatches =
+      itemsByCode.get(words.join(''))?.filter(options.filter) ?? [];
+    const textMatches = findMatches(
+      words.map(word => [word]),
+      options,
+      end + 1,
     );
-    if (found.length === 0 && words.length > 0) {
-      found = bestMatches(words.map(spellingsOf), choice, end + 1);
+    let matches = codeMatches.concat(
+      textMatches.filter(item => !codeMatches.includes(item)),
+    );
+    if (matches.length === 0 && words.length > 0) {
+      matches = findMatches(words.map(correctWord), options, end + 1);
     }
     return {
-      items: found.slice(end - size, end),
+      items: matches.slice(end - size, end),
       page,
       size,
-      hasMore: found.length > end,
+      hasMore: matches.length > end,
     };
   };
 }
