@@ -3,6 +3,7 @@ import {
   LANGUAGE_NAMES,
   type AuditEntry,
   type FieldChange,
+  type ImportKind,
   type Language,
   type NewsType,
   type RewardEvent,
@@ -46,6 +47,8 @@ function formatValue(
         .join(', ');
     case 'rewardEvent':
       return t(`audit.event.${value as RewardEvent}`);
+    case 'importKind':
+      return t(`imports.kind_${value as ImportKind}`);
     case 'newsType':
       return t(`news.type.${value as NewsType}`);
     default:

@@ -11,6 +11,7 @@ export type ValueType =
   | 'roles'
   | 'rewardEvent'
   | 'newsType'
+  | 'importKind'
   /** A JSON object, displayed as one row per changed key. */
   | 'specs'
   | 'translations'
@@ -67,6 +68,12 @@ export const AUDIT_FIELDS = {
   roles: ['news.audience', 'roles'],
   publishedAt: ['news.status.published', 'instant'],
   withdrawn: ['news.status.withdrawn', 'boolean'],
+
+  kind: ['imports.kind', 'importKind'],
+  created: ['imports.created', 'text'],
+  updated: ['imports.updated', 'text'],
+  unchanged: ['imports.unchanged', 'text'],
+  refused: ['imports.refused', 'text'],
 } as const satisfies Record<string, [TextKey, ValueType]>;
 
 export function isAuditField(
