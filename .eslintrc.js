@@ -6,6 +6,20 @@ const SOURCE = ['App.tsx', 'src/**', 'server/src/**', 'domain/**'];
 const WORDED =
   '/^(aria-label|alt|title|subtitle|label|submitLabel|placeholder|hint|message|yes|no)$/';
 
+// Missing or incomplete in React Native, although the type check's DOM library declares them.
+const BROWSER_GLOBALS = [
+  'window',
+  'document',
+  'navigator',
+  'location',
+  'localStorage',
+  'crypto',
+  'structuredClone',
+  'TextDecoder',
+  'URL',
+  'Intl',
+];
+
 // Each layer may import only those after it.
 const LAYERS = ['app', 'features', 'services', 'shared', 'i18n', 'theme'];
 
@@ -71,6 +85,24 @@ module.exports = {
           {allowExpressions: true},
         ],
         'import/no-cycle': ['error', {ignoreExternal: true}],
+      },
+    },
+    {
+      files: ['App.tsx', 'src/**', 'domain/**'],
+      excludedFiles: [
+        '*.web.*',
+        'src/app/runInBrowser.ts',
+        'src/services/device/browser/**',
+      ],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          ...BROWSER_GLOBALS.map(name => ({
+            name,
+            message:
+              'This file also runs on phones. Move the code to a *.web.ts file.',
+          })),
+        ],
       },
     },
     {

@@ -7,7 +7,7 @@ import {
 import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {Platform} from 'react-native';
 import {useWording} from '../../i18n';
-import {dotted} from '../../shared';
+import {dotted, setPageLanguage} from '../../shared';
 import {Colors} from '../../theme';
 
 const THEME = {
@@ -32,11 +32,7 @@ export function Addressed({addresses, children}: AddressedProps): ReactElement {
   const {t, language} = useWording();
   const appName = t('common.appName');
 
-  useEffect(() => {
-    if (IN_BROWSER) {
-      document.documentElement.lang = language;
-    }
-  }, [language]);
+  useEffect(() => setPageLanguage(language), [language]);
 
   return (
     <NavigationContainer

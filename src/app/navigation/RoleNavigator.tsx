@@ -9,6 +9,7 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {Platform} from 'react-native';
 import {useProfile} from '../../services/session';
 import {Column, openTab, TabNames, TABS_SCREEN, useIsWide} from '../../shared';
 import {Addressed} from './Addressed';
@@ -21,6 +22,10 @@ import {TopBar} from './TopBar';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
+
+// A browser's Back visits every previous tab; Android's goes to Home, then exits.
+const TAB_BACK_BEHAVIOR =
+  Platform.OS === 'web' ? 'fullHistory' : 'initialRoute';
 
 function PhoneBar({state, navigation}: BottomTabBarProps): ReactElement | null {
   const {role} = useProfile();
@@ -69,7 +74,7 @@ function RoleTabs(): ReactElement {
   return (
     <Tabs.Navigator
       initialRouteName="Home"
-      backBehavior="fullHistory"
+      backBehavior={TAB_BACK_BEHAVIOR}
       detachInactiveScreens={DETACHES_TABS}
       tabBar={renderPhoneBar}
       screenLayout={hideWhenCovered}

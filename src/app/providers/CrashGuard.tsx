@@ -1,7 +1,7 @@
 import {Component, type ReactElement, type ReactNode} from 'react';
-import {Platform, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useWording} from '../../i18n';
-import {BlankState} from '../../shared';
+import {BlankState, reloadPageAtHome} from '../../shared';
 import {Colors} from '../../theme';
 
 interface CrashNoticeProps {
@@ -37,15 +37,15 @@ export class CrashGuard extends Component<
     return {crashed: true};
   }
 
-  // In a browser the cause may be a script that did not arrive, which only a reload cures.
-  retry = (): void =>
-    Platform.OS === 'web'
-      ? window.location.assign('/app/')
-      : this.setState({crashed: false});
+  restartApp = (): void => {
+    // In a browser the cause may be a chunk that failed to load, which needs a reload.
+    reloadPageAtHome();
+    this.setState({crashed: false});
+  };
 
   render(): ReactNode {
     return this.state.crashed ? (
-      <CrashNotice onRetry={this.retry} />
+      <CrashNotice onRetry={this.restartApp} />
     ) : (
       this.props.children
     );

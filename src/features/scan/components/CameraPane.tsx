@@ -5,11 +5,10 @@ import Svg, {Path} from 'react-native-svg';
 import {useWording} from '../../../i18n';
 import type {CameraState} from '../../../services/device/device.types';
 import {services} from '../../../services/services';
-import {AppText, IconButton} from '../../../shared';
+import {AppText, IconButton, useKeyboardHeight} from '../../../shared';
 import {Colors, Radius, Spacing} from '../../../theme';
 import {useCodeReader} from '../hooks/useCodeReader';
 import {useInForeground} from '../hooks/useInForeground';
-import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
 import {CameraProblemCard} from './CameraProblemCard';
 
 const AIMING_FRAME_PATH =
@@ -30,7 +29,7 @@ export function CameraPane({onSerial}: CameraPaneProps): ReactElement {
   const isFocused = useIsFocused();
   const isInForeground = useInForeground();
   const fullHeight = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
-  const height = useIsKeyboardVisible() ? HEIGHT_WITH_KEYBOARD : fullHeight;
+  const height = useKeyboardHeight() > 0 ? HEIGHT_WITH_KEYBOARD : fullHeight;
   const [state, setState] = useState<CameraState>({status: 'starting'});
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [retryCount, setRetryCount] = useState(0);

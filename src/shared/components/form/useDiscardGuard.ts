@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {Platform} from 'react-native';
 import {useWording} from '../../../i18n';
+import {addPageUnloadPrompt} from '../../utils/browserPage';
 import {askFirst} from '../ui/Dialog';
 
 export function useAskToDiscard(): () => Promise<boolean> {
@@ -30,12 +30,5 @@ export function useDiscardGuard(
     }
   });
 
-  useEffect(() => {
-    if (!unsaved || Platform.OS !== 'web') {
-      return undefined;
-    }
-    const holdPage = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', holdPage);
-    return () => window.removeEventListener('beforeunload', holdPage);
-  }, [unsaved]);
+  useEffect(() => (unsaved ? addPageUnloadPrompt() : undefined), [unsaved]);
 }

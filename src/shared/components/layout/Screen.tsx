@@ -56,10 +56,16 @@ export function Screen({
     paddingRight: insets.right,
     paddingBottom: aboveTabBar ? 0 : insets.bottom,
   };
+  // KeyboardAvoidingView ignores the top bar above its parent, and the keyboard covers the bottom inset.
+  const topBarHeight = wide ? Size.topBar + insets.top : 0;
+  const keyboardOffset = topBarHeight - clearOfEdges.paddingBottom;
   useScreenTitle(title);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={styles.screen}>
       <View role="main" style={[styles.fill, clearOfEdges]}>
         {header ?? (
           <ScreenHeader title={title} actions={actions} columnStyle={column} />

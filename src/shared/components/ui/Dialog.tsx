@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
-import {Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {create} from 'zustand';
 import {useWording} from '../../../i18n';
 import {Colors, Radius, Shadow, Spacing, type Tone} from '../../../theme';
 import {Row} from '../layout/Flex';
 import {AppText} from './AppText';
 import {Button} from './Button';
+import {DialogLayer} from './DialogLayer';
 import {TintedIcon, type IconName} from './Icon';
 
 interface Question {
@@ -41,13 +42,10 @@ export function DialogHost(): ReactElement | null {
     return null;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={open.title}
-      onRequestClose={() => answer(false)}>
-      <ScrollView contentContainerStyle={styles.scrim}>
+    <DialogLayer label={open.title} onRequestClose={() => answer(false)}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrim}>
         <View style={styles.dialog}>
           <TintedIcon
             name={open.icon}
@@ -72,7 +70,7 @@ export function DialogHost(): ReactElement | null {
           </Row>
         </View>
       </ScrollView>
-    </Modal>
+    </DialogLayer>
   );
 }
 

@@ -3,6 +3,7 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {create} from 'zustand';
 import {Colors, Radius, Shadow, Size, Spacing, Tones} from '../../../theme';
+import {useKeyboardHeight} from '../../hooks/useKeyboardHeight';
 import {Row} from '../layout/Flex';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -28,7 +29,8 @@ export function hideToast(): void {
 
 export function ToastHost(): ReactElement {
   const {toast} = useToast();
-  const {bottom} = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const bottom = Math.max(insets.bottom, useKeyboardHeight()) + ABOVE_BARS;
 
   useEffect(() => {
     const timer = toast && setTimeout(hideToast, SHOWN_MS[toast.outcome]);
@@ -36,7 +38,7 @@ export function ToastHost(): ReactElement {
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.host, {bottom: bottom + ABOVE_BARS}]}>
+    <View role="status" style={[styles.host, {bottom}]}>
       {toast && (
         <Row style={[styles.toast, styles[toast.outcome]]}>
           <Icon
@@ -57,6 +59,7 @@ export function ToastHost(): ReactElement {
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
+    zIndex: 2,
     left: Spacing.lg,
     right: Spacing.lg,
     flexDirection: 'row',
