@@ -1,5 +1,7 @@
 import {App} from './App';
+import {registerServiceWorker} from './src/app/registerServiceWorker';
 import {runInBrowser} from './src/app/runInBrowser';
 import {browserServices} from './src/services/device/browser';
 
 runInBrowser(App, browserServices());
+registerServiceWorker();

@@ -11,6 +11,8 @@ export default defineConfig({
   use: {
     launchOptions: chromiumLaunchOptions(),
     viewport: {width: 390, height: 800},
+    // Skips the precache download. A spec that reloads offline sets 'allow'.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -3,6 +3,7 @@ const CopyPlugin = require('copy-webpack-plugin');
 const HtmlPlugin = require('html-webpack-plugin');
 const path = require('node:path');
 const {DefinePlugin} = require('webpack');
+const {InjectManifest} = require('workbox-webpack-plugin');
 
 const inRoot = name => path.resolve(__dirname, name);
 
@@ -62,6 +63,12 @@ module.exports = (_env, {mode}) => {
       new CopyPlugin({
         patterns: [{from: 'public', globOptions: {ignore: ['**/index.html']}}],
       }),
+      release &&
+        new InjectManifest({
+          swSrc: './service-worker.js',
+          exclude: [/\.(gz|txt)$/],
+          maximumFileSizeToCacheInBytes: 10 * 2 ** 20,
+        }),
       release && new CompressionPlugin({test: /^static\//}),
     ],
     performance: false,

@@ -4,3 +4,8 @@ import {browserServices} from '../../src/services/device/browser';
 import {createPollingNotifier} from './pollingNotifier';
 
 runInBrowser(App, {...browserServices(), notifier: createPollingNotifier()});
+
+// `npm run serve` on the same port may have left its service worker installed.
+navigator.serviceWorker
+  ?.getRegistration()
+  .then(registration => registration?.unregister());
