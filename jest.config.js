@@ -9,7 +9,14 @@ const AS_SOURCE = [
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test/app'],
-  setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
+  fakeTimers: {enableGlobally: true},
+  // Jest runs CommonJS, so `import()` must compile to `require`.
+  transform: {
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      {plugins: ['@babel/plugin-transform-dynamic-import']},
+    ],
+  },
   transformIgnorePatterns: [`node_modules/(?!${AS_SOURCE.join('|')})`],
   testTimeout: 120_000,
 };

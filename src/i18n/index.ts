@@ -5,6 +5,7 @@ import {
   formatDay,
   formatInstant,
   formatMonth,
+  Holder,
   LANGUAGES,
   type Day,
   type Instant,
@@ -15,6 +16,7 @@ import i18next from 'i18next';
 import {mapValues} from 'lodash-es';
 import {useMemo} from 'react';
 import {initReactI18next, useTranslation} from 'react-i18next';
+import * as v from 'valibot';
 import type {Translate} from './keys';
 import * as messages from './messages';
 import type {Messages} from './messageTypes';
@@ -41,6 +43,15 @@ export function showLanguage(language: Language): void {
   i18next.changeLanguage(language);
 }
 
+/** The message of `problem`, followed by the masked holder of an `already_registered` error. */
+function formatProblem(problem: Problem, language: Language): string {
+  const message = describeProblem(problem, language);
+  const holder = problem.details?.holder;
+  return v.is(Holder, holder)
+    ? `${message} · ${holder.name} · ${holder.mobile}`
+    : message;
+}
+
 export interface Wording {
   t: Translate;
   language: Language;
@@ -62,9 +73,9 @@ export function useWording(): Wording {
       dayText: day => formatDay(day, language),
       monthText: month => formatMonth(month, language),
       timeText: instant => formatInstant(instant, language),
-      problemText: problem => describeProblem(problem, language),
+      problemText: problem => formatProblem(problem, language),
       errorText: error =>
-        describeProblem(
+        formatProblem(
           error instanceof AppError ? error : {code: 'app_fault'},
           language,
         ),

@@ -1,6 +1,4 @@
-import {Holder} from '@pumpsetu/domain';
 import type {ReactElement, ReactNode} from 'react';
-import * as v from 'valibot';
 import {useWording} from '../../../i18n';
 import type {QueuedItem} from '../../../services/outbox';
 import {Badge, Callout, dotted, SummaryCard} from '../../../shared';
@@ -21,7 +19,6 @@ export function QueuedCard({
 }: QueuedCardProps): ReactElement {
   const {t, problemText} = useWording();
   const tone = rejection ? 'red' : 'amber';
-  const holder = rejection?.details?.holder;
 
   return (
     <SummaryCard
@@ -40,10 +37,7 @@ export function QueuedCard({
         <Callout
           tone="red"
           icon="alert-circle"
-          message={dotted(
-            problemText(rejection),
-            v.is(Holder, holder) && dotted(holder.name, holder.mobile),
-          )}
+          message={problemText(rejection)}
         />
       )}
       {children}
