@@ -68,6 +68,7 @@ test('a dealer without a status means dispatched', async () => {
 });
 
 test('a dispatch and its receipt are recorded in the history', async () => {
+  await ok(importRows('B2,V6,03/04/2026'));
   await ok(importRows('B2,V6,03/04/2026,ambika,'));
   await ok(importRows('B2,V6,03/04/2026,ambika,With Dealer'));
   const events = await db

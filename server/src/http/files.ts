@@ -10,16 +10,21 @@ export async function readUpload(
   request: FastifyRequest,
   maxBytes: number,
 ): Promise<Upload> {
+  const {RequestFileTooLargeError} = request.server.multipartErrors;
   try {
     const part = await request.file({
       limits: {fileSize: maxBytes, files: 1, fields: 10},
     });
     if (part) {
-      return {name: part.filename, bytes: await part.toBuffer()};
+      const bytes = await part.toBuffer();
+      // `toBuffer` does not throw when `maxBytes` falls exactly on a chunk boundary.
+      if (part.file.truncated) {
+        throw new RequestFileTooLargeError();
+      }
+      return {name: part.filename, bytes};
     }
   } catch (error) {
-    throw error instanceof
-      request.server.multipartErrors.RequestFileTooLargeError
+    throw error instanceof RequestFileTooLargeError
       ? new AppError('file_too_large', {limit: maxBytes / 2 ** 20})
       : new AppError('malformed_request');
   }

@@ -26,7 +26,7 @@ function getEventKind(change: SerialChange): PumpEventKind | undefined {
   if (isNewlyAssigned(change)) {
     return 'dispatched';
   }
-  return change.stored && change.stored.status !== change.merged.status
+  return change.stored?.status !== change.merged.status
     ? 'received'
     : undefined;
 }
@@ -118,10 +118,8 @@ export async function saveSerials(
   const inserts = changes.filter(change => !change.stored);
   const updates = changes.filter(change => change.stored);
 
-  await saveInBatches(inserts, onProgress, async batch => {
-    await insertSerials(db, batch);
-    await insertEvents(context, batch);
-  });
+  // A new serial gets no history event: the file does not say when it was dispatched.
+  await saveInBatches(inserts, onProgress, batch => insertSerials(db, batch));
   await notifyDealers(context, changes);
   // Updates come last, because their row locks block sales until the commit.
   await lockSerials(db, updates);
