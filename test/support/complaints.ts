@@ -1,4 +1,4 @@
-import type {ComplaintStatus} from '@pumpsetu/domain';
+import {gstinCheckCharacter, type ComplaintStatus} from '@pumpsetu/domain';
 import {ok} from './caller';
 import type {TestUser, World} from './world';
 
@@ -107,4 +107,27 @@ export async function createComplaintAt(
   const {raiser = options.ho, input} = options;
   const {id} = await createTestComplaint(world, raiser, input);
   return advanceComplaint(id, status, options);
+}
+
+/** Builds a GSTIN with a valid check character for the two-digit `stateCode`. */
+export function buildGstin(stateCode: string) {
+  const prefix = `${stateCode}AAAAA0000A1Z`;
+  return prefix + gstinCheckCharacter(prefix);
+}
+
+export async function listTimelineStatuses(
+  viewer: TestUser,
+  complaintId: string,
+): Promise<string[]> {
+  const {timeline} = await ok(viewer.get(`/complaints/${complaintId}`));
+  return timeline.map((event: any) => event.status);
+}
+
+/** Returns the `id` of every item on the page at `path`. */
+export async function listIds(
+  viewer: TestUser,
+  path: string,
+): Promise<string[]> {
+  const {items} = await ok(viewer.get(path));
+  return items.map((item: any) => item.id);
 }

@@ -12,9 +12,9 @@ import {
   useGo,
 } from '../../../shared';
 import {CustomerCard, useAssignment, useStationLookup} from '../../complaints';
+import {NoteWithPhotos} from '../../jobs';
 import type {DecisionProps} from '../approvals.types';
 import {useSuggestedStations} from '../hooks/useSuggestedStations';
-import {ReportedFault} from './ReportedFault';
 
 export function AssignmentDecision({
   review,
@@ -38,7 +38,11 @@ export function AssignmentDecision({
 
   return (
     <>
-      <ReportedFault complaint={review} />
+      <NoteWithPhotos
+        label={t('complaints.complaint')}
+        text={review.description}
+        photoUrls={review.photoUrls}
+      />
       <CustomerCard complaint={review} />
       <SectionTitle
         title={t('complaints.station')}

@@ -59,7 +59,10 @@ export function ComplaintReviewPane({
       <WhenLoaded source={source}>
         {review => (
           <>
-            <ReviewHeader review={review} />
+            <ReviewHeader
+              review={review}
+              showsWarnings={queue !== 'invoices'}
+            />
             {renderDecision(review)}
           </>
         )}

@@ -1,12 +1,20 @@
 import {PAYERS, type JobCard} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {useWording} from '../../../i18n';
 import {jobsApi} from '../../../services/api/endpoints/jobs.api';
-import {AppText, DecisionBar, Row, Segments, showToast} from '../../../shared';
-import {EstimateDetails} from '../../jobs';
+import {
+  AppText,
+  Column,
+  DecisionBar,
+  Row,
+  Segments,
+  showToast,
+  useIsWide,
+} from '../../../shared';
+import {EstimateLines, HeadOfficeRemark, NoteWithPhotos} from '../../jobs';
 import type {DecisionProps} from '../approvals.types';
 import {EarlierRepairs} from './EarlierRepairs';
-import {ReportedFault} from './ReportedFault';
 
 interface EstimateDecisionProps extends DecisionProps {
   jobCard: JobCard;
@@ -18,6 +26,7 @@ export function EstimateDecision({
   onDecided,
 }: EstimateDecisionProps): ReactElement {
   const {t} = useWording();
+  const isWide = useIsWide();
   const [payer, setPayer] = useState(jobCard.payer);
   const {number} = review;
   const {id, revision} = jobCard;
@@ -36,8 +45,22 @@ export function EstimateDecision({
 
   return (
     <>
-      <ReportedFault complaint={review} />
-      <EstimateDetails jobCard={jobCard} showsListPrice />
+      <HeadOfficeRemark record={jobCard} />
+      <Column gap="md" style={isWide && styles.sideBySide}>
+        <NoteWithPhotos
+          grow={isWide}
+          label={t('complaints.complaint')}
+          text={review.description}
+          photoUrls={review.photoUrls}
+        />
+        <NoteWithPhotos
+          grow={isWide}
+          label={t('jobs.notes')}
+          text={jobCard.notes}
+          photoUrls={jobCard.photoUrls}
+        />
+      </Column>
+      <EstimateLines jobCard={jobCard} showsListPrice />
       <Row wrap gap="md">
         <AppText>{t('jobs.payer')}</AppText>
         <Segments
@@ -55,3 +78,5 @@ export function EstimateDecision({
     </>
   );
 }
+
+const styles = StyleSheet.create({sideBySide: {flexDirection: 'row'}});

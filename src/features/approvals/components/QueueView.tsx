@@ -110,5 +110,5 @@ const styles = StyleSheet.create({
     borderColor: Colors.line,
     borderRadius: Radius.card,
   },
-  detailContent: {padding: Spacing.xl, paddingBottom: Spacing.sm},
+  detailContent: {padding: Spacing.xl, paddingVertical: Spacing.lg},
 });

@@ -55,13 +55,19 @@ function formatWarning(
 
 interface ReviewHeaderProps {
   review: ComplaintReview;
+  showsWarnings: boolean;
 }
 
 /** The complaint's title, which opens it, with its cover and warnings. */
-export function ReviewHeader({review}: ReviewHeaderProps): ReactElement {
+export function ReviewHeader({
+  review,
+  showsWarnings,
+}: ReviewHeaderProps): ReactElement {
   const wording = useWording();
   const go = useGo();
-  const warnings = listEstimateWarnings(review, review.jobCard?.lines ?? []);
+  const warnings = showsWarnings
+    ? listEstimateWarnings(review, review.jobCard?.lines ?? [])
+    : [];
   return (
     <Column gap="sm">
       <Row wrap spread>

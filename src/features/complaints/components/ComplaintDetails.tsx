@@ -2,7 +2,7 @@ import {can, canTransition, type Complaint} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {useProfile} from '../../../services/session';
-import {Icon, Panel, SummaryCard, Timeline, useGo} from '../../../shared';
+import {Icon, Panel, Row, SummaryCard, Timeline, useGo} from '../../../shared';
 import {Colors} from '../../../theme';
 import {InvoiceCard} from '../../invoices';
 import {EstimatePanel} from '../../jobs';
@@ -10,7 +10,9 @@ import {PhotoStrip} from '../../media';
 import {FAULT_ICONS} from '../complaints.utils';
 import {buildTimelineSteps} from '../timelineSteps';
 import {CancelButton} from './CancelButton';
+import {ComplaintBadge} from './ComplaintBadge';
 import {CustomerCard, StationCard} from './ContactCards';
+import {OverdueBadge} from './OverdueBadge';
 import {ProgressCallout} from './ProgressCallout';
 import {RatingPanel} from './RatingPanel';
 
@@ -38,6 +40,10 @@ export function ComplaintDetails({
 
   return (
     <>
+      <Row wrap gap="xs">
+        <ComplaintBadge complaint={complaint} />
+        <OverdueBadge complaint={complaint} />
+      </Row>
       <ProgressCallout complaint={complaint} />
       {complaint.status === 'closed' && <RatingPanel complaint={complaint} />}
       {role !== 'customer' && <CustomerCard complaint={complaint} />}

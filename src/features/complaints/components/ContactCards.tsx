@@ -28,7 +28,7 @@ export function StationCard({
     <SummaryCard
       icon="storefront-outline"
       title={stationName}
-      subtitle={dotted(t('complaints.authorisedStation'), stationMobile)}
+      subtitle={`${t('complaints.authorisedStation')}\n${stationMobile}`}
       trailing={<CallButton name={stationName} number={stationMobile} />}
     />
   ) : null;

@@ -25,7 +25,7 @@ interface FaultFieldProps {
 export function FaultField({form, onSelect}: FaultFieldProps): ReactElement {
   const {t} = useWording();
   const {field, error} = useField(form, 'category');
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const label = t('complaints.chooseFault');
   return (
     <Labelled label={label} error={error}>
@@ -39,7 +39,7 @@ export function FaultField({form, onSelect}: FaultFieldProps): ReactElement {
               role="radio"
               aria-checked={isSelected}
               onPress={() => onSelect(category)}
-              style={[styles.tile, {flexBasis}, isSelected && styles.selected]}>
+              style={[styles.tile, {minWidth}, isSelected && styles.selected]}>
               <Icon
                 name={FAULT_ICONS[category]}
                 size={28}
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
   grid: {alignItems: 'stretch'},
   tile: {
     flexGrow: 1,
+    flexBasis: '22%',
     alignItems: 'center',
     gap: Spacing.xs,
     paddingHorizontal: Spacing.xs,

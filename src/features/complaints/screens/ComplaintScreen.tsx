@@ -10,10 +10,8 @@ import {useRecord} from '../../../services/api';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
 import {useProfile} from '../../../services/session';
 import {Screen, WhenLoaded} from '../../../shared';
-import {ComplaintBadge} from '../components/ComplaintBadge';
 import {ComplaintDetails} from '../components/ComplaintDetails';
 import {HeadOfficeActions} from '../components/HeadOfficeActions';
-import {OverdueBadge} from '../components/OverdueBadge';
 import {StationActions} from '../components/StationActions';
 
 function renderFooter(role: Role, complaint: Complaint): ReactElement | null {
@@ -44,14 +42,6 @@ export function ComplaintScreen({id}: ScreenParams['Complaint']): ReactElement {
         complaint
           ? t('complaints.title', {number: complaint.number})
           : t('complaints.complaint')
-      }
-      actions={
-        complaint && (
-          <>
-            <OverdueBadge complaint={complaint} />
-            <ComplaintBadge complaint={complaint} />
-          </>
-        )
       }
       footer={complaint && renderFooter(role, complaint)}>
       <WhenLoaded source={source}>

@@ -81,11 +81,7 @@ export function InvoicesScreen(params: ScreenParams['Invoices']): ReactElement {
         card={invoice => (
           <InvoiceCard
             invoice={invoice}
-            subtitle={dotted(
-              invoice.complaintNumber,
-              getOtherParty(invoice),
-              formatDate(invoice),
-            )}
+            subtitle={`${dotted(invoice.complaintNumber, formatDate(invoice))}\n${getOtherParty(invoice)}`}
           />
         )}
         columns={[

@@ -1,9 +1,11 @@
 import type {JobCard, JobStatus} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
-import {Badge, dotted, SummaryCard} from '../../../shared';
+import {Badge, SummaryCard} from '../../../shared';
 import type {Tone} from '../../../theme';
-import {EstimateDetails} from './EstimateDetails';
+import {EstimateLines} from './EstimateLines';
+import {HeadOfficeRemark} from './HeadOfficeRemark';
+import {NoteWithPhotos} from './NoteWithPhotos';
 
 const STATUS_TONES: Record<JobStatus, Tone> = {
   draft: 'gray',
@@ -22,11 +24,17 @@ export function EstimatePanel({jobCard}: EstimatePanelProps): ReactElement {
   return (
     <SummaryCard
       title={t('jobs.estimate')}
-      subtitle={dotted(status === 'approved' && t(`jobs.paidBy.${payer}`))}
+      subtitle={status === 'approved' ? t(`jobs.paidBy.${payer}`) : undefined}
       trailing={
         <Badge tone={STATUS_TONES[status]} label={t(`jobs.status.${status}`)} />
       }>
-      <EstimateDetails jobCard={jobCard} />
+      <HeadOfficeRemark record={jobCard} />
+      <NoteWithPhotos
+        label={t('jobs.notes')}
+        text={jobCard.notes}
+        photoUrls={jobCard.photoUrls}
+      />
+      <EstimateLines jobCard={jobCard} />
     </SummaryCard>
   );
 }

@@ -91,58 +91,73 @@ export function DecisionBar({
   const isBesideList = isInQueue && isWide;
   return (
     <Column gap="md" style={isBesideList && styles.sticky}>
-      {remarkLabel !== null && (
-        <Labelled
-          label={label}
-          error={isRemarkMissing ? t('approvals.remarkRequired') : undefined}>
-          <InputBox
-            ref={inputRef}
-            aria-label={label}
-            value={remark}
-            onChangeText={setRemark}
-            onSubmitEditing={isRejecting ? handleReject : undefined}
-            maxLength={MAX_REMARK_LENGTH}
-            placeholder={handleReject && t('approvals.neededToReject')}
-            invalid={isRemarkMissing}
-          />
-        </Labelled>
-      )}
       <ErrorCallout
         error={transientError}
         onRetry={isRejecting ? handleReject : handleApprove}
       />
-      <Row gap="md" style={styles.buttons}>
-        {handleReject && (
-          <Button
-            kind="outline"
-            grow={!isWide}
-            label={rejectLabel ?? t('common.reject')}
-            busy={decision.busy && isRejecting}
-            disabled={isDisabled}
-            onPress={handleReject}
-          />
+      <Column gap="md" style={isBesideList && styles.singleRow}>
+        {remarkLabel !== null && (
+          <Column grow={isBesideList}>
+            {' '}
+            <Labelled
+              label={label}
+              error={
+                isRemarkMissing ? t('approvals.remarkRequired') : undefined
+              }>
+              <InputBox
+                ref={inputRef}
+                aria-label={label}
+                value={remark}
+                onChangeText={setRemark}
+                onSubmitEditing={isRejecting ? handleReject : undefined}
+                maxLength={MAX_REMARK_LENGTH}
+                placeholder={handleReject && t('approvals.neededToReject')}
+                invalid={isRemarkMissing}
+              />
+            </Labelled>
+          </Column>
         )}
-        <Button
-          grow={!isWide}
-          label={
-            approveLabel ??
-            t(isBesideList ? 'approvals.approveAndNext' : 'common.approve')
-          }
-          busy={decision.busy && !isRejecting}
-          disabled={isDisabled}
-          onPress={handleApprove}
-        />
-      </Row>
+        <Row gap="md" style={styles.buttons}>
+          {handleReject && (
+            <Button
+              kind="outline"
+              grow={!isWide}
+              label={rejectLabel ?? t('common.reject')}
+              busy={decision.busy && isRejecting}
+              disabled={isDisabled}
+              onPress={handleReject}
+            />
+          )}
+          <Button
+            grow={!isWide}
+            label={
+              approveLabel ??
+              t(isBesideList ? 'approvals.approveAndNext' : 'common.approve')
+            }
+            busy={decision.busy && !isRejecting}
+            disabled={isDisabled}
+            onPress={handleApprove}
+          />
+        </Row>
+      </Column>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   buttons: {justifyContent: 'flex-end', alignItems: 'stretch'},
+  singleRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+  },
   sticky: {
     ...Platform.select({web: {position: 'sticky'} as unknown as ViewStyle}),
     bottom: 0,
-    paddingVertical: Spacing.md,
+    paddingTop: Spacing.sm,
+    paddingBottom: Spacing.md,
+    borderTopWidth: 1,
+    borderColor: Colors.line,
     backgroundColor: Colors.surface,
   },
 });

@@ -1,0 +1,31 @@
+import {formatRupees, type JobCard} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
+import {useWording} from '../../../i18n';
+import {Column, Fact} from '../../../shared';
+import {LineTable} from './LineTable';
+
+interface EstimateLinesProps {
+  jobCard: JobCard;
+  showsListPrice?: boolean;
+}
+
+export function EstimateLines({
+  jobCard,
+  showsListPrice,
+}: EstimateLinesProps): ReactElement {
+  const {t} = useWording();
+  return (
+    <LineTable
+      lines={jobCard.lines.map(line => ({...line, code: line.partCode}))}
+      showsListPrice={showsListPrice}>
+      <Column gap="sm">
+        <Fact label={t('jobs.labour')} value={formatRupees(jobCard.labour)} />
+        <Fact
+          strong
+          label={t('jobs.total')}
+          value={formatRupees(jobCard.total)}
+        />
+      </Column>
+    </LineTable>
+  );
+}
