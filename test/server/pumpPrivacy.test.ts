@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import sharp from 'sharp';
 import {ok} from '../support/caller';
 import {createComplaintAt} from '../support/complaints';
+import {createImage} from '../support/images';
 import {
   createDealerWithPump,
   createTestSale,
@@ -24,11 +24,9 @@ async function createRepairedPump() {
   const owner = await server.user('customer');
   const mechanic = await server.user('mechanic', {dealerId: dealer.id});
   const station = await server.user('ss');
-  const image = sharp({
-    create: {width: 64, height: 64, channels: 3, background: 'white'},
-  });
+  const photo = await createImage().jpeg().toBuffer();
   const {url: billPhotoUrl} = await ok(
-    owner.upload('/media', await image.jpeg().toBuffer(), 'bill.jpg'),
+    owner.upload('/media', photo, 'bill.jpg'),
   );
   await createTestSale(dealer, serial, {
     ...toOwnerInput(owner),

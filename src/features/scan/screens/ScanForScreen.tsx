@@ -2,7 +2,7 @@ import {can, stockKeeperOf} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {useProfile} from '../../../services/session';
-import {Screen, useGo} from '../../../shared';
+import {Button, Screen, useGo} from '../../../shared';
 import {SerialScanner} from '../components/SerialScanner';
 import {StockPicker} from '../components/StockPicker';
 import {useSerialLookup} from '../hooks/useSerialLookup';
@@ -15,6 +15,13 @@ const FORMS = [
   {purpose: 'amc', screen: 'AmcForm', permission: 'sellAmc'},
 ] as const;
 
+const LIST_SCREENS: Partial<
+  Record<ScreenParams['ScanFor']['purpose'], 'Sales' | 'Warranties'>
+> = {
+  sale: 'Sales',
+  warranty: 'Warranties',
+};
+
 interface FormScannerProps {
   form: (typeof FORMS)[number];
 }
@@ -22,7 +29,9 @@ interface FormScannerProps {
 function FormScanner({form}: FormScannerProps): ReactElement {
   const {t} = useWording();
   const go = useGo();
-  const hasStock = stockKeeperOf(useProfile()) !== null;
+  const profile = useProfile();
+  const hasStock = stockKeeperOf(profile) !== null;
+  const listScreen = profile.role !== 'customer' && LIST_SCREENS[form.purpose];
 
   function openForm(serial: string): void {
     go.instead(form.screen, {serial});
@@ -30,7 +39,18 @@ function FormScanner({form}: FormScannerProps): ReactElement {
   const verifyAndOpenForm = useSerialLookup(openForm);
 
   return (
-    <Screen title={t(`scan.title.${form.purpose}`)} layout="form">
+    <Screen
+      title={t(`scan.title.${form.purpose}`)}
+      layout="form"
+      actions={
+        listScreen && (
+          <Button
+            kind="plain"
+            label={t(`nav.${listScreen}`)}
+            onPress={() => go.to(listScreen)}
+          />
+        )
+      }>
       <SerialScanner onSerial={verifyAndOpenForm} />
       {form.purpose === 'sale' && hasStock && <StockPicker onPick={openForm} />}
     </Screen>

@@ -1,0 +1,126 @@
+import type {Page} from '@playwright/test';
+import {
+  createDealerWithPump,
+  createRegisteredPump,
+  createTestAmc,
+  createTestWarranty,
+} from '../support/pumpRecords';
+import {
+  button,
+  DESKTOP,
+  expect,
+  field,
+  signIn,
+  test,
+  text,
+} from './support/fixtures';
+
+test.use({viewport: DESKTOP});
+
+async function fillCorrection(
+  page: Page,
+  title: string,
+  values: Record<string, string>,
+) {
+  await button(page, 'Correct a record').click();
+  await button(page, new RegExp(`^${title}`)).click();
+  for (const [label, value] of Object.entries(values)) {
+    await field(page, label).fill(value);
+  }
+}
+
+async function confirmCorrection(page: Page, title: string) {
+  await button(page, title).click();
+  await page.getByRole('dialog').getByRole('button', {name: title}).click();
+}
+
+function getLastHistoryEntry(page: Page) {
+  return page.getByRole('listitem').last();
+}
+
+test('each sale correction appears in the history with its reason', async ({
+  page,
+  world,
+}) => {
+  const {serial} = await createDealerWithPump(world);
+  await createTestWarranty(await world.user('customer'), serial);
+  await signIn(page, await world.user('ho'), `pump/${serial}`);
+
+  await fillCorrection(page, 'Add missed sale', {
+    'Invoice number': 'AM/1',
+    Reason: 'Bill seen',
+  });
+  await button(page, 'Save').click();
+  await expect(getLastHistoryEntry(page)).toContainText(
+    /Missed sale added.*Bill seen/,
+  );
+
+  await fillCorrection(page, 'Edit sale', {
+    'Invoice number': 'AM/2',
+    Reason: 'Typing error',
+  });
+  await button(page, 'Save').click();
+  await expect(getLastHistoryEntry(page)).toContainText(
+    /from AM\/1 to AM\/2.*Typing error/,
+  );
+
+  await fillCorrection(page, 'Reverse sale', {Reason: 'Pump returned'});
+  await confirmCorrection(page, 'Reverse sale');
+  await expect(page.getByRole('list')).toContainText(
+    /Sale reversed.*Pump returned.*Warranty voided/,
+  );
+});
+
+test('each cover correction appears in the history with its reason', async ({
+  page,
+  world,
+}) => {
+  const {dealer, customer, serial} = await createRegisteredPump(world);
+  const newPump = await world.pump();
+  const ho = await world.user('ho');
+  await createTestAmc(ho, dealer, serial, customer);
+  await signIn(page, ho, `pump/${serial}`);
+
+  await fillCorrection(page, 'Change warranty', {
+    'Install location': 'Jetpur',
+    Reason: 'New borewell',
+  });
+  await button(page, 'Save').click();
+  await expect(getLastHistoryEntry(page)).toContainText(
+    /to Jetpur.*New borewell/,
+  );
+
+  await fillCorrection(page, 'Cancel AMC', {Reason: 'Refunded'});
+  await confirmCorrection(page, 'Cancel AMC');
+  await expect(getLastHistoryEntry(page)).toContainText(
+    /AMC cancelled.*Refunded/,
+  );
+
+  await fillCorrection(page, 'Transfer warranty', {
+    'Customer mobile': '9000000012',
+    'Customer name': 'Narmada Dairy',
+    'Install location': 'Morbi',
+    Reason: 'Farm sold',
+  });
+  await confirmCorrection(page, 'Transfer warranty');
+  await expect(getLastHistoryEntry(page)).toContainText(
+    /Warranty transferred.*Farm sold/,
+  );
+
+  await fillCorrection(page, 'Replace pump', {
+    'New pump’s serial number': newPump.serial,
+    Reason: 'Beyond repair',
+  });
+  await confirmCorrection(page, 'Replace pump');
+  await button(page, 'View pump').click();
+  await expect(getLastHistoryEntry(page)).toContainText(
+    /Given as a replacement.*Beyond repair/,
+  );
+  await expect(text(page, 'Narmada Dairy')).toBeVisible();
+
+  await fillCorrection(page, 'Void warranty', {Reason: 'False bill'});
+  await confirmCorrection(page, 'Void warranty');
+  await expect(getLastHistoryEntry(page)).toContainText(
+    /Warranty voided.*False bill/,
+  );
+});
