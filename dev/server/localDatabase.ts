@@ -70,8 +70,24 @@ export function createDatabaseIfMissing(url: string): Promise<void> {
   });
 }
 
+/** Terminates the current role's connections to `databaseName` and waits until they have closed. */
+export async function terminateOwnConnections(
+  client: pg.Client,
+  databaseName: string,
+): Promise<void> {
+  let result;
+  do {
+    result = await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+      [databaseName],
+    );
+  } while (result.rowCount);
+}
+
 export function dropDatabase(url: string): Promise<void> {
-  return onServerOf(url, (client, quotedName) =>
-    client.query(`drop database if exists ${quotedName} with (force)`),
-  );
+  return onServerOf(url, async (client, quotedName) => {
+    // For a non-superuser, `with (force)` fails while an autovacuum worker is connected.
+    await terminateOwnConnections(client, databaseNameOf(url));
+    await client.query(`drop database if exists ${quotedName}`);
+  });
 }

@@ -3,7 +3,7 @@ import {spawnSync} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
 import {test} from 'node:test';
 import {databaseNameOf, withDatabaseName} from '../../dev/server/localDatabase';
-import {addTestLogins, TEST_LOGINS} from '../../dev/server/testLogins';
+import {addHeadOfficeLogin} from '../../dev/server/testLogins';
 import {connect} from '../../server/src/db/connect';
 import {fromRoot} from '../../server/src/paths';
 import {caller, ok} from '../support/caller';
@@ -144,7 +144,7 @@ test('serve reports a failed migration in one line', async context => {
 test('serve rejects a database that contains test logins', async context => {
   const cluster = await createCluster(context);
   const {db} = await cluster.openWorld((await cluster.startServer()).url);
-  await addTestLogins(db, TEST_LOGINS, new Date().toISOString());
+  await addHeadOfficeLogin(db, new Date().toISOString());
   assertOneLineError(
     runServe({DATABASE_URL: cluster.databaseUrl}),
     /test logins/,

@@ -1,4 +1,8 @@
-import {databaseNameOf, withDatabaseName} from '../../dev/server/localDatabase';
+import {
+  databaseNameOf,
+  terminateOwnConnections,
+  withDatabaseName,
+} from '../../dev/server/localDatabase';
 import {connect} from '../../server/src/db/connect';
 
 /** Terminates the connections to the test database at `url` and rejects new ones while `callback` runs. */
@@ -12,17 +16,9 @@ export async function runWithDatabaseUnavailable(
     client.query(
       `alter database ${client.escapeIdentifier(databaseName)} allow_connections ${isAllowed}`,
     );
-  const terminateConnections = () =>
-    client.query(
-      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
-      [databaseName],
-    );
   try {
     await allowConnections(false);
-    let connectionCount;
-    do {
-      connectionCount = (await terminateConnections()).rowCount;
-    } while (connectionCount);
+    await terminateOwnConnections(client, databaseName);
     await callback();
   } finally {
     await allowConnections(true);
