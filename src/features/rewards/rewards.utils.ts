@@ -1,4 +1,9 @@
-import {formatCount, type RewardEntry, type Scheme} from '@pumpsetu/domain';
+import {
+  formatCount,
+  type Redemption,
+  type RewardEntry,
+  type Scheme,
+} from '@pumpsetu/domain';
 import type {Translate} from '../../i18n';
 import {dotted, type IconName} from '../../shared';
 import type {Tone} from '../../theme';
@@ -40,4 +45,12 @@ export function formatSchemeBonus(
     t(`rewards.bonus.${event}`, {points: formatPointCount(t, points)}),
     modelCategory,
   );
+}
+
+/** A declined request without a `remark` was declined automatically. */
+export function formatDecisionRemark(
+  t: Translate,
+  {status, remark}: Redemption,
+): string | null {
+  return remark ?? (status === 'declined' ? t('rewards.autoDeclined') : null);
 }

@@ -43,6 +43,16 @@ export const payouts = {
     hi: 'पार्टनर का नाम या मोबाइल',
     gu: 'પાર્ટનરનું નામ કે મોબાઇલ',
   },
+  partnerCount_one: {
+    en: '{{count}} partner',
+    hi: '{{count}} पार्टनर',
+    gu: '{{count}} પાર્ટનર',
+  },
+  partnerCount_other: {
+    en: '{{count}} partners',
+    hi: '{{count}} पार्टनर',
+    gu: '{{count}} પાર્ટનર',
+  },
   payoutCount_one: {
     en: '{{count}} payout',
     hi: '{{count}} कमीशन',

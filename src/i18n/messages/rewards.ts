@@ -35,6 +35,7 @@ export const rewards = {
     hi: 'पॉइंट कैसे मिलते हैं',
     gu: 'પોઇન્ટ કેવી રીતે મળે',
   },
+  runningSchemes: {en: 'Running schemes', hi: 'चालू स्कीम', gu: 'ચાલુ સ્કીમ'},
   earned: {en: 'earned', hi: 'कमाए', gu: 'મળ્યા'},
   until: {en: 'until {{day}}', hi: '{{day}} तक', gu: '{{day}} સુધી'},
 

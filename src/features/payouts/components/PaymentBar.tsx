@@ -3,30 +3,38 @@ import {
   sumRupees,
   type BulkPayment,
   type PaidPayouts,
-  type Rupees,
+  type PartnerDue,
 } from '@pumpsetu/domain';
+import {uniqBy} from 'lodash-es';
 import {useState, type ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {payoutsApi} from '../../../services/api/endpoints/payouts.api';
-import {AppText, Button, Column, Row} from '../../../shared';
+import {AppText, Button, Column, dotted, Row} from '../../../shared';
 import {BankPaymentSheet} from './BankPaymentSheet';
 
 interface PaymentBarProps {
-  payoutIds: string[];
-  amounts: Rupees[];
+  selectedRows: Pick<
+    PartnerDue,
+    'ids' | 'amount' | 'partnerId' | 'partnerName'
+  >[];
   onPaid(): void;
 }
 
 /** The total of the selected payouts, and the button that marks them paid. */
 export function PaymentBar({
-  payoutIds,
-  amounts,
+  selectedRows,
   onPaid,
 }: PaymentBarProps): ReactElement {
   const {t} = useWording();
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const amount = sumRupees(amounts);
-  const description = t('payouts.payoutCount', {count: payoutIds.length});
+  const payoutIds = selectedRows.flatMap(row => row.ids);
+  const amount = sumRupees(selectedRows.map(row => row.amount));
+  const partners = uniqBy(selectedRows, row => row.partnerId);
+  const payeeText =
+    partners.length === 1
+      ? partners[0]?.partnerName
+      : t('payouts.partnerCount', {count: partners.length});
+  const countText = t('payouts.payoutCount', {count: payoutIds.length});
   const isEmpty = payoutIds.length === 0;
 
   async function payPayouts(body: BulkPayment): Promise<PaidPayouts> {
@@ -42,7 +50,7 @@ export function PaymentBar({
           {formatRupees(amount)}
         </AppText>
         <AppText size="sm" soft>
-          {isEmpty ? t('payouts.noneSelected') : description}
+          {isEmpty ? t('payouts.noneSelected') : countText}
         </AppText>
       </Column>
       <Button
@@ -54,7 +62,7 @@ export function PaymentBar({
         <BankPaymentSheet
           ids={payoutIds}
           amount={amount}
-          description={description}
+          description={dotted(payeeText, countText)}
           onPay={payPayouts}
           onClose={() => setSheetOpen(false)}
         />

@@ -74,8 +74,7 @@ export function PartnerDuesScreen({
       actions={<SelectAllButton selection={selection} />}
       footer={
         <PaymentBar
-          payoutIds={selection.selectedItems.flatMap(due => due.ids)}
-          amounts={selection.selectedItems.map(due => due.amount)}
+          selectedRows={selection.selectedItems}
           onPaid={selection.clearSelection}
         />
       }>

@@ -90,14 +90,16 @@ export function PayoutLinesScreen({
 
   return (
     <Screen
-      title={(isHeadOffice && totals.data?.partnerName) || t('nav.Payouts')}
+      title={t('nav.Payouts')}
       layout="list"
       actions={canPay && <SelectAllButton selection={selection} />}
       footer={
         canPay && (
           <PaymentBar
-            payoutIds={selection.selectedItems.map(line => line.id)}
-            amounts={selection.selectedItems.map(line => line.amount)}
+            selectedRows={selection.selectedItems.map(line => ({
+              ...line,
+              ids: [line.id],
+            }))}
             onPaid={selection.clearSelection}
           />
         )
@@ -109,7 +111,10 @@ export function PayoutLinesScreen({
           <>
             {totals.data && (
               <HeroCard
-                label={t('payouts.totalDue')}
+                label={dotted(
+                  t('payouts.totalDue'),
+                  isHeadOffice && totals.data.partnerName,
+                )}
                 value={formatRupees(totals.data.due)}
                 caption={t('payouts.totalPaid', {
                   amount: formatRupees(totals.data.paid),

@@ -7,6 +7,7 @@ import {
   Callout,
   dotted,
   HeroCard,
+  SectionTitle,
   SummaryCard,
   useGo,
 } from '../../../shared';
@@ -29,6 +30,7 @@ export function PointsOverview({summary}: PointsOverviewProps): ReactElement {
   const go = useGo();
   const isHeadOffice = can(useProfile().role, 'administer');
   const [isSheetOpen, setSheetOpen] = useState(false);
+  const hasSchemes = summary.runningSchemes.length > 0;
   const ActionSheet = isHeadOffice ? AdjustmentSheet : RedeemSheet;
 
   return (
@@ -62,6 +64,7 @@ export function PointsOverview({summary}: PointsOverviewProps): ReactElement {
           })}
         />
       )}
+      {hasSchemes && <SectionTitle title={t('rewards.runningSchemes')} />}
       {summary.runningSchemes.map(scheme => (
         <SummaryCard
           key={scheme.id}
@@ -82,6 +85,7 @@ export function PointsOverview({summary}: PointsOverviewProps): ReactElement {
           onPress={() => go.setParams({scheme: scheme.name})}
         />
       ))}
+      {hasSchemes && <SectionTitle title={t('rewards.ledger')} />}
       {isSheetOpen && (
         <ActionSheet summary={summary} onClose={() => setSheetOpen(false)} />
       )}

@@ -2,15 +2,9 @@ import {dayInIndia, type Redemption} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {useProfile} from '../../../services/session';
-import {AppText, Badge, dotted, SummaryCard} from '../../../shared';
-import type {Tone} from '../../../theme';
-import {formatPointCount} from '../rewards.utils';
-
-const STATUS_TONES: Record<Redemption['status'], Tone> = {
-  open: 'amber',
-  settled: 'green',
-  declined: 'red',
-};
+import {AppText, dotted, SummaryCard} from '../../../shared';
+import {formatDecisionRemark, formatPointCount} from '../rewards.utils';
+import {RedemptionBadge} from './RedemptionBadge';
 
 interface RedemptionCardProps {
   redemption: Redemption;
@@ -25,25 +19,16 @@ export function RedemptionCard({
 }: RedemptionCardProps): ReactElement {
   const {t, dayText} = useWording();
   const isOwn = useProfile().id === redemption.userId;
-  const {status, note} = redemption;
-  const remark =
-    redemption.remark ??
-    (status === 'declined' ? t('rewards.autoDeclined') : null);
+  const remark = formatDecisionRemark(t, redemption);
 
   return (
     <SummaryCard
       title={formatPointCount(t, redemption.points)}
       subtitle={dotted(
-        !isOwn && redemption.userName,
+        isOwn ? redemption.note : redemption.userName,
         dayText(dayInIndia(redemption.createdAt)),
-        isOwn && note,
       )}
-      trailing={
-        <Badge
-          tone={STATUS_TONES[status]}
-          label={t(`rewards.redemption.${status}`)}
-        />
-      }
+      trailing={<RedemptionBadge status={redemption.status} />}
       selected={selected}
       onPress={onPress}>
       {remark ? (
