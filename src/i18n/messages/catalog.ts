@@ -40,14 +40,14 @@ export const catalog = {
 
   'rating.hp': {en: '{{value}} HP', hi: '{{value}} HP', gu: '{{value}} HP'},
   'rating.phase': {
-    en: '{{value}} phase',
-    hi: '{{value}} फ़ेज़',
-    gu: '{{value}} ફેઝ',
+    en: '{{value}}\u00a0phase',
+    hi: '{{value}}\u00a0फ़ेज़',
+    gu: '{{value}}\u00a0ફેઝ',
   },
   'rating.stage': {
-    en: '{{value}} stage',
-    hi: '{{value}} स्टेज',
-    gu: '{{value}} સ્ટેજ',
+    en: '{{value}}\u00a0stage',
+    hi: '{{value}}\u00a0स्टेज',
+    gu: '{{value}}\u00a0સ્ટેજ',
   },
   fits_one: {
     en: 'fits {{count}} model',

@@ -27,20 +27,21 @@ export function SpareOrderReview({
 
   return (
     <Column key={order.id} gap="md">
-      <SpareOrderDetails order={order} />
-      {order.status === 'submitted' && (
-        <DecisionBar
-          onApprove={remark =>
-            sparesApi.approve({params, body: {remark}}).then(handleUpdated)
-          }
-          onReject={remark =>
-            sparesApi.reject({params, body: {remark}}).then(handleUpdated)
-          }
-        />
-      )}
-      {order.status === 'approved' && (
-        <DispatchForm orderId={order.id} onDispatched={handleUpdated} />
-      )}
+      <SpareOrderDetails order={order}>
+        {order.status === 'submitted' && (
+          <DecisionBar
+            onApprove={remark =>
+              sparesApi.approve({params, body: {remark}}).then(handleUpdated)
+            }
+            onReject={remark =>
+              sparesApi.reject({params, body: {remark}}).then(handleUpdated)
+            }
+          />
+        )}
+        {order.status === 'approved' && (
+          <DispatchForm orderId={order.id} onDispatched={handleUpdated} />
+        )}
+      </SpareOrderDetails>
     </Column>
   );
 }
