@@ -3,7 +3,7 @@ import {useEffect, type ReactElement} from 'react';
 import {useCatalogPrefetch} from '../features/catalog';
 import {useHelpPrefetch} from '../features/help';
 import {useNotifier} from '../features/inbox';
-import {ConnectionBanner, OutboxProvider} from '../features/sync';
+import {ConnectionBanner, OutboxProvider, usePrefetch} from '../features/sync';
 import {SignedInUser} from '../services/session';
 import {hideToast, ScreenNotice} from '../shared';
 import {RoleNavigator} from './navigation/RoleNavigator';
@@ -20,6 +20,7 @@ export function SignedInApp({profile}: SignedInAppProps): ReactElement {
   useCatalogPrefetch();
   useHelpPrefetch();
   useNotifier();
+  usePrefetch(profile);
 
   return (
     <SignedInUser value={profile}>

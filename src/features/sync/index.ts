@@ -5,6 +5,7 @@ export {useDraft, type Draft} from './hooks/useDraft';
 export {useIdempotencyKey} from './hooks/useIdempotencyKey';
 export {useOnline} from './hooks/useOnline';
 export {usePendingItems} from './hooks/usePendingItems';
+export {usePrefetch} from './hooks/usePrefetch';
 export {useQueuedForm} from './hooks/useQueuedForm';
 export {syncScreens} from './sync.screens';
 export {formatQueueSummary} from './sync.utils';

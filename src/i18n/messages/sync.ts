@@ -105,6 +105,16 @@ export const sync = {
     gu: '+{{count}} પોઇન્ટ',
   },
 
+  prefetching: {
+    en: 'Saving your records for use without a signal…',
+    hi: 'बिना सिग्नल देखने के लिए आपके रिकॉर्ड सेव हो रहे हैं…',
+    gu: 'સિગ્નલ વગર જોવા માટે તમારા રેકોર્ડ સચવાઈ રહ્યા છે…',
+  },
+  prefetched: {
+    en: 'Your recent records are saved for use without a signal.',
+    hi: 'आपके हाल के रिकॉर्ड बिना सिग्नल देखने के लिए सेव हैं।',
+    gu: 'તમારા તાજેતરના રેકોર્ડ સિગ્નલ વગર જોવા માટે સાચવેલા છે.',
+  },
   sendNow: {en: 'Send now', hi: 'अभी भेजें', gu: 'હમણાં મોકલો'},
   allSent: {
     en: 'Everything is sent',

@@ -16,6 +16,20 @@ export interface ApiCall<E extends Endpoint> {
 }
 
 const publicHttp = createHttp();
+const writeListeners = new Set<(path: string) => void>();
+
+/** Calls `listener` with the path of every write that the server answers. Returns the unsubscribe function. */
+export function subscribeToWrites(
+  listener: (path: string) => void,
+): () => void {
+  writeListeners.add(listener);
+  return () => writeListeners.delete(listener);
+}
+
+function publishWrite({path}: Endpoint): void {
+  writeListeners.forEach(listener => listener(path));
+  queryClient.invalidateQueries();
+}
 
 async function callAsUser<E extends Endpoint>(
   endpoint: E,
@@ -25,19 +39,15 @@ async function callAsUser<E extends Endpoint>(
   if (!client) {
     throw new AppError('not_signed_in');
   }
-  const reply = exchange(client.http, endpoint, call);
+  const response = exchange(client.http, endpoint, call);
   if (endpoint.method !== 'GET' && !endpoint.upload) {
-    // A write outdates what is on screen, and so does the news that it was refused.
-    reply
-      .then(
-        () => true,
-        error => !isTransientError(error),
-      )
-      .then(answered =>
-        answered ? queryClient.invalidateQueries() : undefined,
-      );
+    response.then(
+      () => publishWrite(endpoint),
+      // A permanent error suggests that the displayed data is stale too.
+      error => isTransientError(error) || publishWrite(endpoint),
+    );
   }
-  return reply;
+  return response;
 }
 
 /** Turns a feature's endpoints into typed functions. */

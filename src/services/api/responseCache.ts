@@ -1,11 +1,12 @@
 import {
   AppError,
   type Endpoint,
+  type Page,
   type ReplyOf,
   type RequestOf,
 } from '@pumpsetu/domain';
 import {hashKey} from '@tanstack/react-query';
-import {pickBy} from 'lodash-es';
+import {isNil, omitBy} from 'lodash-es';
 import {useSession} from '../session/session.store';
 import {
   readCacheEntry,
@@ -16,22 +17,31 @@ import {
 import type {ApiCall} from './client';
 import type {Call} from './transport';
 
+export type ItemOf<E extends Endpoint> =
+  ReplyOf<E> extends Page<infer Item> ? Item : never;
+
+export type ListRequest<E extends Endpoint> = RequestOf<E> & {query: object};
+
 interface AnyRequest {
   params?: object;
   query?: {q?: string};
 }
 
-// An empty search or filter value is equivalent to an absent one.
-function buildCacheKey({path}: Endpoint, {params, query}: AnyRequest): string {
-  return path + hashKey([params, pickBy(query, value => value !== '')]);
+/** An empty search or filter value is equivalent to an absent one. */
+export function omitEmptyValues(query: object = {}): Record<string, unknown> {
+  return omitBy({...query}, value => isNil(value) || value === '');
 }
 
-function isCacheable(endpoint: Endpoint, {query}: AnyRequest): boolean {
+function buildCacheKey({path}: Endpoint, {params, query}: AnyRequest): string {
+  return path + hashKey([params, omitEmptyValues(query)]);
+}
+
+export function isCacheable(endpoint: Endpoint): boolean {
   // Head office's lists and reports hold every user's records, not its own.
   const isCompanyWide =
     useSession.getState().profile?.role === 'ho' &&
     endpoint.access !== 'signedIn';
-  return endpoint.response !== 'file' && !query?.q && !isCompanyWide;
+  return endpoint.response !== 'file' && !isCompanyWide;
 }
 
 export function getCachedResponse<E extends Endpoint>(
@@ -46,15 +56,15 @@ export function getCachedResponse<E extends Endpoint>(
     CacheEntry<ReplyOf<E>> | undefined;
 }
 
-export function cacheResponse<E extends Endpoint>(
+function cacheResponse<E extends Endpoint>(
   {endpoint}: ApiCall<E>,
   request: RequestOf<E>,
   data: ReplyOf<E>,
-  updatedAt = Date.now(),
 ): void {
-  if (isCacheable(endpoint, request as AnyRequest)) {
+  // Search results would evict the user's lists.
+  if (isCacheable(endpoint) && !(request as AnyRequest).query?.q) {
     const key = buildCacheKey(endpoint, request as AnyRequest);
-    writeCacheEntry(key, {data, updatedAt});
+    writeCacheEntry(key, {data, updatedAt: Date.now()});
   }
 }
 
@@ -81,4 +91,26 @@ export function toPageRequest<Request extends {query: object}>(
   page: number,
 ): Request {
   return {...request, query: {...request.query, page}};
+}
+
+/** The consecutive cached pages of `request`, starting at `page`. */
+export function getCachedPages<E extends Endpoint>(
+  api: ApiCall<E>,
+  request: ListRequest<E>,
+  page = 1,
+): CacheEntry<Page<ItemOf<E>>>[] {
+  const entry = getCachedResponse(api, toPageRequest(request, page)) as
+    CacheEntry<Page<ItemOf<E>>> | undefined;
+  if (!entry) {
+    return [];
+  }
+  return entry.data.hasMore
+    ? [entry, ...getCachedPages(api, request, page + 1)]
+    : [entry];
+}
+
+/** Identifies a list item. A statement line has only `invoiceId`, and a pump only `serial`. */
+export function getItemKey(item: unknown): string {
+  const {id, invoiceId, serial} = item as Record<string, string | undefined>;
+  return id ?? invoiceId ?? serial ?? JSON.stringify(item);
 }

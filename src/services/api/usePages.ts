@@ -1,23 +1,25 @@
-import type {Endpoint, Page, ReplyOf, RequestOf} from '@pumpsetu/domain';
+import type {Endpoint, Page, ReplyOf} from '@pumpsetu/domain';
 import {useIsFocused} from '@react-navigation/native';
 import {
   hashKey,
   keepPreviousData,
   useInfiniteQuery,
 } from '@tanstack/react-query';
-import {uniqBy} from 'lodash-es';
-import {useMemo} from 'react';
+import {minBy, uniqBy} from 'lodash-es';
 import {useShallow} from 'zustand/react/shallow';
 import type {LoadingRows} from '../../shared';
+import {queryCachedList} from '../offline/localQueries';
 import type {CacheEntry} from '../storage/userCache';
 import type {ApiCall} from './client';
-import {fetchAndCache, getCachedResponse, toPageRequest} from './responseCache';
+import {
+  fetchAndCache,
+  getCachedPages,
+  getItemKey,
+  toPageRequest,
+  type ItemOf,
+  type ListRequest,
+} from './responseCache';
 import {toLoading} from './useRecord';
-
-export type ItemOf<E extends Endpoint> =
-  ReplyOf<E> extends Page<infer Item> ? Item : never;
-
-export type ListRequest<E extends Endpoint> = RequestOf<E> & {query: object};
 
 export interface Pages<E extends Endpoint> extends LoadingRows<ItemOf<E>> {
   /** For what a list sends beside its items, such as a balance. */
@@ -26,20 +28,18 @@ export interface Pages<E extends Endpoint> extends LoadingRows<ItemOf<E>> {
   outdated: boolean;
 }
 
-function getCachedPages<E extends Endpoint>(
+function getFallbackPages<E extends Endpoint>(
   api: ApiCall<E>,
   request: ListRequest<E>,
-  from: number,
+  hasFailed: boolean,
 ): CacheEntry<Page<ItemOf<E>>>[] {
-  const entry = getCachedResponse(api, toPageRequest(request, from)) as
-    CacheEntry<Page<ItemOf<E>>> | undefined;
-  if (!entry) {
-    return [];
+  const pages = getCachedPages(api, request);
+  if (pages.length > 0) {
+    return pages;
   }
-  return [
-    entry,
-    ...(entry.data.hasMore ? getCachedPages(api, request, from + 1) : []),
-  ];
+  // While the request is in flight, an empty local result would flash "no match".
+  const result = queryCachedList(api, request);
+  return result && (hasFailed || result.data.items.length > 0) ? [result] : [];
 }
 
 /** An endless list. Each search or filter is its own query, so a slow reply never replaces a newer one. */
@@ -62,23 +62,23 @@ export function usePages<E extends Endpoint>(
   });
   // Cached pages are used until the first response, and whenever a fetch fails.
   const cached =
-    query.dataUpdatedAt && !query.error ? [] : getCachedPages(api, request, 1);
-  const pages = useShallow(() =>
-    cached.length > 0 ? cached.map(entry => entry.data) : query.data?.pages,
-  )(null);
+    query.dataUpdatedAt && !query.error
+      ? []
+      : getFallbackPages(api, request, query.isError);
+  const pages =
+    cached.length > 0 ? cached.map(entry => entry.data) : query.data?.pages;
   // A record added between two pages pushes one row onto the next page as well.
-  const items = useMemo(
-    () =>
-      pages &&
-      uniqBy(
-        pages.flatMap(page => page.items),
-        item => (item as {id?: string}).id ?? JSON.stringify(item),
-      ),
-    [pages],
-  );
+  const uniqueItems =
+    pages &&
+    uniqBy(
+      pages.flatMap(page => page.items),
+      getItemKey,
+    );
+  // Preserves the array's identity while its elements are unchanged.
+  const items = useShallow(() => uniqueItems)(null);
 
   return {
-    ...toLoading(query, items, cached[0]?.updatedAt),
+    ...toLoading(query, items, minBy(cached, 'updatedAt')?.updatedAt),
     firstPage: pages?.[0] as ReplyOf<E> | undefined,
     outdated: query.isPlaceholderData && cached.length === 0,
     filterKey: hashKey([request]),

@@ -7,8 +7,9 @@ import {
 import {useIsFocused} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {Loading} from '../../shared';
+import {findCachedRecord} from '../offline/localQueries';
 import type {ApiCall} from './client';
-import {fetchAndCache, getCachedResponse} from './responseCache';
+import {fetchAndCache} from './responseCache';
 import type {Call} from './transport';
 
 /** `data` stays visible after a transient error, but not after a permanent one. */
@@ -55,6 +56,6 @@ export function useRecord<E extends Endpoint>(
   // The cache is used until the first response, and whenever a fetch fails.
   const shouldUseCache = !once && (!query.dataUpdatedAt || query.error);
   const cached =
-    request && shouldUseCache ? getCachedResponse(api, request) : undefined;
+    request && shouldUseCache ? findCachedRecord(api, request) : undefined;
   return toLoading(query, cached?.data ?? query.data, cached?.updatedAt);
 }

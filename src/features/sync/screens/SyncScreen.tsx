@@ -4,6 +4,7 @@ import {useStore} from 'zustand';
 import {useWording} from '../../../i18n';
 import {isBlocked, isSendable} from '../../../services/outbox';
 import {Button, ErrorCallout, RecordList, Screen} from '../../../shared';
+import {PrefetchStatus} from '../components/PrefetchStatus';
 import {SyncCard} from '../components/SyncCard';
 import {useOnline} from '../hooks/useOnline';
 import {useOutbox} from '../hooks/useOutbox';
@@ -45,7 +46,13 @@ export function SyncScreen(): ReactElement {
           loadMore() {},
         }}
         keyOf={item => item.id}
-        header={<ErrorCallout error={flushError} />}
+        header={
+          flushError ? (
+            <ErrorCallout error={flushError} />
+          ) : (
+            items.length === 0 && <PrefetchStatus />
+          )
+        }
         card={item => (
           <SyncCard
             item={item}
