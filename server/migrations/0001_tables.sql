@@ -523,7 +523,7 @@ ALTER TABLE "warranties" ADD CONSTRAINT "warranties_customer_id_users_id_fk" FOR
 ALTER TABLE "warranties" ADD CONSTRAINT "warranties_registered_by_users_id_fk" FOREIGN KEY ("registered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "amc_contracts_by_serial" ON "amc_contracts" USING btree ("serial","end_date");--> statement-breakpoint
 CREATE INDEX "amc_contracts_by_seller" ON "amc_contracts" USING btree ("seller_id","created_at");--> statement-breakpoint
-CREATE INDEX "amc_contracts_by_time" ON "amc_contracts" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "amc_contracts_by_time" ON "amc_contracts" USING btree ("created_at","id","end_date");--> statement-breakpoint
 CREATE INDEX "amc_contracts_by_end" ON "amc_contracts" USING btree ("end_date");--> statement-breakpoint
 CREATE INDEX "amc_contracts_cancelled" ON "amc_contracts" USING btree ("created_at") WHERE cancelled_at is not null;--> statement-breakpoint
 CREATE INDEX "amc_contracts_search" ON "amc_contracts" USING gin ("serial" gin_trgm_ops,"customer_name" gin_trgm_ops,"customer_mobile" gin_trgm_ops);--> statement-breakpoint

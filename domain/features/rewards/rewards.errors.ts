@@ -28,8 +28,8 @@ export const rewardsErrors = {
   },
   not_enough_points: {
     en: 'Not enough points. Up to {{limit}} can be redeemed now.',
-    hi: 'पॉइंट कम हैं। अभी {{limit}} तक रिडीम हो सकते हैं।',
-    gu: 'પોઇન્ટ ઓછા છે. અત્યારે {{limit}} સુધી રિડીમ થઈ શકે.',
+    hi: 'पॉइंट कम हैं। अभी {{limit}} तक भुनाए जा सकते हैं।',
+    gu: 'પોઇન્ટ ઓછા છે. અત્યારે {{limit}} સુધી વટાવી શકાય.',
   },
   redemption_decided: {
     en: 'This request has already been decided.',

@@ -27,8 +27,8 @@ export const rewards = {
   requested: {en: 'In open requests', hi: 'खुले अनुरोधों में', gu: 'બાકી વિનંતીઓમાં'},
   requestedNotice: {
     en: 'Waiting to be redeemed: {{points}}',
-    hi: 'रिडीम होने बाकी: {{points}}',
-    gu: 'રિડીમ થવાના બાકી: {{points}}',
+    hi: 'भुनाने बाकी: {{points}}',
+    gu: 'વટાવવાના બાકી: {{points}}',
   },
   howToEarn: {
     en: 'How points are earned',
@@ -50,7 +50,7 @@ export const rewards = {
   'reason.adjust': {en: 'Adjustment', hi: 'सुधार', gu: 'સુધારો'},
   'cause.manual': {en: 'Adjustment', hi: 'सुधार', gu: 'સુધારો'},
   'cause.reversal': {en: 'Taken back', hi: 'वापस लिए', gu: 'પાછા લીધા'},
-  'cause.redemption': {en: 'Redeemed', hi: 'रिडीम किए', gu: 'રિડીમ કર્યા'},
+  'cause.redemption': {en: 'Redeemed', hi: 'भुनाए', gu: 'વટાવ્યા'},
   noEntries: {
     en: 'No points yet',
     hi: 'अभी कोई पॉइंट नहीं',
@@ -62,13 +62,13 @@ export const rewards = {
     gu: 'વેચાણ કે વોરંટી નોંધાય ત્યારે પોઇન્ટ અહીં દેખાશે.',
   },
 
-  redeem: {en: 'Redeem', hi: 'रिडीम करें', gu: 'રિડીમ કરો'},
+  redeem: {en: 'Redeem', hi: 'भुनाएँ', gu: 'વટાવો'},
   redeemTitle: {
     en: 'Redeem points',
-    hi: 'पॉइंट रिडीम करें',
-    gu: 'પોઇન્ટ રિડીમ કરો',
+    hi: 'पॉइंट भुनाएँ',
+    gu: 'પોઇન્ટ વટાવો',
   },
-  redeemable: {en: 'You can redeem', hi: 'रिडीम कर सकते हैं', gu: 'રિડીમ કરી શકો'},
+  redeemable: {en: 'You can redeem', hi: 'भुना सकते हैं', gu: 'વટાવી શકો'},
   note: {en: 'Note', hi: 'नोट', gu: 'નોંધ'},
   redeemNoteHint: {
     en: 'Say what you would like, such as a credit note or a gift.',
@@ -84,8 +84,8 @@ export const rewards = {
   requests: {en: 'Requests', hi: 'अनुरोध', gu: 'વિનંતીઓ'},
   redemptions: {
     en: 'Redemption requests',
-    hi: 'रिडीम के अनुरोध',
-    gu: 'રિડીમની વિનંતીઓ',
+    hi: 'भुनाने के अनुरोध',
+    gu: 'વટાવવાની વિનંતીઓ',
   },
   'redemption.open': {en: 'Waiting', hi: 'फ़ैसला बाकी', gu: 'નિર્ણય બાકી'},
   'redemption.settled': {en: 'Settled', hi: 'चुका दिया', gu: 'ચૂકતે'},
@@ -107,13 +107,13 @@ export const rewards = {
   },
   noRedemptionsHint: {
     en: 'A request is made with Redeem on the Rewards screen.',
-    hi: 'अनुरोध इनाम स्क्रीन पर “रिडीम करें” से होता है।',
-    gu: 'વિનંતી ઇનામ સ્ક્રીન પર “રિડીમ કરો” થી થાય છે.',
+    hi: 'अनुरोध इनाम स्क्रीन पर “भुनाएँ” से होता है।',
+    gu: 'વિનંતી ઇનામ સ્ક્રીન પર “વટાવો” થી થાય છે.',
   },
   reviewTitle: {
     en: 'Redeem {{points}}',
-    hi: '{{points}} रिडीम करने हैं',
-    gu: '{{points}} રિડીમ કરવા છે',
+    hi: '{{points}} भुनाने हैं',
+    gu: '{{points}} વટાવવા છે',
   },
   balanceAfter: {
     en: 'Balance after settling',

@@ -50,7 +50,8 @@ export const amcContracts = pgTable(
   table => [
     index('amc_contracts_by_serial').on(table.serial, table.endDate),
     index('amc_contracts_by_seller').on(table.sellerId, table.createdAt),
-    index('amc_contracts_by_time').on(table.createdAt, table.id),
+    // Includes endDate, so that the expired filter skips active contracts without heap reads.
+    index('amc_contracts_by_time').on(table.createdAt, table.id, table.endDate),
     index('amc_contracts_by_end').on(table.endDate),
     index('amc_contracts_cancelled')
       .on(table.createdAt)

@@ -36,7 +36,7 @@ export function PointsOverview({summary}: PointsOverviewProps): ReactElement {
   return (
     <>
       <HeroCard
-        label={t('rewards.balance')}
+        label={dotted(t('rewards.balance'), isHeadOffice && summary.name)}
         value={formatPointCount(t, summary.balance)}
         caption={t('rewards.thisMonth', {
           points: formatPoints(summary.thisMonth),

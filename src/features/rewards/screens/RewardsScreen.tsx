@@ -40,7 +40,7 @@ function PartnerRewards(
 
   return (
     <Screen
-      title={summary && !isOwn ? summary.name : t('nav.Rewards')}
+      title={t('nav.Rewards')}
       layout="list"
       actions={
         <>
