@@ -591,7 +591,7 @@ CREATE INDEX "sales_by_date" ON "sales" USING btree ("sale_date","created_at");-
 CREATE INDEX "sales_by_seller" ON "sales" USING btree ("seller_id","sale_date");--> statement-breakpoint
 CREATE INDEX "sales_by_mechanic" ON "sales" USING btree ("mechanic_id","sale_date") WHERE mechanic_id is not null;--> statement-breakpoint
 CREATE INDEX "sales_by_buyer_mobile" ON "sales" USING btree ("customer_mobile");--> statement-breakpoint
-CREATE INDEX "sales_by_buyer_name" ON "sales" USING gin ("customer_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "sales_search" ON "sales" USING gin ("customer_name" gin_trgm_ops,"invoice_no" gin_trgm_ops,"serial" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "spare_orders_by_station" ON "spare_orders" USING btree ("ss_id","number");--> statement-breakpoint
 CREATE INDEX "spare_orders_by_status" ON "spare_orders" USING btree ("status","number");--> statement-breakpoint
 CREATE INDEX "spare_orders_by_complaint" ON "spare_orders" USING btree ("complaint_id");--> statement-breakpoint
@@ -609,4 +609,6 @@ CREATE UNIQUE INDEX "warranties_one_live_per_serial" ON "warranties" USING btree
 CREATE INDEX "warranties_by_serial" ON "warranties" USING btree ("serial");--> statement-breakpoint
 CREATE INDEX "warranties_by_start" ON "warranties" USING btree ("start_date","created_at");--> statement-breakpoint
 CREATE INDEX "warranties_by_customer" ON "warranties" USING btree ("customer_id","created_at");--> statement-breakpoint
-CREATE INDEX "warranties_by_registrar" ON "warranties" USING btree ("registered_by","created_at");
+CREATE INDEX "warranties_by_registrar" ON "warranties" USING btree ("registered_by","created_at");--> statement-breakpoint
+CREATE INDEX "warranties_void" ON "warranties" USING btree ("start_date","created_at") WHERE voided_at is not null;--> statement-breakpoint
+CREATE INDEX "warranties_search" ON "warranties" USING gin ("serial" gin_trgm_ops);

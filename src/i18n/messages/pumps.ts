@@ -281,4 +281,9 @@ export const pumps = {
     hi: 'कोई पॉइंट लागू नहीं हुआ',
     gu: 'કોઈ પોઇન્ટ લાગુ પડ્યા નથી',
   },
+  privateHistory: {
+    en: 'Only the pump’s owner, dealer and service station see its history.',
+    hi: 'पंप का ब्योरा सिर्फ़ उसके मालिक, डीलर और सर्विस स्टेशन देख सकते हैं।',
+    gu: 'પંપની વિગત ફક્ત તેના માલિક, ડીલર અને સર્વિસ સ્ટેશન જોઈ શકે છે.',
+  },
 } as const satisfies Messages;

@@ -36,9 +36,11 @@ export const sales = pgTable(
       .on(table.mechanicId, table.saleDate)
       .where(sql`mechanic_id is not null`),
     index('sales_by_buyer_mobile').on(table.customerMobile),
-    index('sales_by_buyer_name').using(
+    index('sales_search').using(
       'gin',
       table.customerName.op('gin_trgm_ops'),
+      table.invoiceNo.op('gin_trgm_ops'),
+      table.serial.op('gin_trgm_ops'),
     ),
   ],
 );

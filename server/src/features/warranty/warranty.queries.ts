@@ -30,6 +30,12 @@ import {matchPerson, matchSerial} from '../pumps/pumpSearch';
 import {users} from '../users/users.tables';
 import {warranties} from './warranty.tables';
 
+const LATEST_FIRST = [
+  desc(warranties.startDate),
+  desc(warranties.createdAt),
+  desc(warranties.id),
+];
+
 function buildStatusFilters(today: Day): Record<WarrantyStatus, SQL> {
   const {voidedAt, endDate} = warranties;
   return {
@@ -57,11 +63,7 @@ function selectWarranties(
     .innerJoin(models, eq(models.id, serials.modelId))
     .innerJoin(users, eq(users.id, warranties.customerId))
     .where(where)
-    .orderBy(
-      desc(warranties.startDate),
-      desc(warranties.createdAt),
-      desc(warranties.id),
-    );
+    .orderBy(...LATEST_FIRST);
 }
 
 /** A dealer reads the warranties that they registered, and the non-void ones of pumps from their stock. */
@@ -84,28 +86,42 @@ function buildAccessFilter({db, user}: Context): SQL | undefined {
   );
 }
 
-function buildSearchFilter({db}: Context, search: string): SQL | undefined {
-  const owners = db
-    .select({id: users.id})
-    .from(users)
-    .where(matchPerson(search, users.name, users.mobile));
-  return or(
-    matchSerial(search, warranties.serial),
-    matchAny(warranties.customerId, owners),
+/**
+ * Matches `q` by serial and by owner in separate subqueries, so that each uses
+ * its own index and stops after the rows that the requested page needs.
+ */
+function buildSearchFilter(
+  {db}: Context,
+  filters: SQL | undefined,
+  {q, page, size}: WarrantyQuery,
+): SQL {
+  const conditions = [
+    matchSerial(q, warranties.serial),
+    matchPerson(q, users.name, users.mobile),
+  ];
+  const subqueries = conditions.map(condition =>
+    db
+      .select({id: warranties.id})
+      .from(warranties)
+      .innerJoin(users, eq(users.id, warranties.customerId))
+      .where(and(filters, condition))
+      .orderBy(...LATEST_FIRST)
+      .limit(page * size + 1),
   );
+  return sql`${warranties.id} in (${sql.join(subqueries, sql` union `)})`;
 }
 
 export function listWarranties(
   context: Context,
   query: WarrantyQuery,
 ): Promise<Page<Warranty>> {
-  const where = and(
+  const filters = and(
     buildAccessFilter(context),
-    query.q ? buildSearchFilter(context, query.q) : undefined,
     query.status && buildStatusFilters(context.today)[query.status],
     matchDayRange(warranties.startDate, query),
     eqIfGiven(users.branchId, query.branchId),
   );
+  const where = query.q ? buildSearchFilter(context, filters, query) : filters;
   return readPage(selectWarranties(context, where), query);
 }
 

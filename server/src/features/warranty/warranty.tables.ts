@@ -45,5 +45,9 @@ export const warranties = pgTable(
     index('warranties_by_start').on(table.startDate, table.createdAt),
     index('warranties_by_customer').on(table.customerId, table.createdAt),
     index('warranties_by_registrar').on(table.registeredBy, table.createdAt),
+    index('warranties_void')
+      .on(table.startDate, table.createdAt)
+      .where(sql`voided_at is not null`),
+    index('warranties_search').using('gin', table.serial.op('gin_trgm_ops')),
   ],
 );

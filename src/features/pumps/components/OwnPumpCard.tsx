@@ -1,5 +1,6 @@
 import type {Pump} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {useWording} from '../../../i18n';
 import {
   Button,
@@ -9,8 +10,9 @@ import {
   Summary,
   Tappable,
   useGo,
+  useIsWide,
 } from '../../../shared';
-import {Colors} from '../../../theme';
+import {Colors, Spacing} from '../../../theme';
 import {CoverSummary} from './CoverSummary';
 
 interface OwnPumpCardProps {
@@ -20,11 +22,14 @@ interface OwnPumpCardProps {
 export function OwnPumpCard({pump}: OwnPumpCardProps): ReactElement {
   const {t} = useWording();
   const go = useGo();
+  const isWide = useIsWide();
   const {serial} = pump;
   return (
-    <Panel>
-      <Tappable onPress={() => go.to('Pump', {serial})}>
-        <Column gap="md">
+    <Panel style={isWide && styles.row}>
+      <Tappable
+        onPress={() => go.to('Pump', {serial})}
+        style={isWide ? [styles.row, styles.fill] : styles.column}>
+        <Column grow={isWide}>
           <Summary
             icon="water-outline"
             tone="blue"
@@ -32,6 +37,8 @@ export function OwnPumpCard({pump}: OwnPumpCardProps): ReactElement {
             subtitle={serial}
             trailing={<Icon name="chevron-forward" color={Colors.textSoft} />}
           />
+        </Column>
+        <Column grow={isWide}>
           <CoverSummary pump={pump} />
         </Column>
       </Tappable>
@@ -43,3 +50,9 @@ export function OwnPumpCard({pump}: OwnPumpCardProps): ReactElement {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  column: {gap: Spacing.md},
+  row: {flexDirection: 'row', alignItems: 'center', gap: Spacing.xxxl},
+  fill: {flex: 1},
+});

@@ -1,3 +1,4 @@
+import type {Pump} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {usePages} from '../../../services/api';
@@ -14,13 +15,16 @@ import {
 import {HistoryRow} from './HistoryRow';
 
 interface PumpHistoryProps {
-  serial: string;
+  pump: Pump;
 }
 
-export function PumpHistory({serial}: PumpHistoryProps): ReactElement {
+export function PumpHistory({
+  pump: {serial, holder, holderShown},
+}: PumpHistoryProps): ReactElement {
   const {t} = useWording();
   const history = usePages(pumpsApi.history, {params: {serial}, query: {}});
   const entries = history.data;
+  const isPrivate = holder !== null && !holderShown;
 
   return (
     <Panel>
@@ -29,7 +33,11 @@ export function PumpHistory({serial}: PumpHistoryProps): ReactElement {
       {!entries && (
         <ErrorCallout error={history.error} onRetry={history.reload} />
       )}
-      {entries?.length === 0 && <AppText soft>{t('pumps.noHistory')}</AppText>}
+      {entries?.length === 0 && (
+        <AppText soft>
+          {t(isPrivate ? 'pumps.privateHistory' : 'pumps.noHistory')}
+        </AppText>
+      )}
       {entries && entries.length > 0 && (
         <Column role="list">
           {entries.map((entry, index) => (

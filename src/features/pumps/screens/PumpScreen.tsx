@@ -78,7 +78,7 @@ export function PumpScreen({serial}: ScreenParams['Pump']): ReactElement {
               {!isWide && secondaryButtons}
             </Column>
             <Column grow={isWide}>
-              <PumpHistory serial={pump.serial} />
+              <PumpHistory pump={pump} />
             </Column>
           </Column>
         )}

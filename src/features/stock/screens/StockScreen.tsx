@@ -7,6 +7,7 @@ import {stockApi} from '../../../services/api/endpoints/stock.api';
 import {useProfile} from '../../../services/session';
 import {
   Button,
+  Column,
   dotted,
   Screen,
   SearchBox,
@@ -34,7 +35,10 @@ export function StockScreen(params: ScreenParams['Stock']): ReactElement {
     (hasDelivery ? 'dispatched' : 'with_dealer');
   const isReceiving = hasDelivery && status === 'dispatched';
   const pumps = usePages(pumpsApi.list, {query: {q: search.q, status}});
-  const selection = useSelection(pumps.data ?? [], pump => pump.serial);
+  // While a segment loads, `pumps.data` still holds the rows of the other one.
+  const hasOtherStatus = pumps.data?.some(pump => pump.whereabouts !== status);
+  const rows = hasOtherStatus ? undefined : pumps.data;
+  const selection = useSelection(rows ?? [], pump => pump.serial);
 
   return (
     <Screen
@@ -60,11 +64,12 @@ export function StockScreen(params: ScreenParams['Stock']): ReactElement {
       <PumpList
         rows={{
           ...pumps,
+          data: rows,
           reload: () => Promise.all([pumps.reload(), reloadCounts()]),
         }}
         selection={isReceiving ? selection : undefined}
         controls={
-          <>
+          <Column gap="sm">
             <SearchBox search={search} placeholder={t('common.serial')} />
             <Segments
               label={t('common.status')}
@@ -87,7 +92,7 @@ export function StockScreen(params: ScreenParams['Stock']): ReactElement {
               ]}
               onChange={value => go.setParams({status: value})}
             />
-          </>
+          </Column>
         }
         header={status === 'with_dealer' && <PendingCards kinds={['sale']} />}
         filtered={search.q !== ''}
