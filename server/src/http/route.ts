@@ -15,6 +15,7 @@ import type {Context, PublicContext} from './context';
 import {readUpload, sendFile, type Upload} from './files';
 import {writeOnce} from './idempotency';
 import {describeEndpoint} from './openApi';
+import {SerializedJson} from './serializedJson';
 
 type HandlerInput<E extends Endpoint> = ParsedRequestOf<E> &
   (E extends {upload: object} ? {file: Upload} : unknown) & {
@@ -25,7 +26,7 @@ type HandlerInput<E extends Endpoint> = ParsedRequestOf<E> &
 type Handler<E extends Endpoint> = (
   context: E['access'] extends 'public' ? PublicContext : Context,
   input: HandlerInput<E>,
-) => Promise<ReplyOf<E>>;
+) => Promise<ReplyOf<E> | SerializedJson>;
 
 interface RouteOptions {
   /** For a write with slow work to do first, which opens its own transaction after it. */
@@ -90,6 +91,9 @@ export function route<E extends Endpoint>(
         result = await writeOnce({request, input, now}, run);
       } else {
         result = await database.transaction(run);
+      }
+      if (result instanceof SerializedJson) {
+        return reply.type('application/json').send(result.text);
       }
       return endpoint.response === 'file'
         ? sendFile(reply, result as FileReply)

@@ -11,11 +11,17 @@ import {
 import {createComplaint} from './createComplaint';
 import {listComplaints} from './listComplaints';
 import {readComplaint} from './readComplaint';
+import {
+  isUnfilteredStationQuery,
+  serializeStationComplaints,
+} from './stationComplaints';
 import {listWorkQueue} from './workQueue';
 
 export function registerComplaintRoutes(app: FastifyInstance): void {
   route(app, complaintEndpoints.list, (context, {query}) =>
-    listComplaints(context, query),
+    isUnfilteredStationQuery(context, query)
+      ? serializeStationComplaints(context, query)
+      : listComplaints(context, query),
   );
   route(app, complaintEndpoints.get, (context, {params}) =>
     readComplaint(context, params.id),

@@ -25,17 +25,21 @@ const invoiceColumns = {
   stationName: stations.name,
 };
 
-/** Uses a union, since an OR across two tables could use neither table's index. */
-function buildInvoiceSearch(db: Db, search: string): SQL {
-  const byComplaint = db
-    .select({id: complaints.id})
-    .from(complaints)
-    .where(buildComplaintSearch(search));
-  const byNumber = db
-    .select({id: invoices.complaintId})
-    .from(invoices)
-    .where(matchesWords(search, [invoices.number]));
-  return inArray(invoices.complaintId, byComplaint.unionAll(byNumber));
+/** A station prefix (S001), a financial year (26-27/) or a zero-padded sequence (00042). */
+const INVOICE_NUMBER_FRAGMENT = /^S\d{3}(\/|$)|\d\d-\d\d\/|^0\d{4}$/i;
+
+/** Searches one table, since an OR across two could use neither table's index. */
+function buildInvoiceSearch(db: Db, search: string): SQL | undefined {
+  if (INVOICE_NUMBER_FRAGMENT.test(search)) {
+    return matchesWords(search, [invoices.number]);
+  }
+  return inArray(
+    invoices.complaintId,
+    db
+      .select({id: complaints.id})
+      .from(complaints)
+      .where(buildComplaintSearch(search)),
+  );
 }
 
 /** Builds the condition on `invoices` for the user's visibility and every filter in `query`. */
