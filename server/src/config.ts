@@ -72,7 +72,8 @@ export const ServerConfig = v.object({
       ),
     ),
   ),
-  RATE_LIMIT_PER_MINUTE: defineIntegerSetting(600, 0, 1_000_000_000),
+  // Covers a stock scan every 2 seconds, each followed by a prefetch of up to 25 requests.
+  RATE_LIMIT_PER_MINUTE: defineIntegerSetting(1200, 0, 1_000_000_000),
   ACCESS_TOKEN_SECONDS: defineIntegerSetting(900, 1, 86_400),
   LOG_LEVEL: v.optional(
     v.picklist(
