@@ -1,7 +1,6 @@
 import type {Profile} from '@pumpsetu/domain';
 import {useEffect, type ReactElement} from 'react';
 import {useCatalogPrefetch} from '../features/catalog';
-import {useHelpPrefetch} from '../features/help';
 import {useNotifier} from '../features/inbox';
 import {ConnectionBanner, OutboxProvider, usePrefetch} from '../features/sync';
 import {SignedInUser} from '../services/session';
@@ -18,7 +17,6 @@ export function SignedInApp({profile}: SignedInAppProps): ReactElement {
   // The next person on a shared phone must not read this one's last message.
   useEffect(() => hideToast, []);
   useCatalogPrefetch();
-  useHelpPrefetch();
   useNotifier();
   usePrefetch(profile);
 

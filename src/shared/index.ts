@@ -53,6 +53,7 @@ export * from './components/ui/Timeline';
 export * from './components/ui/Toast';
 export * from './components/ui/WhenLoaded';
 export * from './hooks/useAction';
+export * from './hooks/useDrawDistance';
 export * from './hooks/useInputDelay';
 export * from './hooks/useIsWide';
 export * from './hooks/useKeyboardHeight';

@@ -88,8 +88,9 @@ test('a post in the feed opens offline', async ({page, context, world}) => {
       body: {en: 'Use kit CJ-204.'},
     }),
   );
+  const prefetchResponse = page.waitForResponse(/\/news\?page=1$/);
   await signIn(page, await world.user('mechanic'));
-  await expect(button(page, /Cable joints/)).toBeVisible();
+  await (await prefetchResponse).finished();
   await context.setOffline(true);
   await button(page, /Cable joints/).click();
   await expect(page.getByRole('heading', {name: 'Cable joints'})).toBeVisible();

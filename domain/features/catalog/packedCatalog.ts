@@ -34,8 +34,8 @@ export const PackedCatalog = v.object({
     price: Numbers,
     hsn: TextsOrNulls,
     active: v.array(v.boolean()),
-    /** The gaps between the row numbers of the models that a part fits. */
-    fits: Texts,
+    /** Each part's model indexes, encoded by `encodeIndexes` and separated by spaces. */
+    fits: v.string(),
   }),
 });
 export type PackedCatalog = v.InferOutput<typeof PackedCatalog>;
@@ -50,6 +50,7 @@ interface CatalogRows {
 }
 
 const RADIX = 36;
+const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 
 /** Each text becomes one digit, for the letters that it shares with the last, and the rest. */
 function dropSharedStarts(texts: string[]): string[] {
@@ -79,18 +80,28 @@ function recode(
   return {id: change(id), code: change(code), name: change(name)};
 }
 
-function toGaps(rows: number[]): string {
-  return rows
-    .sort((one, other) => one - other)
-    .map((row, at) => (row - (rows[at - 1] ?? 0)).toString(RADIX))
-    .join(' ');
+/**
+ * Delta-encodes `indexes`. Each delta is its quotient by 26 in decimal (omitted
+ * when 0), then its remainder as a letter, which also terminates it.
+ */
+function encodeIndexes(indexes: number[]): string {
+  const sorted = [...indexes].sort((a, b) => a - b);
+  return sorted
+    .map((index, position) => {
+      const delta = index - (sorted[position - 1] ?? 0);
+      const quotient = Math.floor(delta / LETTERS.length);
+      return `${quotient || ''}${LETTERS.charAt(delta % LETTERS.length)}`;
+    })
+    .join('');
 }
 
-function pickByGaps(gaps: string, ids: string[]): string[] {
-  let row = 0;
-  return gaps
-    ? gaps.split(' ').map(gap => ids[(row += parseInt(gap, RADIX))] ?? '')
-    : [];
+function decodeIndexes(encoded: string): number[] {
+  let index = 0;
+  return (encoded.match(/\d*[a-z]/g) ?? []).map(token => {
+    const quotient = Number(token.slice(0, -1));
+    index += quotient * LETTERS.length + LETTERS.indexOf(token.slice(-1));
+    return index;
+  });
 }
 
 function toColumns<Row>(
@@ -117,18 +128,20 @@ function toRows<Row extends {id: string}>(columns: Columns<Row>): Row[] {
 }
 
 export function packCatalog(rows: CatalogRows): PackedColumns {
-  const rowOfModel = new Map(rows.models.map(({id}, row) => [id, row]));
+  const indexByModelId = new Map(rows.models.map(({id}, index) => [id, index]));
   const models = toColumns(rows.models, PackedCatalog.entries.models.entries);
-  const parts = toColumns(
-    rows.parts.map(({modelIds, ...part}) => ({
-      ...part,
-      fits: toGaps(modelIds.flatMap(id => rowOfModel.get(id) ?? [])),
-    })),
-    PackedCatalog.entries.parts.entries,
+  const parts = toColumns<Omit<Part, 'modelIds'>>(
+    rows.parts,
+    v.omit(PackedCatalog.entries.parts, ['fits']).entries,
   );
+  const fits = rows.parts
+    .map(part =>
+      encodeIndexes(part.modelIds.flatMap(id => indexByModelId.get(id) ?? [])),
+    )
+    .join(' ');
   return {
     models: {...models, ...recode(models, dropSharedStarts)},
-    parts: {...parts, ...recode(parts, dropSharedStarts)},
+    parts: {...parts, ...recode(parts, dropSharedStarts), fits},
   };
 }
 
@@ -142,7 +155,11 @@ export function unpackCatalog({
     parts: toRows<Part>({
       ...parts,
       ...recode(parts, restoreSharedStarts),
-      modelIds: fits.map(gaps => pickByGaps(gaps, modelLabels.id)),
+      modelIds: fits
+        .split(' ')
+        .map(encoded =>
+          decodeIndexes(encoded).map(index => modelLabels.id[index] ?? ''),
+        ),
     }),
   };
 }

@@ -1,8 +1,6 @@
 import {ModelInput, type RatingFilter} from '@pumpsetu/domain';
 import * as v from 'valibot';
 
-export const RATING_FIELDS = ['hp', 'phase', 'stage'] as const;
-
 const {hp, phase, stage} = ModelInput.entries;
 const RatingParams = v.object({
   hp: v.fallback(v.optional(hp), undefined),

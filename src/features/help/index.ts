@@ -1,2 +1,1 @@
 export {helpScreens} from './help.screens';
-export {useHelpPrefetch} from './hooks/useHelpPrefetch';

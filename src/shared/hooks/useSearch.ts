@@ -1,23 +1,28 @@
 import {debounce} from 'lodash-es';
-import {useEffect, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {SEARCH_DELAY_MS} from '../../config';
 
 export interface Search {
   typed: string;
   setTyped(typed: string): void;
-  /** What to search for, once typing has paused. */
+  /** The trimmed value of `typed`, debounced by `SEARCH_DELAY_MS`. */
   q: string;
 }
 
 export function useSearch(initial = ''): Search {
-  const [typed, setTyped] = useState(initial);
+  const [inputText, setInputText] = useState(initial);
   const [q, setQ] = useState(initial);
-  const settle = useMemo(() => debounce(setQ, SEARCH_DELAY_MS), []);
+  const debouncedSetQ = useMemo(() => debounce(setQ, SEARCH_DELAY_MS), []);
+  useEffect(() => debouncedSetQ.cancel, [debouncedSetQ]);
 
-  useEffect(() => {
-    settle(typed.trim());
-    return () => settle.cancel();
-  }, [settle, typed]);
+  // The debounce starts in the handler, so that render time does not extend it.
+  const setTyped = useCallback(
+    (text: string) => {
+      setInputText(text);
+      debouncedSetQ(text.trim());
+    },
+    [debouncedSetQ],
+  );
 
-  return {typed, setTyped, q};
+  return {typed: inputText, setTyped, q};
 }

@@ -1,48 +1,42 @@
 import {PHASES, type RatingFilter} from '@pumpsetu/domain';
 import {compact, union} from 'lodash-es';
-import {useMemo, type ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useWording} from '../../../i18n';
-import {ChipMenu} from '../../../shared';
-import {RATING_FIELDS} from '../catalog.utils';
+import {ChipMenu, useGo, type Option} from '../../../shared';
 import {useCatalog} from '../hooks/useCatalog';
 
-interface RatingChipsProps {
-  filter: RatingFilter;
-  onChange(name: keyof RatingFilter, value: number | undefined): void;
-}
+const RATING_FIELDS = ['hp', 'phase', 'stage'] as const;
 
-export function RatingChips({
-  filter,
-  onChange,
-}: RatingChipsProps): ReactElement {
+/** Writes the filter to the route params. Memoized, since listing the options scans every model. */
+export const RatingChips = memo((filter: RatingFilter): ReactElement => {
   const {t} = useWording();
+  const go = useGo();
   const {catalog} = useCatalog();
-  const {hp, phase, stage} = filter;
-  const valuesByField = useMemo(
-    () => ({
-      hp: catalog?.choices('hp', {phase, stage}) ?? [],
-      phase: catalog?.choices('phase', {hp, stage}) ?? PHASES,
-      stage: catalog?.choices('stage', {hp, phase}) ?? [],
-    }),
-    [catalog, hp, phase, stage],
-  );
+
+  function listOptions(name: keyof RatingFilter): Option<number | undefined>[] {
+    const availableValues =
+      catalog?.choices(name, filter) ?? (name === 'phase' ? PHASES : []);
+    const values = union<number>(availableValues, compact([filter[name]]));
+    return [
+      {value: undefined, label: t('common.all')},
+      ...values.map(value => ({
+        value,
+        label: t(`catalog.rating.${name}`, {value}),
+      })),
+    ];
+  }
 
   return (
     <>
       {RATING_FIELDS.map(name => (
-        <ChipMenu<number | undefined>
+        <ChipMenu
           key={name}
           label={t(`common.${name}`)}
-          options={[
-            {value: undefined, label: t('common.all')},
-            ...union<number>(valuesByField[name], compact([filter[name]])).map(
-              value => ({value, label: t(`catalog.rating.${name}`, {value})}),
-            ),
-          ]}
+          options={listOptions(name)}
           value={filter[name]}
-          onChange={value => onChange(name, value)}
+          onChange={value => go.setParams({[name]: value?.toString()})}
         />
       ))}
     </>
   );
-}
+});

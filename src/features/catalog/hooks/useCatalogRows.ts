@@ -10,11 +10,13 @@ import {
   type PartsQuery,
 } from '@pumpsetu/domain';
 import {hashKey} from '@tanstack/react-query';
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
+import {SEARCH_DELAY_MS} from '../../../config';
 import {usePages} from '../../../services/api';
 import {catalogApi} from '../../../services/api/endpoints/catalog.api';
 import {useProfile} from '../../../services/session';
 import type {LoadingRows} from '../../../shared';
+import {useDeviceCatalog} from '../deviceCatalog';
 import {useCatalog} from './useCatalog';
 
 export type ModelFilter = Omit<ModelsQuery, keyof PageRequest>;
@@ -84,4 +86,20 @@ export function useParts(filter: PartFilter): LoadingRows<Part> {
     {enabled: !cachedRows},
   );
   return cachedRows ?? remoteRows;
+}
+
+/** Runs the search for `searchText` during the debounce, to fill the lazily built index. */
+export function useSearchWarmup(
+  tab: 'models' | 'parts',
+  searchText: string,
+): void {
+  const {catalog} = useDeviceCatalog();
+  useEffect(() => {
+    const findPage = tab === 'parts' ? findParts : findModels;
+    const timer = setTimeout(
+      () => catalog && findPage(catalog, {q: searchText, page: 1, size: 1}),
+      SEARCH_DELAY_MS / 3,
+    );
+    return () => clearTimeout(timer);
+  }, [catalog, tab, searchText]);
 }

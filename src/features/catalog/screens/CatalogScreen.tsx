@@ -17,6 +17,7 @@ import {ModelChip} from '../components/ModelChip';
 import {ModelList} from '../components/ModelList';
 import {PartList} from '../components/PartList';
 import {RatingChips} from '../components/RatingChips';
+import {useSearchWarmup} from '../hooks/useCatalogRows';
 
 const TABS = ['models', 'parts'] as const;
 
@@ -32,6 +33,7 @@ export function CatalogScreen(params: ScreenParams['Catalog']): ReactElement {
     search.q !== '' && search.q.length < MIN_SEARCH_LENGTH;
   const filter = {...ratingFilter, modelId, q: isQueryTooShort ? '' : search.q};
   const List = tab === 'parts' ? PartList : ModelList;
+  useSearchWarmup(tab, search.typed);
 
   const empty: BlankStateProps = {
     icon: 'book-outline',
@@ -57,12 +59,7 @@ export function CatalogScreen(params: ScreenParams['Catalog']): ReactElement {
             onRemove={() => go.setParams({modelId: undefined})}
           />
         ) : (
-          <RatingChips
-            filter={ratingFilter}
-            onChange={(name, value) =>
-              go.setParams({[name]: value?.toString()})
-            }
-          />
+          <RatingChips {...ratingFilter} />
         )}
       </ChipStrip>
     </>
@@ -82,6 +79,7 @@ export function CatalogScreen(params: ScreenParams['Catalog']): ReactElement {
       }>
       <List
         filter={filter}
+        searchText={search.typed}
         controls={controls}
         filtered={Object.values(filter).some(Boolean)}
         empty={empty}

@@ -1,5 +1,8 @@
+import {NEWS_FEED_SIZE} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
+import {useRecord} from '../../../services/api';
+import {newsApi} from '../../../services/api/endpoints/news.api';
 import {
   Column,
   SectionTitle,
@@ -7,14 +10,13 @@ import {
   useGo,
   WhenLoaded,
 } from '../../../shared';
-import {useNewsFeed} from '../hooks/useNews';
 import {NewsCard} from './NewsCard';
 
 /** Home's news section: the first `NEWS_FEED_SIZE` posts, pinned first. */
 export function NewsFeed(): ReactElement {
   const {t} = useWording();
   const go = useGo();
-  const feed = useNewsFeed();
+  const feed = useRecord(newsApi.list, {query: {size: NEWS_FEED_SIZE}});
   const seeAll = {label: t('news.seeAll'), onPress: (): void => go.to('News')};
 
   return (

@@ -1,17 +1,18 @@
 import {can} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
+import {useRecord} from '../../../services/api';
+import {newsApi} from '../../../services/api/endpoints/news.api';
 import {useProfile} from '../../../services/session';
 import {Button, Screen, useGo, WhenLoaded} from '../../../shared';
 import {NewsAdminActions} from '../components/NewsAdminActions';
 import {NewsArticle} from '../components/NewsArticle';
-import {useNewsPost} from '../hooks/useNews';
 
 export function NewsPostScreen({id}: ScreenParams['NewsPost']): ReactElement {
   const {t, language} = useWording();
   const go = useGo();
   const canEdit = can(useProfile().role, 'administer');
-  const source = useNewsPost(id);
+  const source = useRecord(newsApi.get, {params: {id}});
 
   return (
     <Screen

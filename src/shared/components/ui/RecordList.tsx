@@ -1,5 +1,11 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useWording} from '../../../i18n';
 import {Spacing} from '../../../theme';
@@ -12,6 +18,9 @@ import {NotLoaded, Placeholder, StaleNotice} from './WhenLoaded';
 
 // New rows belong at the top, in view; the default would keep the old first row there.
 const NO_ANCHOR = {disabled: true};
+
+// Pooled rows are off screen, yet they re-render whenever the data changes.
+const MAX_POOLED_ROWS = 2;
 
 interface RecordListProps<Item> {
   rows: LoadingRows<Item>;
@@ -29,6 +38,11 @@ interface RecordListProps<Item> {
   empty: BlankStateProps | null;
   /** A search or filter is on, so an empty list means "no match". */
   filtered?: boolean;
+  /**
+   * From `useDrawDistance`, for a list of thousands of local rows. More rows stay
+   * mounted, so `card`, `columns` and `onOpen` should have stable identities.
+   */
+  drawDistance?: number;
 }
 
 /** The app's one list: endless, refreshable, with every state that a list can be in. */
@@ -42,6 +56,7 @@ export function RecordList<Item>({
   header,
   empty,
   filtered,
+  drawDistance,
 }: RecordListProps<Item>): ReactElement {
   const {t} = useWording();
   const table = useIsWide() ? columns : undefined;
@@ -59,14 +74,17 @@ export function RecordList<Item>({
     listRef.current?.scrollToTop();
   }, [rows.filterKey]);
 
-  function renderItem({item}: {item: Item}): ReactElement {
-    const open = onOpen && ((): void => onOpen(item));
-    return table ? (
-      <TableRow columns={table} item={item} onPress={open} />
-    ) : (
-      <View style={styles.card}>{card(item, open)}</View>
-    );
-  }
+  const renderItem = useCallback(
+    ({item}: {item: Item}): ReactElement => {
+      const open = onOpen && ((): void => onOpen(item));
+      return table ? (
+        <TableRow columns={table} item={item} onPress={open} />
+      ) : (
+        <View style={styles.card}>{card(item, open)}</View>
+      );
+    },
+    [table, card, onOpen],
+  );
 
   return (
     <View style={styles.list}>
@@ -77,14 +95,15 @@ export function RecordList<Item>({
         data={rows.data}
         renderItem={renderItem}
         keyExtractor={keyOf}
-        maxItemsInRecyclePool={20}
+        drawDistance={drawDistance}
+        maxItemsInRecyclePool={MAX_POOLED_ROWS}
         maintainVisibleContentPosition={NO_ANCHOR}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={controls ? styles.underControls : styles.content}
         refreshing={refresh.busy}
         onRefresh={refresh.run}
         onEndReached={rows.loadMore}
-        onEndReachedThreshold={2}
+        onEndReachedThreshold={drawDistance ? 5 : 2}
         ListHeaderComponent={
           <View style={styles.header}>
             <StaleNotice source={rows} />
