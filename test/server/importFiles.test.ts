@@ -245,9 +245,10 @@ test('total rows and repeated headers are reported, not refused', async () => {
   const {ignoredRowCount, errors} = await previewImport('parts', [
     toCsv(),
     'code,name,price',
+    'Total,2 parts,1340.5',
     'Grand Total,,1340.5',
   ]);
-  assert.deepEqual([ignoredRowCount, errors], [2, []]);
+  assert.deepEqual([ignoredRowCount, errors], [3, []]);
 });
 
 test('the sheet that has the columns is read', async () => {

@@ -41,7 +41,7 @@ export function isRoundedNumber(cell: Cell): boolean {
 /** Retains the zeros or prefix that a number format adds, but not its grouping or decimals. */
 export function toCodeText(cell: Cell): string {
   if (typeof cell === 'string') {
-    return collapseWhitespace(cell.replace(TEXT_MARKER, '$1$2'));
+    return cell.replace(TEXT_MARKER, '$1$2');
   }
   return Number.isInteger(cell.value) && FORMATTED_INTEGER.test(cell.text)
     ? String(cell.value)
@@ -64,8 +64,8 @@ export const textCell = v.pipe(
   v.transform(cell => collapseWhitespace(getCellText(cell))),
 );
 
-/** An identifier, which Excel may have converted to a number or a date. */
-export const codeCell = v.pipe(
+// Excel may have converted an identifier to a number or a date.
+const identifiersCell = v.pipe(
   filledCell,
   v.check(cell => !isRoundedNumber(cell), packProblem('import_rounded_number')),
   v.check(
@@ -75,11 +75,32 @@ export const codeCell = v.pipe(
   v.transform(toCodeText),
 );
 
+export const codeCell = v.pipe(
+  identifiersCell,
+  v.excludes('\n', packProblem('import_several_lines')),
+  v.transform(collapseWhitespace),
+);
+
+/** Excel's Number format saves 9000000012 to CSV as 9000000012.00. */
+export const digitCodeCell = v.pipe(
+  codeCell,
+  v.transform(text => text.replace(/^(\d+)\.00?$/, '$1')),
+);
+
+export const codeListCell = v.pipe(
+  identifiersCell,
+  v.transform(text =>
+    text
+      .split(/[;,|\n]/)
+      .map(collapseWhitespace)
+      .filter(code => code !== ''),
+  ),
+);
+
 export const dayCell = v.pipe(
   filledCell,
-  v.transform(cell =>
-    parseDayText(typeof cell === 'string' ? cell : String(cell.value)),
-  ),
+  v.transform(cell => (typeof cell === 'string' ? cell : String(cell.value))),
+  v.transform(parseDayText),
   v.string(packProblem('import_invalid_date')),
 );
 
@@ -90,6 +111,11 @@ export function createNumberCell(
 ): v.GenericSchema<Cell, number> {
   return v.pipe(
     filledCell,
+    // `schema` removes whitespace, which would join "5 10" into 510.
+    v.check(
+      cell => !/\d\s+\d/.test(toNumberText(cell)),
+      packProblem('invalid_number'),
+    ),
     v.transform((cell): string | number => removeUnit(toNumberText(cell))),
     schema,
   );

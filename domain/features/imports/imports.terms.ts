@@ -7,6 +7,8 @@ export const IMPORT_LIMITS = {
   rows: 200_000,
   columns: 200,
   cells: 4_000_000,
+  /** Excel's own limit. */
+  cellLength: 32_767,
   sheets: 100,
   /** Each new login costs one Argon2 hash, and the request waits for all of them. */
   newLogins: 10_000,

@@ -13,6 +13,9 @@ const ZONED_TIMESTAMP = /^\d{4}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d(:?\d\d)?)$/;
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,?\s+/;
 const TIME_SUFFIX = /(t|,?\s+)\d{1,2}:\d\d(:\d\d(\.\d+)?)?\s*([ap]m)?$/;
 
+// Caches `isDay`, which costs as much as the rest of a row. A file repeats few dates.
+const validDays = new Set<Day>();
+
 /** Splits a date into its three parts, without any weekday or time. */
 function splitDate(text: string): string[] {
   if (text.length > MAX_DATE_LENGTH) {
@@ -41,7 +44,11 @@ function buildDay(year: string, month: string, dayOfMonth: string): Day | null {
     String(parseMonth(month)).padStart(2, '0'),
     dayOfMonth.padStart(2, '0'),
   ].join('-');
-  return isDay(day) ? day : null;
+  if (!validDays.has(day) && !isDay(day)) {
+    return null;
+  }
+  validDays.add(day);
+  return day;
 }
 
 /** Parses a date, day first unless it starts with a 4-digit year or a month name; null if invalid. */

@@ -26,6 +26,7 @@ export interface ImportTable {
   delimiter?: string;
 }
 
+const TOTAL_KEY = /^((grand|sub)[ -]?)?total:?$/i;
 const TOTAL_LABEL = /^((grand|sub)[ -]?)?totals?($|[\s:])/i;
 
 export function createRowLimitError(): AppError {
@@ -48,15 +49,14 @@ function assertDayFirstDates(
   {header, rows}: ImportTable,
   columnIndex: number,
 ): void {
-  const row = rows.find(({cells}) => {
-    const cell = cells[columnIndex];
-    return typeof cell === 'string' && isMonthFirstDate(cell);
-  });
-  if (row) {
+  const cells = rows.map(row => row.cells[columnIndex]);
+  const texts = new Set(cells.filter(cell => typeof cell === 'string'));
+  const value = [...texts].find(isMonthFirstDate);
+  if (value) {
     throw new AppError('import_month_first_dates', {
-      row: row.rowNumber,
+      row: rows[cells.indexOf(value)]?.rowNumber,
       column: header.titles[columnIndex],
-      value: row.cells[columnIndex],
+      value,
     });
   }
 }
@@ -106,7 +106,10 @@ export function parseTable(table: ImportTable): ParsedRow[] {
     if (numberError) {
       addRowError(row, numberError);
     }
-    if (row.values || !isNonDataRow(header, sheetRow)) {
+    const isIgnored = row.values
+      ? TOTAL_KEY.test(row.key ?? '')
+      : isNonDataRow(header, sheetRow);
+    if (!isIgnored) {
       rows.push(row);
     }
   }

@@ -12,6 +12,11 @@ export const rowErrors = {
     hi: 'Excel ने इसे तारीख बना दिया है। कॉलम को टेक्स्ट फ़ॉर्मैट करके इसे फिर लिखें।',
     gu: 'Excel એ આને તારીખ બનાવી દીધી છે. કૉલમને ટેક્સ્ટ ફૉર્મેટ કરીને તે ફરી લખો.',
   },
+  import_several_lines: {
+    en: 'This cell has more than one line. Give each value its own row.',
+    hi: 'इस सेल में एक से ज़्यादा लाइनें हैं। हर मान अलग पंक्ति में लिखें।',
+    gu: 'આ સેલમાં એકથી વધુ લીટી છે. દરેક મૂલ્ય અલગ હરોળમાં લખો.',
+  },
   import_formula_error: {
     en: 'The formula in this cell has no result. Enter the value itself.',
     hi: 'इस सेल के फ़ॉर्मूले का नतीजा नहीं है। सीधे मान लिखें।',
@@ -23,9 +28,9 @@ export const rowErrors = {
     gu: 'ફાઇલ સેવ કરતી વખતે અક્ષરો બગડી ગયા. મૂળ ફાઇલને XLSX કે CSV UTF-8 તરીકે સેવ કરો.',
   },
   import_invalid_date: {
-    en: 'Write a real date, day first, as 23/04/2026.',
-    hi: 'सही तारीख लिखें, दिन पहले, जैसे 23/04/2026।',
-    gu: 'સાચી તારીખ લખો, દિવસ પહેલાં, જેમ કે 23/04/2026.',
+    en: 'Write a real date, day first, as 23/04/2026, or format the cell as a date.',
+    hi: 'सही तारीख लिखें, दिन पहले, जैसे 23/04/2026, या सेल को तारीख फ़ॉर्मैट करें।',
+    gu: 'સાચી તારીખ લખો, દિવસ પહેલાં, જેમ કે 23/04/2026, અથવા સેલને તારીખ ફૉર્મેટ કરો.',
   },
   import_invalid_choice: {
     en: 'Write one of: {{choices}}.',

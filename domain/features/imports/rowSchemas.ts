@@ -8,9 +8,11 @@ import {TaxCode} from '../settings';
 import {UserInput} from '../users';
 import {
   codeCell,
+  codeListCell,
   createChoiceCell,
   createNumberCell,
   dayCell,
+  digitCodeCell,
   textCell,
 } from './cellSchemas';
 import type {ImportKind} from './imports.terms';
@@ -20,10 +22,6 @@ const CatalogCode = v.pipe(
   v.transform(toLatinDigits),
   v.toUpperCase(),
 );
-
-function splitCodes(text: string): string[] {
-  return text.split(/[;,|]/).filter(code => code.trim() !== '');
-}
 
 function convertToMonths(text: string): string {
   return text
@@ -73,8 +71,7 @@ const PartRow = v.object({
   price: createNumberCell(PartInput.entries.price),
   model_codes: field.blankable(
     v.pipe(
-      codeCell,
-      v.transform(splitCodes),
+      codeListCell,
       v.array(CatalogCode),
       v.transform(codes => [...new Set(codes)].sort()),
     ),
@@ -85,11 +82,11 @@ const PartRow = v.object({
       [false, 'no', 'n', 'false', '0', 'inactive', 'नहीं', 'ના'],
     ]),
   ),
-  hsn: field.blankable(v.pipe(codeCell, TaxCode)),
+  hsn: field.blankable(v.pipe(digitCodeCell, TaxCode)),
 });
 
 const SerialRow = v.object({
-  serial: v.pipe(codeCell, field.serial),
+  serial: v.pipe(digitCodeCell, field.serial),
   model_code: catalogCodeCell,
   mfg_date: dayCell,
   dealer_login_id: field.blankable(loginIdCell),
@@ -104,7 +101,7 @@ const SerialRow = v.object({
 const UserRow = v.object({
   login_id: loginIdCell,
   name: v.pipe(textCell, field.name),
-  mobile: v.pipe(codeCell, field.mobile),
+  mobile: v.pipe(digitCodeCell, field.mobile),
   role: createChoiceCell([
     ['customer', 'customer', 'ग्राहक', 'ગ્રાહક'],
     ['dealer', 'dealer', 'डीलर', 'ડીલર'],

@@ -6,9 +6,10 @@ import type {TaskOutcome, Tasks} from './tasks';
 const pool = new Piscina({
   // tasks.ts is beside this file, and tasks.mjs is beside its bundle.
   filename: new URL(`tasks${extname(import.meta.url)}`, import.meta.url).href,
-  // Threads start on demand and release their memory when idle.
+  // The thread starts on demand and releases its memory when idle.
   minThreads: 0,
-  maxThreads: 2,
+  // Two threads at the heap limit would take the process past 1 GB.
+  maxThreads: 1,
   idleTimeout: 30_000,
   resourceLimits: {maxOldGenerationSizeMb: 400},
 });

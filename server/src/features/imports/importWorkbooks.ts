@@ -10,6 +10,7 @@ import {
   type ParsedRow,
   type Translated,
 } from '@pumpsetu/domain';
+import type {Database} from '../../db/database';
 import type {Context} from '../../http/context';
 import {runInWorker} from '../../workers/runInWorker';
 import {writeWorkbook, XLSX_TYPE} from '../spreadsheets/writeWorkbook';
@@ -17,6 +18,7 @@ import {createImporter} from './importers/createImporter';
 import type {RowReason} from './packRefusedRows';
 import {planBatches, toImportError} from './planImport';
 import type {ImportFile} from './readImportTable';
+import {runImportTransaction} from './runImportTransaction';
 
 const LOGIN_COLUMNS: [keyof IssuedLogin, Translated][] = [
   ['name', IMPORT_COLUMN_LABELS.name],
@@ -72,23 +74,26 @@ function toRowReason(
 }
 
 export async function buildRefusedRowsWorkbook(
+  database: Database,
   context: Context,
   file: ImportFile,
 ): Promise<FileReply> {
   const {language} = context.user;
   const parsedFile = await runInWorker('parseImportFile', file);
   const reasonBatches: string[] = [];
-  for await (const rows of planBatches(
-    createImporter(context, file.kind),
-    parsedFile,
-  )) {
-    const refusedRows = rows.filter(row => row.outcome === 'refused');
-    reasonBatches.push(
-      JSON.stringify(
-        refusedRows.map(row => toRowReason(parsedFile.header, row, language)),
-      ),
-    );
-  }
+  await runImportTransaction(database, context, async transactionContext => {
+    for await (const rows of planBatches(
+      createImporter(transactionContext, file.kind),
+      parsedFile,
+    )) {
+      const refusedRows = rows.filter(row => row.outcome === 'refused');
+      reasonBatches.push(
+        JSON.stringify(
+          refusedRows.map(row => toRowReason(parsedFile.header, row, language)),
+        ),
+      );
+    }
+  });
   return {
     name: `${file.kind}-refused-rows.xlsx`,
     type: XLSX_TYPE,

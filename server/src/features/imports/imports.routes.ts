@@ -15,6 +15,7 @@ function getProgressKey({user}: Context, kind: ImportKind): string {
 }
 
 export function registerImportRoutes(app: FastifyInstance): void {
+  const {database} = app.dependencies;
   // Per process: behind a load balancer, another server reports no progress.
   const runningImports = new Map<string, ImportProgress>();
 
@@ -23,7 +24,7 @@ export function registerImportRoutes(app: FastifyInstance): void {
     importEndpoints.importFile,
     (context, {params: {kind}, query, file, request}) => {
       const key = getProgressKey(context, kind);
-      return importFile(app.dependencies.database, context, {
+      return importFile(database, context, {
         ...query,
         kind,
         file,
@@ -45,7 +46,7 @@ export function registerImportRoutes(app: FastifyInstance): void {
     app,
     importEndpoints.downloadRefusedRows,
     (context, {params: {kind}, file: {bytes}}) =>
-      buildRefusedRowsWorkbook(context, {kind, bytes}),
+      buildRefusedRowsWorkbook(database, context, {kind, bytes}),
     {ownTransaction: true},
   );
   route(app, importEndpoints.downloadTemplate, ({user}, {params}) =>

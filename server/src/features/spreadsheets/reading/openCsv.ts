@@ -11,7 +11,9 @@ import {LAST_EXCEL_ROW} from '../sheetXml';
 import {createRowCollector, type SheetSource} from './sheetSource';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const SAMPLE_LENGTH = 100_000;
+
+// With the wrong delimiter a whole sample can be one cell.
+const SAMPLE_LENGTH = IMPORT_LIMITS.cellLength;
 
 function parseCsv(
   text: string,

@@ -1,6 +1,7 @@
 import {
   AppError,
   createRowLimitError,
+  getCellText,
   IMPORT_LIMITS,
   type SheetRow,
 } from '@pumpsetu/domain';
@@ -30,7 +31,11 @@ export function createRowCollector(): RowCollector {
     addRow({rowNumber, cells}) {
       const width = cells.findLastIndex(cell => cell !== '') + 1;
       cellCount += width;
-      if (width > IMPORT_LIMITS.columns || cellCount > IMPORT_LIMITS.cells) {
+      if (
+        width > IMPORT_LIMITS.columns ||
+        cellCount > IMPORT_LIMITS.cells ||
+        cells.some(cell => getCellText(cell).length > IMPORT_LIMITS.cellLength)
+      ) {
         throw new AppError('too_much_data');
       }
       if (width > 0) {
