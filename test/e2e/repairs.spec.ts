@@ -38,16 +38,16 @@ async function rejectFirstRecord(page: Page, remark: string) {
   await expect(text(page, 'Nothing is waiting here')).toBeVisible();
 }
 
-test('a customer raises a complaint for an own pump without typing', async ({
+test('a customer raises a complaint in three taps from Home', async ({
   page,
   world,
 }) => {
   const customer = await world.user('customer');
   const {serial} = await world.pump();
   await createTestWarranty(customer, serial, {location: 'Survey 7, Morbi'});
-  await signIn(page, customer, 'complaints/new');
+  await signIn(page, customer);
 
-  await button(page, new RegExp(serial)).click();
+  await button(page, /^Raise complaint/i).click();
   await page.getByRole('radio', {name: 'Leakage'}).click();
   await button(page, 'Send complaint').click();
 

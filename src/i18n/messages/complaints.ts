@@ -11,7 +11,6 @@ export const complaints = {
   pump: {en: 'Pump', hi: 'पंप', gu: 'પંપ'},
   fault: {en: 'Fault', hi: 'खराबी', gu: 'ખામી'},
   station: {en: 'Station', hi: 'स्टेशन', gu: 'સ્ટેશન'},
-  part: {en: 'Part', hi: 'पार्ट', gu: 'પાર્ટ'},
   search: {
     en: 'Serial, mobile, name or number',
     hi: 'सीरियल, मोबाइल, नाम या नंबर',
@@ -28,11 +27,6 @@ export const complaints = {
     gu: 'પંપમાં તકલીફ હોય તો ફરિયાદ નોંધાવો અને રિપેરિંગની સ્થિતિ અહીં જુઓ.',
   },
   overdue: {en: 'Overdue', hi: 'समय निकल गया', gu: 'મુદત વીતી ગઈ'},
-  madeIn: {
-    en: 'Made in {{month}}',
-    hi: '{{month}} में बना',
-    gu: '{{month}} માં બનેલો',
-  },
   minutes: {en: '{{total}} min', hi: '{{total}} मिनट', gu: '{{total}} મિનિટ'},
   hours_one: {en: '{{count}} hour', hi: '{{count}} घंटा', gu: '{{count}} કલાક'},
   hours_other: {
