@@ -16,6 +16,11 @@ async function handleNavigation(options) {
   return (hasFailed && (await matchPrecache('/app/index.html'))) || response;
 }
 
-registerRoute(new NavigationRoute(handleNavigation));
+registerRoute(new NavigationRoute(handleNavigation, {allowlist: [/^\/app\b/]}));
+registerRoute(
+  new NavigationRoute(async () => Response.redirect('/app/'), {
+    allowlist: [/^\/$/],
+  }),
+);
 precacheAndRoute(self.__WB_MANIFEST);
 clientsClaim();

@@ -4,7 +4,7 @@ import {useCatalogPrefetch} from '../features/catalog';
 import {useNotifier} from '../features/inbox';
 import {ConnectionBanner, OutboxProvider, usePrefetch} from '../features/sync';
 import {SignedInUser} from '../services/session';
-import {hideToast, ScreenNotice} from '../shared';
+import {dismissDialog, hideToast, ScreenNotice} from '../shared';
 import {RoleNavigator} from './navigation/RoleNavigator';
 
 const NOTICE = <ConnectionBanner />;
@@ -14,8 +14,9 @@ interface SignedInAppProps {
 }
 
 export function SignedInApp({profile}: SignedInAppProps): ReactElement {
-  // The next person on a shared phone must not read this one's last message.
+  // The next user of a shared phone must not see this user's toast or dialog.
   useEffect(() => hideToast, []);
+  useEffect(() => dismissDialog, []);
   useCatalogPrefetch();
   useNotifier();
   usePrefetch(profile);

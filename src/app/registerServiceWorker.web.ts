@@ -4,6 +4,8 @@ import {noop} from 'lodash-es';
 export function registerServiceWorker(): void {
   window.addEventListener('load', () => {
     // Service workers need a secure context; without one, only offline reload is lost.
-    navigator.serviceWorker?.register('/app/service-worker.js').catch(noop);
+    navigator.serviceWorker
+      ?.register('/app/service-worker.js', {scope: '/'})
+      .catch(noop);
   });
 }

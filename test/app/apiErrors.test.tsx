@@ -32,6 +32,19 @@ test('deactivation signs the user out on the next request', async () => {
   expect(screen.getByLabelText('Login ID')).toBeOnTheScreen();
 });
 
+test('a forced sign-out closes an open dialog', async () => {
+  const {user, setOnline} = await renderSignedIn('dealer');
+  await setOnline(false);
+  await pressButton('Profile', 'tab');
+  await pressButton('Sign out');
+  await screen.findByRole('button', {name: 'Cancel'});
+  user.active = false;
+  await setOnline(true);
+
+  expect(await screen.findByLabelText('Login ID')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Cancel'})).toBeNull();
+});
+
 test('a 403 shows "Not allowed"', async () => {
   const {network} = await renderSignedIn('dealer');
   network.injectFaults('GET /complaints', FAULTS[403]);

@@ -72,9 +72,10 @@ export function createNetwork(server: AxiosAdapter) {
   const faultsByRoute = new Map<string, Fault[]>();
   const listeners = new Set<(online: boolean) => void>();
   let isOnline = true;
+  let isReachable = true;
 
   const transport: AxiosAdapter = config => {
-    if (!isOnline) {
+    if (!isOnline || !isReachable) {
       return throwNetworkError(config);
     }
     requests.push(config);
@@ -113,6 +114,10 @@ export function createNetwork(server: AxiosAdapter) {
     deferResponse,
     listRequests: (route?: string) =>
       requests.filter(config => !route || getRoute(config) === route),
+    /** While false, requests fail although the device reports a connection. */
+    setReachable(reachable: boolean) {
+      isReachable = reachable;
+    },
     setOnline(online: boolean) {
       isOnline = online;
       listeners.forEach(listener => listener(online));

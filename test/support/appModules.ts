@@ -4,10 +4,12 @@ import {createRequire} from 'node:module';
 
 const require = createRequire(import.meta.url);
 
-export const {subscribeToSyncTriggers, trackConnectivity} =
+export const {subscribeToSyncTriggers} =
   require('../../src/services/api/connection') as typeof import('../../src/services/api/connection');
 export const {salesApi} =
   require('../../src/services/api/endpoints/sales.api.ts') as typeof import('../../src/services/api/endpoints/sales.api');
+export const {trackReachability} =
+  require('../../src/services/api/reachability') as typeof import('../../src/services/api/reachability');
 export const {fetchAndCache, getCachedResponse} =
   require('../../src/services/api/responseCache') as typeof import('../../src/services/api/responseCache');
 export const {createOutbox, createQueuedForm} =

@@ -10,7 +10,7 @@ import {
   signIn,
   startSessionSync,
   subscribeToSyncTriggers,
-  trackConnectivity,
+  trackReachability,
   useSession,
 } from './appModules';
 import type {TestUser} from './world';
@@ -65,10 +65,7 @@ export async function startHeadlessApp(
     stopApp();
     device.temporaryFiles.clear();
     adoptServices(device.services);
-    cleanups.push(
-      trackConnectivity(device.services.connectivity),
-      startSessionSync(),
-    );
+    cleanups.push(trackReachability(device.services), startSessionSync());
     await waitForSessionRestore();
     await openOutbox();
   }

@@ -27,6 +27,12 @@ export async function serveWebApp(
           lasting ? 'public, max-age=31536000, immutable' : 'no-cache',
         );
       });
+      // Lets the worker control `/` and `/app` too, which lie above its directory.
+      web.addHook('onSend', async (request, reply) => {
+        if (request.url === '/app/service-worker.js') {
+          reply.header('service-worker-allowed', '/');
+        }
+      });
       // Every screen has its own address, and all of them start from one page.
       web.setNotFoundHandler((request, reply) => {
         if (

@@ -1,7 +1,7 @@
 import {focusManager} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
-import {trackConnectivity} from '../../services/api/connection';
+import {trackReachability} from '../../services/api/reachability';
 import {adoptServices, type Services} from '../../services/services';
 import {startSessionSync} from '../../services/session';
 
@@ -9,7 +9,7 @@ import {startSessionSync} from '../../services/session';
 export function useStartUp(services: Services): void {
   useEffect(() => {
     adoptServices(services);
-    const stopTracking = trackConnectivity(services.connectivity);
+    const stopTracking = trackReachability(services);
     const foreground = AppState.addEventListener('change', state =>
       focusManager.setFocused(state === 'active'),
     );

@@ -1,10 +1,4 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
-import type {Connectivity} from '../device/device.types';
-
-/** Makes `connectivity` the source of `isOnline`. Returns the unsubscribe function. */
-export function trackConnectivity(connectivity: Connectivity): () => void {
-  return connectivity.watch(online => onlineManager.setOnline(online));
-}
 
 export function isOnline(): boolean {
   return onlineManager.isOnline();

@@ -11,6 +11,7 @@ import axios, {
   isAxiosError,
   type AxiosInstance,
   type AxiosResponse,
+  type InternalAxiosRequestConfig,
 } from 'axios';
 import {pickBy} from 'lodash-es';
 import * as v from 'valibot';
@@ -45,9 +46,32 @@ const Refusal = v.object({
   fields: v.optional(v.record(v.string(), v.looseObject({code: v.string()}))),
 });
 
+const resultListeners = new Set<(hasResponse: boolean) => void>();
+
+/** Tells `listener` whether each request got an HTTP response. Returns the unsubscribe function. */
+export function subscribeToRequestResults(
+  listener: (hasResponse: boolean) => void,
+): () => void {
+  resultListeners.add(listener);
+  return () => resultListeners.delete(listener);
+}
+
+async function sendRequest(
+  config: InternalAxiosRequestConfig,
+): Promise<AxiosResponse> {
+  try {
+    const response = await services().transport(config);
+    resultListeners.forEach(listener => listener(true));
+    return response;
+  } catch (error) {
+    resultListeners.forEach(listener => listener(false));
+    throw error;
+  }
+}
+
 export function createHttp(): AxiosInstance {
   return axios.create({
-    adapter: config => services().transport(config),
+    adapter: sendRequest,
     validateStatus: null,
     transitional: {clarifyTimeoutError: true},
   });

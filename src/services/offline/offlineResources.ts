@@ -4,7 +4,7 @@ import {
   dayInIndia,
   getNextActor,
   NEWS_FEED_SIZE,
-  type Instant,
+  toMonth,
   type Role,
   type Whereabouts,
 } from '@pumpsetu/domain';
@@ -35,10 +35,6 @@ const PUMP_STATUSES: Partial<Record<Role, Whereabouts[]>> = {
   dealer: ['with_dealer', 'dispatched', 'sold', 'registered'],
   mechanic: ['with_dealer', 'dispatched'],
 };
-
-function toMonth(instant: Instant | Date): string {
-  return dayInIndia(instant).slice(0, 7);
-}
 
 export const OFFLINE_LISTS = [
   defineList({
@@ -109,7 +105,7 @@ export const OFFLINE_LISTS = [
     getFilterValues: ({userId, scheme, createdAt}) => ({
       userId,
       scheme,
-      month: toMonth(createdAt),
+      month: toMonth(dayInIndia(createdAt)),
     }),
   }),
   defineList({
@@ -212,8 +208,8 @@ export const OFFLINE_RECORDS = [
   defineRecord({
     api: statementsApi.get,
     getRequest: ({id}) => ({
-      params: {month: toMonth(new Date())},
-      query: {ssId: id},
+      params: {month: toMonth(dayInIndia(new Date()))},
+      query: {ssId: id, page: 1},
     }),
     invalidatedBy: [],
   }),

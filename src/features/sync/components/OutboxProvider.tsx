@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import {subscribeToSyncTriggers} from '../../../services/api/connection';
+import {queryClient} from '../../../services/api/queryClient';
 import {createOutbox, type Outbox} from '../../../services/outbox';
 import {services} from '../../../services/services';
 import {useProfile, useSession} from '../../../services/session';
@@ -31,10 +32,11 @@ export function OutboxProvider({
     }
     const outbox = createOutbox(userId, signal, result => showResult(result));
     outbox.loadItems().then(() => setLoadedOutbox(outbox));
-    const unsubscribeTabs = services().tabs?.subscribe(
-      'outbox',
-      outbox.loadItems,
-    );
+    const unsubscribeTabs = services().tabs?.subscribe('outbox', () => {
+      outbox.loadItems();
+      // The other tab may have sent an item that belongs in a list shown here.
+      queryClient.invalidateQueries();
+    });
     const unsubscribeTriggers = subscribeToSyncTriggers(outbox.flushQueue);
     return () => {
       unsubscribeTabs?.();

@@ -27,6 +27,11 @@ function answer(agreed: boolean): void {
   useQuestion.setState({open: undefined});
 }
 
+/** Closes the open dialog, if any, resolving it to false. */
+export function dismissDialog(): void {
+  answer(false);
+}
+
 /** Asks before something that cannot be undone. */
 export function askFirst(question: Question): Promise<boolean> {
   answer(false);
