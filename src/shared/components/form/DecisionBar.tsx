@@ -98,7 +98,6 @@ export function DecisionBar({
       <Column gap="md" style={isBesideList && styles.singleRow}>
         {remarkLabel !== null && (
           <Column grow={isBesideList}>
-            {' '}
             <Labelled
               label={label}
               error={

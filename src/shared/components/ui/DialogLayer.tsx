@@ -8,6 +8,7 @@ interface DialogLayerProps {
 }
 
 function InlineLayer({
+  label,
   onRequestClose,
   children,
 }: DialogLayerProps): ReactElement {
@@ -16,6 +17,7 @@ function InlineLayer({
   }, []);
   return (
     <View
+      aria-label={label}
       accessibilityViewIsModal
       onAccessibilityEscape={onRequestClose}
       style={[StyleSheet.absoluteFill, styles.aboveSheet]}>
