@@ -3,6 +3,7 @@ import {and, desc, eq, isNull, sql} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import type {Db} from '../../db/database';
 import {prepared} from '../../db/prepared';
+import {selectJoinedJson, selectJson} from '../../db/selectJson';
 import {amcContracts} from '../amc/amc.tables';
 import {models} from '../catalog/catalog.tables';
 import {sales} from '../sales/sales.tables';
@@ -46,7 +47,7 @@ export function selectPumps(db: Db) {
       customerId: serials.customerId,
       replacedBy: serials.replacedBy,
       replacementFor: serials.replacementFor,
-      model: {
+      model: selectJson({
         id: models.id,
         code: models.code,
         name: models.name,
@@ -55,30 +56,34 @@ export function selectPumps(db: Db) {
         phase: models.phase,
         category: models.category,
         warrantyMonths: models.warrantyMonths,
-      },
-      sale: {
+      }),
+      sale: selectJoinedJson({
         id: sales.id,
         sellerId: sales.sellerId,
         customerName: sales.customerName,
         customerMobile: sales.customerMobile,
         saleDate: sales.saleDate,
         invoiceNo: sales.invoiceNo,
-      },
-      warranty: {
+      }),
+      warranty: selectJoinedJson({
         id: warranties.id,
         registeredBy: warranties.registeredBy,
         startDate: warranties.startDate,
         endDate: warranties.endDate,
         location: warranties.location,
         billPhotoUrl: warranties.billPhotoUrl,
-      },
-      owner: {name: owners.name, mobile: owners.mobile},
-      amc: {
+      }),
+      owner: selectJoinedJson({
+        id: owners.id,
+        name: owners.name,
+        mobile: owners.mobile,
+      }),
+      amc: selectJoinedJson({
         id: contract.id,
         planName: contract.planName,
         startDate: contract.startDate,
         endDate: contract.endDate,
-      },
+      }),
     })
     .from(serials)
     .innerJoin(models, eq(models.id, serials.modelId))
