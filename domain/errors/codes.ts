@@ -19,7 +19,6 @@ import {sparesErrors} from '../features/spares/spares.errors';
 import {statementsErrors} from '../features/statements/statements.errors';
 import {syncErrors} from '../features/sync/sync.errors';
 import {usersErrors} from '../features/users/users.errors';
-import {warrantyErrors} from '../features/warranty/warranty.errors';
 import {fieldErrors} from './field.errors';
 import {requestErrors} from './request.errors';
 
@@ -47,7 +46,6 @@ export const ERRORS = {
   ...statementsErrors,
   ...syncErrors,
   ...usersErrors,
-  ...warrantyErrors,
 };
 
 export type ErrorCode = keyof typeof ERRORS;

@@ -3,6 +3,7 @@ import {
   createDealerWithPump,
   createRegisteredPump,
   createTestAmc,
+  createTestSale,
   createTestWarranty,
 } from '../support/pumpRecords';
 import {
@@ -123,4 +124,19 @@ test('each cover correction appears in the history with its reason', async ({
   await expect(getLastHistoryEntry(page)).toContainText(
     /Warranty voided.*False bill/,
   );
+});
+
+test('a flagged sale leaves To check once it is marked checked', async ({
+  page,
+  world,
+}) => {
+  const {serial} = await world.pump();
+  await createTestSale(await world.user('dealer'), serial);
+  await signIn(page, await world.user('ho'), 'approvals?queue=flags');
+  const flagCard = button(page, /not in this partner’s stock/);
+  await expect(flagCard).toContainText(serial);
+
+  await button(page, 'Mark checked').click();
+
+  await expect(flagCard).toBeHidden();
 });

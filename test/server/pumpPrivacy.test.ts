@@ -227,3 +227,13 @@ test('a corrected buyer does not read the mobile that was replaced', async () =>
 
   assert.deepEqual((await listHistory(buyer, serial)).at(-1).changes, []);
 });
+
+test('the selling dealer still reads the bill photo after a replacement', async () => {
+  const {serial, dealer, warranty} = await createRepairedPump();
+  const {serial: newSerial} = await server.pump();
+  await ok(
+    ho.post(`/serials/${serial}/replace`, {newSerial, reason: 'Beyond repair'}),
+  );
+
+  assert.equal((await dealer.get(warranty.billPhotoUrl)).status, 200);
+});

@@ -6,7 +6,7 @@ import {
   type PumpHistoryEntry,
 } from '../pumps';
 
-export const CORRECTIONS = [
+const CORRECTIONS = [
   'dispatch',
   'addSale',
   'editSale',

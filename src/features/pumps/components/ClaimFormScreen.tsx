@@ -1,6 +1,6 @@
 import {findClaimError, type ClaimPurpose} from '@pumpsetu/domain';
 import type {ReactElement, ReactNode} from 'react';
-import type {FieldValues} from 'react-hook-form';
+import type {Path} from 'react-hook-form';
 import {useWording} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {
@@ -8,6 +8,7 @@ import {
   FormScreen,
   Screen,
   SummaryCard,
+  TextField,
   useGo,
   type SchemaForm,
 } from '../../../shared';
@@ -16,12 +17,12 @@ import {ClaimErrorCallout} from './ClaimErrorCallout';
 import {PumpCard} from './PumpCard';
 import {isUnknownSerialError, SerialNotFound} from './SerialNotFound';
 
-interface ClaimFormScreenProps<Input extends FieldValues> {
+interface ClaimFormScreenProps<Input extends {serial: string}> {
   purpose: ClaimPurpose;
   serial: string;
   form: SchemaForm<Input>;
   submitLabel: string;
-  /** Keeps the fields visible whatever the lookup returns. */
+  /** Adds a serial field, and keeps the form visible whatever the lookup returns. */
   isEditingQueuedItem: boolean;
   children: ReactNode;
 }
@@ -30,7 +31,7 @@ interface ClaimFormScreenProps<Input extends FieldValues> {
  * The frame of the sale and warranty forms. The fields never wait for the
  * lookup, and are hidden only if it rules the pump out before any input.
  */
-export function ClaimFormScreen<Input extends FieldValues>({
+export function ClaimFormScreen<Input extends {serial: string}>({
   purpose,
   serial,
   form,
@@ -41,7 +42,9 @@ export function ClaimFormScreen<Input extends FieldValues>({
   const {t} = useWording();
   const go = useGo();
   const profile = useProfile();
-  const {data: pump, error} = usePump(serial);
+  const serialField = 'serial' as Path<Input>;
+  const isSerialEdited = form.watch(serialField) !== serial;
+  const {data: pump, error} = usePump(isSerialEdited ? undefined : serial);
   const title = t(`pumps.action.${purpose}`);
   const errorCode = pump && findClaimError(profile, pump, purpose);
   const hasInput = form.dirty || form.busy || isEditingQueuedItem;
@@ -75,12 +78,19 @@ export function ClaimFormScreen<Input extends FieldValues>({
   }
   return (
     <FormScreen form={form} title={title} submitLabel={submitLabel}>
+      {isEditingQueuedItem && (
+        <TextField
+          form={form}
+          name={serialField}
+          kind="code"
+          label={t('common.serial')}
+        />
+      )}
       {errorCode && !form.busy && (
         <ClaimErrorCallout code={errorCode} pump={pump} />
       )}
-      {pump ? (
-        <PumpCard pump={pump} />
-      ) : (
+      {pump && <PumpCard pump={pump} />}
+      {!pump && !isEditingQueuedItem && (
         <SummaryCard
           icon="water-outline"
           title={serial}

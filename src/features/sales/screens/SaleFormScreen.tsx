@@ -18,18 +18,10 @@ export function SaleFormScreen(params: ScreenParams['SaleForm']): ReactElement {
   return (
     <ClaimFormScreen
       purpose="sale"
-      serial={form.watch('serial')}
+      serial={params.serial}
       form={form}
       submitLabel={t('sales.save')}
       isEditingQueuedItem={isEditingQueuedItem}>
-      {isEditingQueuedItem && (
-        <TextField
-          form={form}
-          name="serial"
-          kind="code"
-          label={t('common.serial')}
-        />
-      )}
       <CustomerFields form={form} />
       <FieldPair>
         <DayField

@@ -14,12 +14,8 @@ export function WarrantyFormScreen(
   const {t, dayText} = useWording();
   const {role} = useProfile();
   const {form, receipt, isEditingQueuedItem} = useWarrantyForm(params);
-  const [serial, purchaseDate, photos] = form.watch([
-    'serial',
-    'purchaseDate',
-    'photos',
-  ]);
-  const model = usePump(serial).data?.model;
+  const [purchaseDate, photos] = form.watch(['purchaseDate', 'photos']);
+  const model = usePump(params.serial).data?.model;
   const endDate =
     model && isDay(purchaseDate)
       ? addMonths(purchaseDate, model.warrantyMonths)
@@ -31,18 +27,10 @@ export function WarrantyFormScreen(
   return (
     <ClaimFormScreen
       purpose="warranty"
-      serial={serial}
+      serial={params.serial}
       form={form}
       submitLabel={t('warranty.save')}
       isEditingQueuedItem={isEditingQueuedItem}>
-      {isEditingQueuedItem && (
-        <TextField
-          form={form}
-          name="serial"
-          kind="code"
-          label={t('common.serial')}
-        />
-      )}
       {role === 'dealer' && <CustomerFields form={form} />}
       <DayField
         form={form}

@@ -1,3 +1,0 @@
-import type {ErrorList} from '../../errors/errorList';
-
-export const warrantyErrors = {} as const satisfies ErrorList;
