@@ -3,6 +3,7 @@ import * as field from './input/field';
 export {field};
 export * from './access/permissions';
 export * from './access/roles';
+export * from './access/roles.labels';
 export * from './errors/AppError';
 export * from './errors/codes';
 export * from './http/endpoint';

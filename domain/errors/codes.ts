@@ -12,6 +12,7 @@ import {jobsErrors} from '../features/jobs/jobs.errors';
 import {mediaErrors} from '../features/media/media.errors';
 import {payoutsErrors} from '../features/payouts/payouts.errors';
 import {pumpsErrors} from '../features/pumps/pumps.errors';
+import {reportsErrors} from '../features/reports/reports.errors';
 import {rewardsErrors} from '../features/rewards/rewards.errors';
 import {salesErrors} from '../features/sales/sales.errors';
 import {settingsErrors} from '../features/settings/settings.errors';
@@ -39,6 +40,7 @@ export const ERRORS = {
   ...mediaErrors,
   ...payoutsErrors,
   ...pumpsErrors,
+  ...reportsErrors,
   ...rewardsErrors,
   ...salesErrors,
   ...settingsErrors,

@@ -14,6 +14,9 @@ export interface Page<Item> extends PageRequest {
   hasMore: boolean;
 }
 
+/** A list's query without its paging. */
+export type ListFilters<Query> = Omit<Query, keyof PageRequest>;
+
 /** Spread into a list's query schema. */
 export const pageQuery = {
   page: v.optional(field.whole(1, 100_000), 1),

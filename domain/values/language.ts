@@ -4,6 +4,9 @@ export type Language = (typeof LANGUAGES)[number];
 /** One sentence in every language, so that a missing one cannot compile. */
 export type Translated = Record<Language, string>;
 
+/** Translated strings by key, for text that both the app and the server show. */
+export type Labels = Record<string, Translated>;
+
 export const LANGUAGE_NAMES: Translated = {
   en: 'English',
   hi: 'हिन्दी',

@@ -575,6 +575,7 @@ CREATE INDEX "serials_by_customer" ON "serials" USING btree ("customer_id") WHER
 CREATE INDEX "serials_by_status" ON "serials" USING btree ("status","serial");--> statement-breakpoint
 CREATE INDEX "serials_by_model" ON "serials" USING btree ("model_id","serial");--> statement-breakpoint
 CREATE INDEX "serials_dispatched" ON "serials" USING btree ("serial") WHERE status = 'in_stock' and dealer_id is not null;--> statement-breakpoint
+CREATE INDEX "serials_sold" ON "serials" USING btree ("mfg_date","model_id","sale_date","sold_by") WHERE sale_date is not null and replacement_for is null;--> statement-breakpoint
 CREATE INDEX "serials_search" ON "serials" USING gin ("serial" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "redemptions_in_order" ON "redemptions" USING btree ("position");--> statement-breakpoint
 CREATE INDEX "redemptions_by_user" ON "redemptions" USING btree ("user_id","position");--> statement-breakpoint

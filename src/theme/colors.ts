@@ -20,6 +20,15 @@ export const Colors = {
   viewfinder: '#111827',
 };
 
+/** Bar colours. Each has a contrast of 3 or more against a white card. */
+export const ChartColors = {
+  blue: Colors.current,
+  teal: '#0d9488',
+  amber: '#d97706',
+  red: Colors.primary,
+  gray: Colors.control,
+};
+
 /** Dark text on its own tint. Every pair has a contrast of 4.5 or more. */
 export const Tones = {
   gray: {ink: '#374151', tint: '#f3f4f6'},

@@ -39,12 +39,15 @@ export const AmcContractInput = v.object({
 });
 export type AmcContractInput = v.InferOutput<typeof AmcContractInput>;
 
+const AMC_SUBSETS = ['not_cancelled'] as const;
+
 export const AmcContractQuery = v.object({
   ...searchQuery,
   ...periodQuery,
   status: v.optional(v.picklist(AMC_STATUSES)),
   sellerId: v.optional(field.id),
   planId: v.optional(field.id),
+  subset: v.optional(v.picklist(AMC_SUBSETS)),
 });
 export type AmcContractQuery = v.InferOutput<typeof AmcContractQuery>;
 

@@ -34,6 +34,14 @@ export type ComplaintInput = v.InferOutput<typeof ComplaintInput>;
 /** `unfinished` matches every status except closed and cancelled. */
 export const COMPLAINT_FILTERS = ['unfinished', ...COMPLAINT_STATUSES] as const;
 
+/** Sets of complaints that reports count and that no single status describes. */
+export const COMPLAINT_SUBSETS = [
+  'not_cancelled',
+  'with_station',
+  'with_rating',
+  'with_parts',
+] as const;
+
 export const ComplaintQuery = v.object({
   ...searchQuery,
   ...periodQuery,
@@ -45,6 +53,7 @@ export const ComplaintQuery = v.object({
   /** Repairs whose approved estimate holds this part. */
   partId: v.optional(field.id),
   overdue: v.optional(field.yesNo),
+  subset: v.optional(v.picklist(COMPLAINT_SUBSETS)),
 });
 export type ComplaintQuery = v.InferOutput<typeof ComplaintQuery>;
 

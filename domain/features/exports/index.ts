@@ -1,1 +1,2 @@
-export {};
+export * from './exports.contract';
+export * from './exports.labels';

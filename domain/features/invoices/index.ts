@@ -1,4 +1,5 @@
 export * from './gst';
 export * from './invoiceNumber';
 export * from './invoices.contract';
+export * from './invoices.labels';
 export * from './invoices.terms';

@@ -1,2 +1,3 @@
 export * from './payouts.contract';
+export * from './payouts.labels';
 export * from './sumPayoutsByPartner';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {ROLES} from '../../access/roles';
 import type {Endpoints} from '../../http/endpoint';
-import {pageOf, pageQuery, periodQuery, searchQuery} from '../../http/paging';
+import {pageOf, periodQuery, searchQuery} from '../../http/paging';
 import * as field from '../../input/field';
 
 /** A payout is withdrawn when its contract is cancelled before it is paid. */
@@ -34,7 +34,7 @@ export const PayoutLine = v.object({
 export type PayoutLine = v.InferOutput<typeof PayoutLine>;
 
 export const PayoutQuery = v.object({
-  ...pageQuery,
+  ...searchQuery,
   ...periodQuery,
   status: v.optional(v.picklist(PAYOUT_STATUSES)),
   partnerId: v.optional(field.id),

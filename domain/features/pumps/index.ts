@@ -2,5 +2,6 @@ export * from './cover';
 export * from './personalDetails';
 export * from './pumpActions';
 export * from './pumps.contract';
+export * from './pumps.labels';
 export * from './pumps.terms';
 export * from './whereabouts';

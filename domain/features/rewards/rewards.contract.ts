@@ -30,6 +30,9 @@ export const RewardEntry = v.object({
 });
 export type RewardEntry = v.InferOutput<typeof RewardEntry>;
 
+/** `earned` is every entry except redemptions, so it is net of reversals and adjustments. */
+const LEDGER_SUBSETS = ['earned', 'redeemed'] as const;
+
 export const LedgerQuery = v.object({
   ...pageQuery,
   ...periodQuery,
@@ -37,6 +40,7 @@ export const LedgerQuery = v.object({
   /** A scheme's name. */
   scheme: field.blankable(field.name),
   month: field.blankable(field.month),
+  subset: v.optional(v.picklist(LEDGER_SUBSETS)),
 });
 export type LedgerQuery = v.InferOutput<typeof LedgerQuery>;
 

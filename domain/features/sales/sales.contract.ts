@@ -57,12 +57,22 @@ export const SaleInput = v.object({
 });
 export type SaleInput = v.InferOutput<typeof SaleInput>;
 
+/** Each excludes reversed sales. */
+export const SALE_SUBSETS = [
+  'not_reversed',
+  'registered',
+  'unregistered',
+] as const;
+
 /** `from` and `to` go by the sale date, and `branchId` by the seller's branch. */
 export const SaleQuery = v.object({
   ...searchQuery,
   ...periodQuery,
   sellerId: v.optional(field.id),
   modelId: v.optional(field.id),
+  /** Matches only the sales of pumps that are currently sold. */
+  mfgMonth: v.optional(field.month),
+  subset: v.optional(v.picklist(SALE_SUBSETS)),
 });
 export type SaleQuery = v.InferOutput<typeof SaleQuery>;
 

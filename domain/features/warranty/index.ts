@@ -1,1 +1,2 @@
 export * from './warranty.contract';
+export * from './warranty.labels';

@@ -26,6 +26,11 @@ export interface Pageable<Row> {
   limit(count: number): {offset(count: number): PromiseLike<Row[]>};
 }
 
+/** A list's ordered query, which can be awaited, paged or embedded in other SQL. */
+export type ListSelection<Row> = Pageable<Row> &
+  PromiseLike<Row[]> &
+  SQLWrapper;
+
 /** A page from `size + 1` rows: the extra row says that there is more. */
 export function toPage<Row>(rows: Row[], {page, size}: PageRequest): Page<Row> {
   return {items: rows.slice(0, size), page, size, hasMore: rows.length > size};
@@ -101,6 +106,11 @@ export function matchAny(column: Column, subquery: SQLWrapper): SQL {
   return sql`${column} = any(array${subquery})`;
 }
 
+/** Like `inArray`, but binds `values` as one parameter, so their number is not limited. */
+export function matchValues(column: Column, values: unknown[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
+}
+
 /** An instant's month in India, as YYYY-MM. */
 export function monthInIndia(column: Column): SQL<string> {
   return sql`to_char(${column} at time zone 'Asia/Kolkata', 'YYYY-MM')`;
@@ -114,7 +124,7 @@ export function sumWhere(column: Column, condition = sql`true`): SQL<number> {
 }
 
 /** Counts the rows that meet `condition`. */
-export function countWhere(condition: SQL): SQL<number> {
+export function countWhere(condition = sql`true`): SQL<number> {
   return sql`count(*) filter (where ${condition})`.mapWith(Number);
 }
 

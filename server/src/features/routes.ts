@@ -8,7 +8,7 @@ import {catalogRoutes} from './catalog/catalog.routes';
 import {registerComplaintRoutes} from './complaints/complaints.routes';
 import {correctionsRoutes} from './corrections/corrections.routes';
 import {documentsRoutes} from './documents/documents.routes';
-import {exportsRoutes} from './exports/exports.routes';
+import {registerExportRoutes} from './exports/exports.routes';
 import {flagsRoutes} from './flags/flags.routes';
 import {helpRoutes} from './help/help.routes';
 import {homeRoutes} from './home/home.routes';
@@ -21,7 +21,7 @@ import {newsRoutes} from './news/news.routes';
 import {payoutsRoutes} from './payouts/payouts.routes';
 import {profileRoutes} from './profile/profile.routes';
 import {pumpsRoutes} from './pumps/pumps.routes';
-import {reportsRoutes} from './reports/reports.routes';
+import {registerReportRoutes} from './reports/reports.routes';
 import {rewardsRoutes} from './rewards/rewards.routes';
 import {salesRoutes} from './sales/sales.routes';
 import {settingsRoutes} from './settings/settings.routes';
@@ -41,7 +41,7 @@ export const FEATURE_ROUTES: ((app: FastifyInstance) => void)[] = [
   registerComplaintRoutes,
   correctionsRoutes,
   documentsRoutes,
-  exportsRoutes,
+  registerExportRoutes,
   flagsRoutes,
   helpRoutes,
   homeRoutes,
@@ -54,7 +54,7 @@ export const FEATURE_ROUTES: ((app: FastifyInstance) => void)[] = [
   payoutsRoutes,
   profileRoutes,
   pumpsRoutes,
-  reportsRoutes,
+  registerReportRoutes,
   rewardsRoutes,
   salesRoutes,
   settingsRoutes,

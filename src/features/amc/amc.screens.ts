@@ -1,3 +1,4 @@
+import type {AmcContractQuery} from '@pumpsetu/domain';
 import type {NoParams, ScreenRoutes} from '../../shared';
 import {AmcContractScreen} from './screens/AmcContractScreen';
 import {AmcContractsScreen} from './screens/AmcContractsScreen';
@@ -11,6 +12,7 @@ declare global {
     AmcContracts: {
       status?: string;
       planId?: string;
+      subset?: AmcContractQuery['subset'];
       sellerId?: string;
       from?: string;
       to?: string;

@@ -13,6 +13,7 @@ declare global {
       mfgMonth?: string;
       partId?: string;
       overdue?: string;
+      subset?: string;
       from?: string;
       to?: string;
       branchId?: string;

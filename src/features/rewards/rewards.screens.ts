@@ -1,3 +1,4 @@
+import type {LedgerQuery} from '@pumpsetu/domain';
 import type {NoParams, ScreenRoutes} from '../../shared';
 import {PartnerPointsScreen} from './screens/PartnerPointsScreen';
 import {RedemptionsScreen} from './screens/RedemptionsScreen';
@@ -13,6 +14,7 @@ declare global {
       userId?: string;
       scheme?: string;
       month?: string;
+      subset?: LedgerQuery['subset'];
       from?: string;
       to?: string;
       branchId?: string;

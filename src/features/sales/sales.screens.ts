@@ -7,6 +7,8 @@ declare global {
     Sales: {
       sellerId?: string;
       modelId?: string;
+      mfgMonth?: string;
+      subset?: string;
       from?: string;
       to?: string;
       branchId?: string;

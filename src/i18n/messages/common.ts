@@ -1,4 +1,6 @@
+import {ROLE_LABELS} from '@pumpsetu/domain';
 import type {Messages} from '../messageTypes';
+import {prefixKeys} from '../prefixKeys';
 
 export const common = {
   appName: {en: 'PumpSetu', hi: 'पंपसेतु', gu: 'પંપસેતુ'},
@@ -107,9 +109,5 @@ export const common = {
   active: {en: 'Active', hi: 'चालू', gu: 'ચાલુ'},
   inactive: {en: 'Inactive', hi: 'बंद', gu: 'બંધ'},
 
-  'role.customer': {en: 'Customer', hi: 'ग्राहक', gu: 'ગ્રાહક'},
-  'role.dealer': {en: 'Dealer', hi: 'डीलर', gu: 'ડીલર'},
-  'role.mechanic': {en: 'Mechanic', hi: 'मैकेनिक', gu: 'મિકેનિક'},
-  'role.ss': {en: 'Service station', hi: 'सर्विस स्टेशन', gu: 'સર્વિસ સ્ટેશન'},
-  'role.ho': {en: 'Head office', hi: 'हेड ऑफ़िस', gu: 'હેડ ઑફિસ'},
+  ...prefixKeys('role', ROLE_LABELS),
 } as const satisfies Messages;

@@ -1,4 +1,6 @@
+import {COMPLAINT_STATUS_LABELS, FAULT_CATEGORY_LABELS} from '@pumpsetu/domain';
 import type {Messages} from '../messageTypes';
+import {prefixKeys} from '../prefixKeys';
 
 export const complaints = {
   raise: {en: 'Raise complaint', hi: 'शिकायत दर्ज करें', gu: 'ફરિયાદ નોંધાવો'},
@@ -89,29 +91,7 @@ export const complaints = {
   },
   view: {en: 'See {{number}}', hi: '{{number}} देखें', gu: '{{number}} જુઓ'},
 
-  'category.no_water': {en: 'No water', hi: 'पानी नहीं आता', gu: 'પાણી આવતું નથી'},
-  'category.low_discharge': {
-    en: 'Low discharge',
-    hi: 'पानी कम आता है',
-    gu: 'પાણી ઓછું આવે છે',
-  },
-  'category.motor_not_starting': {
-    en: 'Motor not starting',
-    hi: 'मोटर चालू नहीं होती',
-    gu: 'મોટર ચાલુ થતી નથી',
-  },
-  'category.tripping': {
-    en: 'Tripping or overheating',
-    hi: 'ट्रिप या गरम होना',
-    gu: 'ટ્રિપ કે ગરમ થાય છે',
-  },
-  'category.noise': {
-    en: 'Noise or vibration',
-    hi: 'आवाज़ या कंपन',
-    gu: 'અવાજ કે ધ્રુજારી',
-  },
-  'category.leakage': {en: 'Leakage', hi: 'लीकेज', gu: 'લીકેજ'},
-  'category.other': {en: 'Other', hi: 'कुछ और', gu: 'બીજું કંઈ'},
+  ...prefixKeys('category', FAULT_CATEGORY_LABELS),
   'prefill.no_water': {
     en: 'The pump runs but gives no water.',
     hi: 'पंप चलता है पर पानी नहीं आता।',
@@ -148,39 +128,7 @@ export const complaints = {
     gu: 'પંપની તપાસ કરાવવી છે.',
   },
 
-  'status.unfinished': {en: 'In progress', hi: 'चल रही', gu: 'ચાલુ'},
-  'status.open': {en: 'Open', hi: 'खुली', gu: 'ખુલ્લી'},
-  'status.assigned': {en: 'Assigned', hi: 'सौंपी गई', gu: 'સોંપાઈ'},
-  'status.accepted': {en: 'Accepted', hi: 'स्वीकार हुई', gu: 'સ્વીકારાઈ'},
-  'status.inspected': {en: 'Inspected', hi: 'जाँच हो गई', gu: 'તપાસ થઈ'},
-  'status.estimate_pending': {
-    en: 'Estimate pending',
-    hi: 'एस्टीमेट की मंज़ूरी बाकी',
-    gu: 'એસ્ટિમેટની મંજૂરી બાકી',
-  },
-  'status.estimate_approved': {
-    en: 'Estimate approved',
-    hi: 'एस्टीमेट मंज़ूर',
-    gu: 'એસ્ટિમેટ મંજૂર',
-  },
-  'status.estimate_rejected': {
-    en: 'Estimate rejected',
-    hi: 'एस्टीमेट नामंज़ूर',
-    gu: 'એસ્ટિમેટ નામંજૂર',
-  },
-  'status.in_repair': {en: 'In repair', hi: 'मरम्मत जारी', gu: 'રિપેરિંગ ચાલુ'},
-  'status.invoice_pending': {
-    en: 'Invoice pending',
-    hi: 'बिल की मंज़ूरी बाकी',
-    gu: 'બિલની મંજૂરી બાકી',
-  },
-  'status.invoice_rejected': {
-    en: 'Invoice rejected',
-    hi: 'बिल नामंज़ूर',
-    gu: 'બિલ નામંજૂર',
-  },
-  'status.closed': {en: 'Closed', hi: 'पूरी हुई', gu: 'પૂરી થઈ'},
-  'status.cancelled': {en: 'Cancelled', hi: 'रद्द', gu: 'રદ'},
+  ...prefixKeys('status', COMPLAINT_STATUS_LABELS),
 
   'progress.open': {
     en: 'We have your complaint and are finding a service station',

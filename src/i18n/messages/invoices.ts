@@ -1,4 +1,6 @@
+import {INVOICE_STATUS_LABELS} from '@pumpsetu/domain';
 import type {Messages} from '../messageTypes';
+import {prefixKeys} from '../prefixKeys';
 
 export const invoices = {
   invoice: {en: 'Invoice', hi: 'बिल', gu: 'બિલ'},
@@ -78,12 +80,5 @@ export const invoices = {
     gu: 'બિલ હેડ ઑફિસને મોકલી દીધું',
   },
 
-  'status.draft': {en: 'Draft', hi: 'ड्राफ़्ट', gu: 'ડ્રાફ્ટ'},
-  'status.pending_ho': {
-    en: 'Awaiting approval',
-    hi: 'मंज़ूरी बाकी',
-    gu: 'મંજૂરી બાકી',
-  },
-  'status.approved': {en: 'Approved', hi: 'मंज़ूर', gu: 'મંજૂર'},
-  'status.rejected': {en: 'Rejected', hi: 'नामंज़ूर', gu: 'નામંજૂર'},
+  ...prefixKeys('status', INVOICE_STATUS_LABELS),
 } as const satisfies Messages;

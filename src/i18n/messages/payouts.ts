@@ -1,9 +1,9 @@
+import {PAYOUT_STATUS_LABELS} from '@pumpsetu/domain';
 import type {Messages} from '../messageTypes';
+import {prefixKeys} from '../prefixKeys';
 
 export const payouts = {
-  'status.due': {en: 'Due', hi: 'बाकी', gu: 'બાકી'},
-  'status.paid': {en: 'Paid', hi: 'चुकाया', gu: 'ચૂકવ્યું'},
-  'status.withdrawn': {en: 'Withdrawn', hi: 'रद्द', gu: 'રદ'},
+  ...prefixKeys('status', PAYOUT_STATUS_LABELS),
   toDeduct: {en: 'To deduct', hi: 'कटेगा', gu: 'કપાશે'},
   deducted: {en: 'Deducted', hi: 'काटा गया', gu: 'કાપી લીધું'},
   contractCancelled: {

@@ -1,15 +1,9 @@
+import {PUMP_STATUS_LABELS} from '@pumpsetu/domain';
 import type {Messages} from '../messageTypes';
+import {prefixKeys} from '../prefixKeys';
 
 export const pumps = {
-  'at.at_factory': {
-    en: 'Company stock',
-    hi: 'कंपनी के स्टॉक में',
-    gu: 'કંપનીના સ્ટોકમાં',
-  },
-  'at.dispatched': {en: 'Dispatched', hi: 'डीलर को भेजा', gu: 'ડીલરને મોકલ્યો'},
-  'at.with_dealer': {en: 'With dealer', hi: 'डीलर के पास', gu: 'ડીલર પાસે'},
-  'at.sold': {en: 'Sold', hi: 'बिक गया', gu: 'વેચાઈ ગયો'},
-  'at.registered': {en: 'Registered', hi: 'दर्ज है', gu: 'નોંધાયેલ'},
+  ...prefixKeys('at', PUMP_STATUS_LABELS),
   'own.dispatched': {en: 'To receive', hi: 'लेना बाकी', gu: 'લેવાના બાકી'},
   'own.with_dealer': {
     en: 'In your stock',

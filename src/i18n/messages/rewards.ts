@@ -1,4 +1,6 @@
+import {ADJUSTMENT_CAUSE_LABELS, REWARD_REASON_LABELS} from '@pumpsetu/domain';
 import type {Messages} from '../messageTypes';
+import {prefixKeys} from '../prefixKeys';
 
 export const rewards = {
   points: {en: 'Points', hi: 'पॉइंट', gu: 'પોઇન્ટ'},
@@ -44,13 +46,8 @@ export const rewards = {
   details: {en: 'Details', hi: 'विवरण', gu: 'વિગત'},
   allMonths: {en: 'All months', hi: 'सभी महीने', gu: 'બધા મહિના'},
   allSchemes: {en: 'All schemes', hi: 'सभी स्कीम', gu: 'બધી સ્કીમ'},
-  'reason.sale': {en: 'Sale', hi: 'बिक्री', gu: 'વેચાણ'},
-  'reason.warranty': {en: 'Warranty', hi: 'वारंटी', gu: 'વોરંટી'},
-  'reason.scheme': {en: 'Scheme', hi: 'स्कीम', gu: 'સ્કીમ'},
-  'reason.adjust': {en: 'Adjustment', hi: 'सुधार', gu: 'સુધારો'},
-  'cause.manual': {en: 'Adjustment', hi: 'सुधार', gu: 'સુધારો'},
-  'cause.reversal': {en: 'Taken back', hi: 'वापस लिए', gu: 'પાછા લીધા'},
-  'cause.redemption': {en: 'Redeemed', hi: 'भुनाए', gu: 'વટાવ્યા'},
+  ...prefixKeys('reason', REWARD_REASON_LABELS),
+  ...prefixKeys('cause', ADJUSTMENT_CAUSE_LABELS),
   noEntries: {
     en: 'No points yet',
     hi: 'अभी कोई पॉइंट नहीं',

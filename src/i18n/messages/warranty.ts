@@ -1,4 +1,6 @@
+import {WARRANTY_STATUS_LABELS} from '@pumpsetu/domain';
 import type {Messages} from '../messageTypes';
+import {prefixKeys} from '../prefixKeys';
 
 export const warranty = {
   purchaseDate: {en: 'Purchase date', hi: 'ख़रीद की तारीख', gu: 'ખરીદીની તારીખ'},
@@ -31,9 +33,7 @@ export const warranty = {
     hi: 'वारंटी इस डिवाइस में सेव हो गई',
     gu: 'વોરંટી આ ડિવાઇસમાં સાચવી',
   },
-  'status.active': {en: 'Active', hi: 'चालू', gu: 'ચાલુ'},
-  'status.expired': {en: 'Expired', hi: 'खत्म', gu: 'પૂરી થઈ'},
-  'status.void': {en: 'Void', hi: 'रद्द', gu: 'રદ'},
+  ...prefixKeys('status', WARRANTY_STATUS_LABELS),
   none: {
     en: 'No warranties yet',
     hi: 'अभी कोई वारंटी नहीं है',

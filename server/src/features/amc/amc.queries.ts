@@ -8,6 +8,7 @@ import {
   type AmcContractQuery,
   type AmcStatus,
   type Day,
+  type ListFilters,
   type Page,
   type PageRequest,
 } from '@pumpsetu/domain';
@@ -74,24 +75,34 @@ async function findContracts(
   };
 }
 
-export function listAmcContracts(
+/** Builds the condition on `amcContracts` joined to the seller in `users`. */
+export function buildContractFilter(
   context: Context,
-  query: AmcContractQuery,
-): Promise<Page<AmcContract>> {
+  query: ListFilters<AmcContractQuery>,
+): SQL | undefined {
   const {serial, customerName, customerMobile} = amcContracts;
-  const filter = and(
+  return and(
     eqIfGiven(amcContracts.sellerId, ownScope(context.user, query.sellerId)),
     eqIfGiven(amcContracts.planId, query.planId),
     eqIfGiven(users.branchId, query.branchId),
     duringDays(amcContracts.createdAt, query),
     query.status && hasStatus(query.status, context.today),
+    query.subset === 'not_cancelled'
+      ? isNull(amcContracts.cancelledAt)
+      : undefined,
     matchesWords(readMobile(query.q) ?? query.q, [
       serial,
       customerName,
       customerMobile,
     ]),
   );
-  return findContracts(context, filter, query);
+}
+
+export function listAmcContracts(
+  context: Context,
+  query: AmcContractQuery,
+): Promise<Page<AmcContract>> {
+  return findContracts(context, buildContractFilter(context, query), query);
 }
 
 /** A contract shows its payout, so it is for its seller and head office alone. */

@@ -4,9 +4,24 @@ import {
   type ComplaintRow,
   type Page,
 } from '@pumpsetu/domain';
-import {and, between, desc, eq, inArray, lt, type SQL} from 'drizzle-orm';
+import {
+  and,
+  between,
+  desc,
+  eq,
+  inArray,
+  isNotNull,
+  lt,
+  ne,
+  type SQL,
+} from 'drizzle-orm';
 import type {Db} from '../../db/database';
-import {duringDays, eqIfGiven, readPage} from '../../db/queries';
+import {
+  duringDays,
+  eqIfGiven,
+  readPage,
+  type ListSelection,
+} from '../../db/queries';
 import type {Context} from '../../http/context';
 import {models} from '../catalog/catalog.tables';
 import {jobCards, jobLines} from '../jobs/jobs.tables';
@@ -18,22 +33,43 @@ import {
   selectIsOverdue,
   stations,
 } from './complaintColumns';
-import {complaints} from './complaints.tables';
+import {complaints, type StoredComplaint} from './complaints.tables';
 
-function buildPartFilter(db: Db, partId: string): SQL {
+/** Matches complaints whose approved estimate holds `partId`, or any catalog part if it is omitted. */
+function buildPartFilter(db: Db, partId?: string): SQL {
+  const hasPart =
+    eqIfGiven(jobLines.partId, partId) ?? isNotNull(jobLines.partId);
   return inArray(
     complaints.id,
     db
       .select({id: jobCards.complaintId})
       .from(jobLines)
       .innerJoin(jobCards, eq(jobCards.id, jobLines.jobCardId))
-      .where(and(eq(jobLines.partId, partId), eq(jobCards.status, 'approved'))),
+      .where(and(hasPart, eq(jobCards.status, 'approved'))),
   );
 }
 
 function buildMfgMonthFilter(month: string): SQL {
   const {from, to} = daysOfMonth(month);
   return between(complaints.mfgDate, from, to);
+}
+
+function buildSubsetFilter(
+  db: Db,
+  subset: ComplaintQuery['subset'],
+): SQL | undefined {
+  switch (subset) {
+    case 'not_cancelled':
+      return ne(complaints.status, 'cancelled');
+    case 'with_station':
+      return isNotNull(complaints.ssId);
+    case 'with_rating':
+      return isNotNull(complaints.rating);
+    case 'with_parts':
+      return buildPartFilter(db);
+    default:
+      return undefined;
+  }
 }
 
 /** Builds the condition on `complaints` for the user's visibility and every filter in `query`. */
@@ -55,22 +91,36 @@ export function buildComplaintFilter(
     duringDays(complaints.createdAt, query),
     mfgMonth ? buildMfgMonthFilter(mfgMonth) : undefined,
     partId ? buildPartFilter(db, partId) : undefined,
+    buildSubsetFilter(db, query.subset),
     query.overdue ? lt(complaints.dueAt, now) : undefined,
   );
+}
+
+export type SelectedComplaint = ComplaintRow &
+  Pick<StoredComplaint, 'mfgDate' | 'closedAt'>;
+
+export function selectComplaints(
+  {db, now}: Context,
+  where: SQL | undefined,
+): ListSelection<SelectedComplaint> {
+  return db
+    .select({
+      ...complaintRowColumns,
+      overdue: selectIsOverdue(now),
+      mfgDate: complaints.mfgDate,
+      closedAt: complaints.closedAt,
+    })
+    .from(complaints)
+    .innerJoin(models, eq(models.id, complaints.modelId))
+    .leftJoin(stations, eq(stations.id, complaints.ssId))
+    .where(where)
+    .orderBy(desc(complaints.createdAt), desc(complaints.number));
 }
 
 export function listComplaints(
   context: Context,
   query: ComplaintQuery,
 ): Promise<Page<ComplaintRow>> {
-  return readPage(
-    context.db
-      .select({...complaintRowColumns, overdue: selectIsOverdue(context.now)})
-      .from(complaints)
-      .innerJoin(models, eq(models.id, complaints.modelId))
-      .leftJoin(stations, eq(stations.id, complaints.ssId))
-      .where(buildComplaintFilter(context, query))
-      .orderBy(desc(complaints.createdAt), desc(complaints.number)),
-    query,
-  );
+  const where = buildComplaintFilter(context, query);
+  return readPage(selectComplaints(context, where), query);
 }

@@ -1,7 +1,13 @@
 import type {Invoice, InvoiceQuery, InvoiceRow, Page} from '@pumpsetu/domain';
 import {and, desc, eq, getTableColumns, inArray, type SQL} from 'drizzle-orm';
 import type {Db} from '../../db/database';
-import {duringDays, eqIfGiven, matchesWords, readPage} from '../../db/queries';
+import {
+  duringDays,
+  eqIfGiven,
+  matchesWords,
+  readPage,
+  type ListSelection,
+} from '../../db/queries';
 import type {Context} from '../../http/context';
 import {
   canSeeAddress,
@@ -58,20 +64,25 @@ export function buildInvoiceFilter(
   );
 }
 
+export function selectInvoices(
+  db: Db,
+  where: SQL | undefined,
+): ListSelection<Invoice> {
+  return db
+    .select(invoiceColumns)
+    .from(invoices)
+    .innerJoin(complaints, eq(complaints.id, invoices.complaintId))
+    .innerJoin(stations, eq(stations.id, invoices.ssId))
+    .where(where)
+    .orderBy(desc(invoices.datedAt), desc(invoices.id));
+}
+
 export function listInvoices(
   context: Context,
   query: InvoiceQuery,
 ): Promise<Page<InvoiceRow>> {
-  return readPage(
-    context.db
-      .select(invoiceColumns)
-      .from(invoices)
-      .innerJoin(complaints, eq(complaints.id, invoices.complaintId))
-      .innerJoin(stations, eq(stations.id, invoices.ssId))
-      .where(buildInvoiceFilter(context, query))
-      .orderBy(desc(invoices.datedAt), desc(invoices.id)),
-    query,
-  );
+  const where = buildInvoiceFilter(context, query);
+  return readPage(selectInvoices(context.db, where), query);
 }
 
 async function findInvoice(

@@ -4,22 +4,34 @@ import {
   found,
   sumPayoutsByPartner,
   sumRupees,
+  type BulkPayment,
+  type ListFilters,
   type Page,
   type PaidPayouts,
   type PartnerDue,
   type PartnerDueQuery,
   type PayoutLine,
-  type BulkPayment,
   type PayoutQuery,
   type PayoutTotals,
 } from '@pumpsetu/domain';
-import {and, desc, eq, getTableColumns, inArray, ne, sql} from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  ne,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import type {Db} from '../../db/database';
 import {
   duringDays,
   eqIfGiven,
   matchesWords,
   readPage,
   sumWhere,
+  type ListSelection,
 } from '../../db/queries';
 import type {Context} from '../../http/context';
 import {ownScope} from '../../http/ownScope';
@@ -30,35 +42,48 @@ import {users} from '../users/users.tables';
 import {buildPaymentRecord} from './paymentRecord';
 import {payouts} from './payouts.tables';
 
+const PARTNER_SEARCH_COLUMNS = [users.name, users.mobile];
+
 const isDue = eq(payouts.status, 'due');
 
+export function selectPayouts(
+  db: Db,
+  where: SQL | undefined,
+): ListSelection<PayoutLine> {
+  return db
+    .select({
+      ...getTableColumns(payouts),
+      partnerName: users.name,
+      serial: amcContracts.serial,
+      planName: amcContracts.planName,
+    })
+    .from(payouts)
+    .innerJoin(users, eq(users.id, payouts.partnerId))
+    .innerJoin(amcContracts, eq(amcContracts.id, payouts.amcContractId))
+    .where(where)
+    .orderBy(desc(payouts.createdAt), desc(payouts.position));
+}
+
+/** Builds the condition on `payouts` joined to the partner in `users`. */
+export function buildPayoutFilter(
+  {user}: Context,
+  query: ListFilters<PayoutQuery>,
+): SQL | undefined {
+  return and(
+    eqIfGiven(payouts.partnerId, ownScope(user, query.partnerId)),
+    eqIfGiven(payouts.status, query.status) ?? ne(payouts.status, 'withdrawn'),
+    eqIfGiven(users.branchId, query.branchId),
+    duringDays(payouts.createdAt, query),
+    matchesWords(query.q, PARTNER_SEARCH_COLUMNS),
+  );
+}
+
 export function listPayouts(
-  {db, user}: Context,
+  context: Context,
   query: PayoutQuery,
 ): Promise<Page<PayoutLine>> {
-  return readPage(
-    db
-      .select({
-        ...getTableColumns(payouts),
-        partnerName: users.name,
-        serial: amcContracts.serial,
-        planName: amcContracts.planName,
-      })
-      .from(payouts)
-      .innerJoin(users, eq(users.id, payouts.partnerId))
-      .innerJoin(amcContracts, eq(amcContracts.id, payouts.amcContractId))
-      .where(
-        and(
-          eqIfGiven(payouts.partnerId, ownScope(user, query.partnerId)),
-          eqIfGiven(payouts.status, query.status) ??
-            ne(payouts.status, 'withdrawn'),
-          eqIfGiven(users.branchId, query.branchId),
-          duringDays(payouts.createdAt, query),
-        ),
-      )
-      .orderBy(desc(payouts.createdAt), desc(payouts.position)),
-    query,
-  );
+  const where = buildPayoutFilter(context, query);
+  return readPage(selectPayouts(context.db, where), query);
 }
 
 export async function readPayoutTotals(
@@ -110,7 +135,7 @@ export function listPartnerDues(
         and(
           inArray(users.role, ['dealer', 'ss']),
           eqIfGiven(users.branchId, query.branchId),
-          matchesWords(query.q, [users.name, users.mobile]),
+          matchesWords(query.q, PARTNER_SEARCH_COLUMNS),
         ),
       )
       .orderBy(users.role, users.name, users.id),

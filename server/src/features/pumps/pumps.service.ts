@@ -64,7 +64,7 @@ function buildSearchConditions(db: Db, search: string): SQL[] {
 }
 
 /** Selects only the serials of the requested page, so that the joins run for at most `size + 1` rows. */
-function selectPageSerials({db, user}: Context, query: PumpQuery): SQL {
+export function selectPageSerials({db, user}: Context, query: PumpQuery): SQL {
   const {q, page, size} = query;
   const filters = and(
     buildAccessFilter(user),

@@ -41,6 +41,10 @@ export const serials = pgTable(
     index('serials_dispatched')
       .on(table.serial)
       .where(sql`status = 'in_stock' and dealer_id is not null`),
+    // Covers the reports that count sold pumps.
+    index('serials_sold')
+      .on(table.mfgDate, table.modelId, table.saleDate, table.soldBy)
+      .where(sql`sale_date is not null and replacement_for is null`),
     index('serials_search').using('gin', table.serial.op('gin_trgm_ops')),
   ],
 );

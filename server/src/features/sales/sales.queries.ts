@@ -2,6 +2,7 @@ import {
   maskMobile,
   maySeeDetails,
   type ListedSale,
+  type ListFilters,
   type Page,
   type SaleQuery,
 } from '@pumpsetu/domain';
@@ -26,7 +27,7 @@ import {
   matchAny,
   onlyRow,
   readPage,
-  type Pageable,
+  type ListSelection,
 } from '../../db/queries';
 import type {Context} from '../../http/context';
 import {models} from '../catalog/catalog.tables';
@@ -34,16 +35,23 @@ import {serials} from '../pumps/pumps.tables';
 import {matchPerson, matchSerial} from '../pumps/pumpSearch';
 import {users} from '../users/users.tables';
 import {sales} from './sales.tables';
+import {buildSoldPumpFilter, isPumpRegistered} from './soldPumps';
 
 type SelectedSale = ListedSale & {sellingDealerId: string | null};
 
 const sellers = alias(users, 'sellers');
 const mechanics = alias(users, 'mechanics');
 
-function selectSales(
+const SUBSET_FILTERS = {
+  not_reversed: isNull(sales.reversedAt),
+  registered: sql<boolean>`${sales.reversedAt} is null and ${isPumpRegistered}`,
+  unregistered: sql`${sales.reversedAt} is null and not ${isPumpRegistered}`,
+};
+
+export function selectSales(
   db: Db,
   where: SQL | undefined,
-): Pageable<SelectedSale> & PromiseLike<SelectedSale[]> {
+): ListSelection<SelectedSale> {
   return db
     .select({
       ...getTableColumns(sales),
@@ -51,8 +59,7 @@ function selectSales(
       sellerName: sellers.name,
       mechanicName: mechanics.name,
       sellingDealerId: serials.dealerId,
-      registered: sql<boolean>`${sales.reversedAt} is null
-        and (${serials.status} = 'registered' or ${serials.replacedBy} is not null)`,
+      registered: SUBSET_FILTERS.registered,
     })
     .from(sales)
     .innerJoin(serials, eq(serials.serial, sales.serial))
@@ -89,18 +96,38 @@ function buildSearchFilter(search: string): SQL | undefined {
   );
 }
 
-export async function listSales(
+function buildMfgMonthFilter(db: Db, mfgMonth: string): SQL {
+  const soldSerials = db
+    .select({serial: serials.serial})
+    .from(serials)
+    .where(buildSoldPumpFilter(db, {mfgMonth}));
+  return matchAny(sales.serial, soldSerials);
+}
+
+/** Builds the condition of `selectSales` for the user's access and every filter in `query`. */
+export function buildSaleFilter(
   context: Context,
-  query: SaleQuery,
-): Promise<Page<ListedSale>> {
-  const where = and(
+  query: ListFilters<SaleQuery>,
+): SQL | undefined {
+  return and(
     buildAccessFilter(context),
     query.q ? buildSearchFilter(query.q) : undefined,
     matchDayRange(sales.saleDate, query),
     eqIfGiven(sales.sellerId, query.sellerId),
     eqIfGiven(serials.modelId, query.modelId),
     eqIfGiven(sellers.branchId, query.branchId),
+    query.mfgMonth
+      ? buildMfgMonthFilter(context.db, query.mfgMonth)
+      : undefined,
+    query.subset && SUBSET_FILTERS[query.subset],
   );
+}
+
+export async function listSales(
+  context: Context,
+  query: SaleQuery,
+): Promise<Page<ListedSale>> {
+  const where = buildSaleFilter(context, query);
   const page = await readPage(selectSales(context.db, where), query);
   const items = page.items.map(sale =>
     maySeeDetails(context.user, {

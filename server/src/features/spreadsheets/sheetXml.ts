@@ -14,6 +14,7 @@ const FORMATS = {
   percent: '0.0%',
   day: 'dd\\-mmm\\-yyyy',
   instant: 'dd\\-mmm\\-yyyy\\ hh:mm',
+  month: 'mmm\\-yyyy',
 };
 
 export type ColumnType = keyof typeof FORMATS;
@@ -90,6 +91,7 @@ function buildTextCellXml(
 function toNumber(type: ColumnType, value: string | number): number {
   switch (type) {
     case 'day':
+    case 'month':
       return toExcelDays(new Date(value).getTime());
     case 'instant':
       return toExcelDays(new Date(value).getTime() + INDIA_OFFSET_MS);

@@ -10,7 +10,7 @@ const BATCH_ROWS = 1000;
 
 export interface SheetColumn<Item> {
   title: string;
-  /** `day` takes a Day, `instant` an Instant, and `percent` 12.5 for 12.5%. */
+  /** `day` takes a Day, `month` YYYY-MM, `instant` an Instant, and `percent` 12.5 for 12.5%. */
   type: ColumnType;
   value(item: Item): SheetValue;
 }

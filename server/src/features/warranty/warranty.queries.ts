@@ -21,7 +21,7 @@ import {
   matchAny,
   onlyRow,
   readPage,
-  type Pageable,
+  type ListSelection,
 } from '../../db/queries';
 import type {Context} from '../../http/context';
 import {models} from '../catalog/catalog.tables';
@@ -45,10 +45,10 @@ function buildStatusFilters(today: Day): Record<WarrantyStatus, SQL> {
   };
 }
 
-function selectWarranties(
+export function selectWarranties(
   {db, today}: Context,
   where: SQL | undefined,
-): Pageable<Warranty> & PromiseLike<Warranty[]> {
+): ListSelection<Warranty> {
   const {active, expired} = buildStatusFilters(today);
   return db
     .select({
@@ -111,17 +111,25 @@ function buildSearchFilter(
   return sql`${warranties.id} in (${sql.join(subqueries, sql` union `)})`;
 }
 
-export function listWarranties(
+/** Builds the condition of `selectWarranties`. A search matches only the rows up to the requested page. */
+export function buildWarrantyFilter(
   context: Context,
   query: WarrantyQuery,
-): Promise<Page<Warranty>> {
+): SQL | undefined {
   const filters = and(
     buildAccessFilter(context),
     query.status && buildStatusFilters(context.today)[query.status],
     matchDayRange(warranties.startDate, query),
     eqIfGiven(users.branchId, query.branchId),
   );
-  const where = query.q ? buildSearchFilter(context, filters, query) : filters;
+  return query.q ? buildSearchFilter(context, filters, query) : filters;
+}
+
+export function listWarranties(
+  context: Context,
+  query: WarrantyQuery,
+): Promise<Page<Warranty>> {
+  const where = buildWarrantyFilter(context, query);
   return readPage(selectWarranties(context, where), query);
 }
 

@@ -1,10 +1,12 @@
-import type {ComplaintState, ComplaintStatus} from '@pumpsetu/domain';
+import {
+  getDisplayStatus,
+  type ComplaintState,
+  type DisplayStatus,
+} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {Badge} from '../../../shared';
 import type {Tone} from '../../../theme';
-
-type DisplayStatus = ComplaintStatus | 'invoice_rejected';
 
 const STATUS_TONES: Record<DisplayStatus, Tone> = {
   open: 'amber',
@@ -20,16 +22,6 @@ const STATUS_TONES: Record<DisplayStatus, Tone> = {
   closed: 'green',
   cancelled: 'gray',
 };
-
-function getDisplayStatus({
-  status,
-  needsRevision,
-}: ComplaintState): DisplayStatus {
-  if (!needsRevision) {
-    return status;
-  }
-  return status === 'inspected' ? 'estimate_rejected' : 'invoice_rejected';
-}
 
 interface ComplaintBadgeProps {
   complaint: ComplaintState;

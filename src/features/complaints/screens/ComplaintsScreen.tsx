@@ -1,6 +1,7 @@
 import {
   can,
   COMPLAINT_FILTERS,
+  COMPLAINT_SUBSETS,
   dayInIndia,
   type ComplaintRow,
 } from '@pumpsetu/domain';
@@ -22,6 +23,7 @@ import {
   useGo,
   useSearch,
 } from '../../../shared';
+import {ExportButton} from '../../exports';
 import {PendingCards, usePendingItems} from '../../sync';
 import {FAULT_ICONS, formatHeadline} from '../complaints.utils';
 import {ComplaintBadge} from '../components/ComplaintBadge';
@@ -38,7 +40,17 @@ export function ComplaintsScreen(
   const {role} = useProfile();
   const search = useSearch();
   const {ssId, modelId, mfgMonth, partId, from, to, branchId} = params;
-  const reportFilters = {ssId, modelId, mfgMonth, partId, from, to, branchId};
+  const subset = COMPLAINT_SUBSETS.find(value => value === params.subset);
+  const reportFilters = {
+    subset,
+    ssId,
+    modelId,
+    mfgMonth,
+    partId,
+    from,
+    to,
+    branchId,
+  };
   const status = COMPLAINT_FILTERS.find(value => value === params.status);
   const overdue = params.overdue ? true : undefined;
   const query = {...reportFilters, status, overdue, q: search.q};
@@ -59,7 +71,10 @@ export function ComplaintsScreen(
       title={t('nav.Complaints')}
       layout="list"
       actions={
-        raiseAction && <Button kind="plain" icon="add" {...raiseAction} />
+        <>
+          <ExportButton name="complaints" request={{query}} />
+          {raiseAction && <Button kind="plain" icon="add" {...raiseAction} />}
+        </>
       }>
       <RecordList
         rows={complaints}

@@ -22,6 +22,7 @@ import {
   useGo,
   useSearch,
 } from '../../../shared';
+import {ExportButton} from '../../exports';
 import {InvoiceBadge} from '../components/InvoiceBadge';
 import {InvoiceCard} from '../components/InvoiceCard';
 
@@ -47,12 +48,15 @@ export function InvoicesScreen(params: ScreenParams['Invoices']): ReactElement {
       title={t('nav.Invoices')}
       layout="list"
       actions={
-        <Button
-          kind="plain"
-          icon="document-text-outline"
-          label={t('invoices.statement')}
-          onPress={() => go.to('Statements')}
-        />
+        <>
+          <ExportButton name="invoices" request={{query}} />
+          <Button
+            kind="plain"
+            icon="document-text-outline"
+            label={t('invoices.statement')}
+            onPress={() => go.to('Statements')}
+          />
+        </>
       }>
       <RecordList
         rows={invoices}

@@ -20,6 +20,7 @@ import {
   useSearch,
   useSelection,
 } from '../../../shared';
+import {ExportButton} from '../../exports';
 import {PaymentBar} from '../components/PaymentBar';
 import {SelectAllButton} from '../components/SelectAllButton';
 
@@ -40,9 +41,8 @@ export function PartnerDuesScreen({
   const {t} = useWording();
   const go = useGo();
   const search = useSearch();
-  const dues = usePages(payoutsApi.dueByPartner, {
-    query: {q: search.q, branchId},
-  });
+  const query = {q: search.q, branchId};
+  const dues = usePages(payoutsApi.dueByPartner, {query});
   const selection = useSelection(
     dues.data?.filter(isPayable) ?? [],
     due => due.partnerId,
@@ -71,7 +71,15 @@ export function PartnerDuesScreen({
     <Screen
       title={t('nav.Payouts')}
       layout="list"
-      actions={<SelectAllButton selection={selection} />}
+      actions={
+        <>
+          <ExportButton
+            name="payouts"
+            request={{query: {...query, status: 'due'}}}
+          />
+          <SelectAllButton selection={selection} />
+        </>
+      }
       footer={
         <PaymentBar
           selectedRows={selection.selectedItems}

@@ -25,6 +25,7 @@ import {
   type TableColumn,
   useSelection,
 } from '../../../shared';
+import {ExportButton} from '../../exports';
 import {PaymentBar} from '../components/PaymentBar';
 import {PayoutBadge} from '../components/PayoutBadge';
 import {SelectAllButton} from '../components/SelectAllButton';
@@ -43,9 +44,8 @@ export function PayoutLinesScreen({
   const isHeadOffice = can(profile.role, 'administer');
   const partnerId = isHeadOffice ? params.partnerId : profile.id;
   const status = PAYOUT_STATUSES.find(value => value === params.status);
-  const lines = usePages(payoutsApi.list, {
-    query: {...params, partnerId, status},
-  });
+  const query = {...params, partnerId, status};
+  const lines = usePages(payoutsApi.list, {query});
   const totals = useRecord(
     payoutsApi.totals,
     partnerId ? {query: {partnerId}} : null,
@@ -92,7 +92,12 @@ export function PayoutLinesScreen({
     <Screen
       title={t('nav.Payouts')}
       layout="list"
-      actions={canPay && <SelectAllButton selection={selection} />}
+      actions={
+        <>
+          <ExportButton name="payouts" request={{query}} />
+          {canPay && <SelectAllButton selection={selection} />}
+        </>
+      }
       footer={
         canPay && (
           <PaymentBar

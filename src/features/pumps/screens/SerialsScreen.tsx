@@ -16,6 +16,7 @@ import {
   useSelection,
 } from '../../../shared';
 import {modelLookup} from '../../catalog';
+import {ExportButton} from '../../exports';
 import {userLookup} from '../../users';
 import {DispatchSheet} from '../components/DispatchSheet';
 import {PumpList} from '../components/PumpList';
@@ -31,9 +32,8 @@ export function SerialsScreen({
   const go = useGo();
   const search = useSearch();
   const status = WHEREABOUTS.find(value => value === params.status);
-  const pumps = usePages(pumpsApi.list, {
-    query: {q: search.q, status, dealerId, modelId},
-  });
+  const query = {q: search.q, status, dealerId, modelId};
+  const pumps = usePages(pumpsApi.list, {query});
   const firstPump = pumps.outdated ? undefined : pumps.data?.[0];
   const selection = useSelection(pumps.data ?? [], pump => pump.serial);
   const count = selection.selectedKeys.length;
@@ -59,13 +59,16 @@ export function SerialsScreen({
       title={t('nav.Serials')}
       layout="list"
       actions={
-        isSelecting && (
-          <Button
-            kind="plain"
-            label={t('common.cancel')}
-            onPress={endSelection}
-          />
-        )
+        <>
+          <ExportButton name="serials" request={{query}} />
+          {isSelecting && (
+            <Button
+              kind="plain"
+              label={t('common.cancel')}
+              onPress={endSelection}
+            />
+          )}
+        </>
       }
       footer={<ButtonBar buttons={[selectButton, dispatchButton]} />}>
       <PumpList

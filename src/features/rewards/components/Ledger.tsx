@@ -41,7 +41,7 @@ export function Ledger({
   const go = useGo();
   const entries = usePages(rewardsApi.ledger, {query: filters});
   const pendingItems = usePendingItems(EARNING_KINDS);
-  const {userId, month, scheme, from, to, branchId} = filters;
+  const {userId, month, scheme, subset, from, to, branchId} = filters;
 
   function formatDetails(entry: RewardEntry): string {
     return dotted(!userId && entry.userName, entry.serial, entry.note);
@@ -62,7 +62,7 @@ export function Ledger({
         <>
           {header}
           <ChipStrip>
-            <ReportFilterChip params={{from, to, branchId}} />
+            <ReportFilterChip params={{subset, from, to, branchId}} />
             <ChipMenu
               label={t('common.month')}
               value={month}
@@ -114,7 +114,7 @@ export function Ledger({
           align: 'right',
         },
       ]}
-      filtered={[month, scheme, from, to, branchId].some(Boolean)}
+      filtered={[month, scheme, subset, from, to, branchId].some(Boolean)}
       empty={
         pendingItems.length > 0
           ? null

@@ -14,6 +14,7 @@ import {
   Screen,
   useGo,
 } from '../../../shared';
+import {ExportButton} from '../../exports';
 import {EarningRulesButton} from '../components/EarningRulesButton';
 import {Ledger} from '../components/Ledger';
 import {PointsOverview} from '../components/PointsOverview';
@@ -44,6 +45,7 @@ function PartnerRewards(
       layout="list"
       actions={
         <>
+          <ExportButton name="ledger" request={{query: filters}} />
           <Button
             kind="plain"
             label={t('rewards.requests')}
@@ -67,7 +69,10 @@ function AllPartnersRewards(filters: ScreenParams['Rewards']): ReactElement {
   const {t} = useWording();
   const schemes = usePages(schemesApi.list, {query: {}});
   return (
-    <Screen title={t('rewards.ledger')} layout="list">
+    <Screen
+      title={t('rewards.ledger')}
+      layout="list"
+      actions={<ExportButton name="ledger" request={{query: filters}} />}>
       <Ledger
         filters={filters}
         months={listRecentMonths(dayInIndia(new Date()), FILTER_MONTH_COUNT)}

@@ -1,4 +1,4 @@
-import {can} from '@pumpsetu/domain';
+import {can, SALE_SUBSETS} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {usePages} from '../../../services/api';
@@ -18,23 +18,21 @@ import {
   useGo,
   useSearch,
 } from '../../../shared';
+import {ExportButton} from '../../exports';
 import {PendingCards, usePendingItems} from '../../sync';
 import {SaleBadge} from '../components/SaleBadge';
 
-export function SalesScreen({
-  sellerId,
-  modelId,
-  from,
-  to,
-  branchId,
-}: ScreenParams['Sales']): ReactElement {
+export function SalesScreen(params: ScreenParams['Sales']): ReactElement {
   const {t, dayText} = useWording();
   const go = useGo();
   const profile = useProfile();
   const search = useSearch();
-  const filters = {sellerId, modelId, from, to, branchId};
+  const {sellerId, modelId, mfgMonth, from, to, branchId} = params;
+  const subset = SALE_SUBSETS.find(value => value === params.subset);
+  const filters = {subset, sellerId, modelId, mfgMonth, from, to, branchId};
   const hasFilters = Object.values(filters).some(Boolean);
-  const sales = usePages(salesApi.list, {query: {q: search.q, ...filters}});
+  const query = {q: search.q, ...filters};
+  const sales = usePages(salesApi.list, {query});
   const hasPendingSales = usePendingItems(['sale']).length > 0;
   const addButton = can(profile.role, 'recordSale')
     ? {label: t('sales.add'), onPress: () => openDestination(go, 'NewSale')}
@@ -44,7 +42,12 @@ export function SalesScreen({
     <Screen
       title={t('nav.Sales')}
       layout="list"
-      actions={addButton && <Button kind="plain" icon="add" {...addButton} />}>
+      actions={
+        <>
+          <ExportButton name="sales" request={{query}} />
+          {addButton && <Button kind="plain" icon="add" {...addButton} />}
+        </>
+      }>
       <RecordList
         rows={sales}
         keyOf={sale => sale.id}

@@ -19,6 +19,7 @@ import {
   useGo,
   useSearch,
 } from '../../../shared';
+import {ExportButton} from '../../exports';
 import {PendingCards, usePendingItems} from '../../sync';
 import {WarrantyBadge} from '../components/WarrantyBadge';
 
@@ -48,14 +49,17 @@ export function WarrantiesScreen({
       title={t('nav.Warranties')}
       layout="list"
       actions={
-        addButton && (
-          <Button
-            kind="plain"
-            icon="add"
-            label={t('common.add')}
-            onPress={addButton.onPress}
-          />
-        )
+        <>
+          <ExportButton name="warranties" request={{query}} />
+          {addButton && (
+            <Button
+              kind="plain"
+              icon="add"
+              label={t('common.add')}
+              onPress={addButton.onPress}
+            />
+          )}
+        </>
       }>
       <RecordList
         rows={warranties}

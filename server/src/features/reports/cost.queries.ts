@@ -1,0 +1,103 @@
+import {REPORTS, sumRupees, type ReportQuery} from '@pumpsetu/domain';
+import {and, count, countDistinct, eq, isNotNull, not, sql} from 'drizzle-orm';
+import {monthInIndia, sumWhere} from '../../db/queries';
+import type {Context} from '../../http/context';
+import {parts} from '../catalog/catalog.tables';
+import {complaints} from '../complaints/complaints.tables';
+import {buildComplaintFilter} from '../complaints/listComplaints';
+import {buildInvoiceFilter} from '../invoices/invoices.queries';
+import {invoices} from '../invoices/invoices.tables';
+import {jobCards, jobLines} from '../jobs/jobs.tables';
+import {listSpannedMonths, sumFigures, type ReportTable} from './reportTable';
+import {addCatalogNames} from './rowNames';
+
+// A free-text line has no list price, so its own rate applies.
+const linesValue =
+  sql`sum(${jobLines.qty} * coalesce(${jobLines.listPrice}, ${jobLines.rate}))`.mapWith(
+    Number,
+  );
+
+export async function getWarrantyCost(
+  context: Context,
+  query: ReportQuery,
+): Promise<ReportTable> {
+  const {db} = context;
+  const invoiceMonth = monthInIndia(invoices.datedAt);
+  const where = buildInvoiceFilter(context, {
+    ...query,
+    q: '',
+    status: 'approved',
+    payer: 'ho',
+  });
+  const invoiceGroups = await db
+    .select({
+      month: invoiceMonth,
+      count: count(),
+      amount: sumWhere(invoices.amount),
+      tax: sumWhere(invoices.tax),
+    })
+    .from(invoices)
+    .where(where)
+    .groupBy(invoiceMonth);
+  const freePartGroups = await db
+    .select({month: invoiceMonth, value: linesValue})
+    .from(invoices)
+    .innerJoin(jobLines, eq(jobLines.jobCardId, invoices.jobCardId))
+    .where(and(where, not(jobLines.chargeable)))
+    .groupBy(invoiceMonth);
+
+  const rows = listSpannedMonths(invoiceGroups).map(month => {
+    const invoiced = invoiceGroups.find(group => group.month === month);
+    const invoicedAmount = invoiced?.amount ?? 0;
+    const freePartsValue =
+      freePartGroups.find(group => group.month === month)?.value ?? 0;
+    return {
+      month,
+      values: {
+        warrantyCost: sumRupees([invoicedAmount, freePartsValue]),
+        invoicedAmount,
+        freePartsValue,
+        taxAmount: invoiced?.tax ?? 0,
+        invoiceCount: invoiced?.count ?? 0,
+      },
+    };
+  });
+  return {rows, totals: sumFigures(rows, REPORTS['warranty-cost'].figures)};
+}
+
+export async function getReplacedParts(
+  context: Context,
+  query: ReportQuery,
+): Promise<ReportTable> {
+  const {db} = context;
+  const filters = {...query, q: ''};
+  const rows = await db
+    .select({
+      id: sql<string>`${jobLines.partId}`,
+      values: {
+        partQuantity: sumWhere(jobLines.qty),
+        repairCount: countDistinct(complaints.number),
+        partsValue: linesValue,
+      },
+    })
+    .from(jobLines)
+    .innerJoin(jobCards, eq(jobCards.id, jobLines.jobCardId))
+    .innerJoin(complaints, eq(complaints.id, jobCards.complaintId))
+    .where(
+      and(
+        isNotNull(jobLines.partId),
+        eq(jobCards.status, 'approved'),
+        buildComplaintFilter(context, filters),
+      ),
+    )
+    .groupBy(jobLines.partId);
+  // A repair can use several parts, so the total is not the sum of the rows.
+  const repairCount = await db.$count(
+    complaints,
+    buildComplaintFilter(context, {...filters, subset: 'with_parts'}),
+  );
+  return {
+    rows: await addCatalogNames(db, parts, rows),
+    totals: {...sumFigures(rows, ['partQuantity', 'partsValue']), repairCount},
+  };
+}

@@ -1,0 +1,74 @@
+import {
+  assertRangeInOrder,
+  rankRows,
+  REPORTS,
+  type Report,
+  type ReportName,
+  type ReportQuery,
+  type ReportRow,
+} from '@pumpsetu/domain';
+import {sql} from 'drizzle-orm';
+import type {Database} from '../../db/database';
+import type {Context} from '../../http/context';
+import {
+  getBatchRates,
+  getModelRates,
+  getMonthRates,
+} from './complaintRates.queries';
+import {getReplacedParts, getWarrantyCost} from './cost.queries';
+import {
+  getAmcRevenue,
+  getDealerSales,
+  getPartnerPoints,
+} from './partner.queries';
+import type {ReportTable} from './reportTable';
+import {getOpenComplaints, getStationPerformance} from './service.queries';
+
+const REPORT_QUERIES: Record<
+  ReportName,
+  (context: Context, query: ReportQuery) => Promise<ReportTable>
+> = {
+  'open-complaints': getOpenComplaints,
+  stations: getStationPerformance,
+  batches: getBatchRates,
+  models: getModelRates,
+  'manufacture-months': getMonthRates,
+  'warranty-cost': getWarrantyCost,
+  parts: getReplacedParts,
+  dealers: getDealerSales,
+  amc: getAmcRevenue,
+  points: getPartnerPoints,
+};
+
+// A report's queries share one snapshot. JIT compilation costs them more than
+// it saves, and their hash tables exceed the default `work_mem` of 4 MB.
+const TRANSACTION_SETTINGS = sql`
+  set transaction isolation level repeatable read, read only;
+  set local jit = off;
+  set local work_mem = '16MB'`;
+
+function sortRows(report: ReportName, rows: ReportRow[]): ReportRow[] {
+  const {isTimeSeries, figures} = REPORTS[report];
+  const sortedRows = [...rows].sort(
+    (first, second) =>
+      (second.month ?? '').localeCompare(first.month ?? '') ||
+      (first.name ?? '').localeCompare(second.name ?? ''),
+  );
+  return isTimeSeries
+    ? sortedRows
+    : rankRows(sortedRows, figures[0], 'descending');
+}
+
+export async function getReport(
+  database: Database,
+  context: Context,
+  report: ReportName,
+  query: ReportQuery,
+): Promise<Report> {
+  assertRangeInOrder(query);
+  const {rows, totals} = await database.transaction(async db => {
+    await db.execute(TRANSACTION_SETTINGS);
+    return REPORT_QUERIES[report]({...context, db}, query);
+  });
+  return {today: context.today, totals, rows: sortRows(report, rows)};
+}

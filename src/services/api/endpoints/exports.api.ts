@@ -1,0 +1,4 @@
+import {exportEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const exportsApi = connect(exportEndpoints);

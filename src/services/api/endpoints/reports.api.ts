@@ -1,0 +1,4 @@
+import {reportEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const reportsApi = connect(reportEndpoints);
