@@ -7,6 +7,7 @@ await build({
   entryPoints: {
     main: 'server/src/main.ts',
     createAdmin: 'server/src/createAdmin.ts',
+    pdfTasks: 'server/src/workers/pdfTasks.ts',
     tasks: 'server/src/workers/tasks.ts',
   },
   outdir: 'dist/server',

@@ -1,1 +1,3 @@
-export {};
+export * from './documents.contract';
+export * from './documents.terms';
+export * from './rupeesInWords';

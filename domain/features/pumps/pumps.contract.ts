@@ -67,7 +67,14 @@ export const Pump = v.object({
       billPhotoUrl: v.nullable(v.string()),
     }),
   ),
-  amc: v.nullable(v.object({...cover, planName: v.string()})),
+  amc: v.nullable(
+    v.object({
+      ...cover,
+      planName: v.string(),
+      /** The reader may see the contract's customer, whom its certificate names. */
+      canReadCertificate: v.boolean(),
+    }),
+  ),
 });
 export type Pump = v.InferOutput<typeof Pump>;
 

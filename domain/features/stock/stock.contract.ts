@@ -12,15 +12,17 @@ const SerialList = v.pipe(
   v.maxLength(MAX_SERIALS_AT_ONCE),
 );
 
-/** Pasted text with one serial per line, or serials separated by commas, semicolons or tabs. */
+/** Splits pasted `text` at line breaks, commas, semicolons and tabs. */
+export function splitSerialLines(text: string): string[] {
+  return text
+    .split(/[\r\n\t,;]/)
+    .map(cleanCode)
+    .filter(Boolean);
+}
+
 export const SerialLines = v.pipe(
   v.string(),
-  v.transform(text =>
-    text
-      .split(/[\r\n\t,;]/)
-      .map(cleanCode)
-      .filter(Boolean),
-  ),
+  v.transform(splitSerialLines),
   v.minLength(1, packProblem('required')),
   v.maxLength(MAX_SERIALS_AT_ONCE),
   v.check(serials => v.is(SerialList, serials), packProblem('invalid_serial')),

@@ -7,7 +7,7 @@ import {branchesRoutes} from './branches/branches.routes';
 import {catalogRoutes} from './catalog/catalog.routes';
 import {registerComplaintRoutes} from './complaints/complaints.routes';
 import {correctionsRoutes} from './corrections/corrections.routes';
-import {documentsRoutes} from './documents/documents.routes';
+import {registerDocumentRoutes} from './documents/documents.routes';
 import {registerExportRoutes} from './exports/exports.routes';
 import {flagsRoutes} from './flags/flags.routes';
 import {helpRoutes} from './help/help.routes';
@@ -40,7 +40,7 @@ export const FEATURE_ROUTES: ((app: FastifyInstance) => void)[] = [
   catalogRoutes,
   registerComplaintRoutes,
   correctionsRoutes,
-  documentsRoutes,
+  registerDocumentRoutes,
   registerExportRoutes,
   flagsRoutes,
   helpRoutes,

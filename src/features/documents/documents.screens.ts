@@ -1,9 +1,16 @@
-import type {ScreenRoutes} from '../../shared';
+import type {NoParams, ScreenRoutes} from '../../shared';
+import {LabelsScreen} from './screens/LabelsScreen';
 
 declare global {
   interface ScreenParams {
-    Labels: {serials?: string};
+    Labels: NoParams;
   }
 }
 
-export const documentsScreens = {} satisfies ScreenRoutes;
+export const documentsScreens = {
+  Labels: {
+    path: 'admin/labels',
+    permission: 'administer',
+    component: LabelsScreen,
+  },
+} satisfies ScreenRoutes;

@@ -105,17 +105,25 @@ export function listAmcContracts(
   return findContracts(context, buildContractFilter(context, query), query);
 }
 
+/** Returns the unredacted contract. The caller must check the user's access. */
+export async function getAmcContract(
+  context: Context,
+  id: string,
+): Promise<AmcContract> {
+  const {items} = await findContracts(context, eq(amcContracts.id, id), {
+    page: 1,
+    size: 1,
+  });
+  return found(items[0]);
+}
+
 /** A contract shows its payout, so it is for its seller and head office alone. */
 export async function readAmcContract(
   context: Context,
   id: string,
 ): Promise<AmcContract> {
   const {user} = context;
-  const {items} = await findContracts(context, eq(amcContracts.id, id), {
-    page: 1,
-    size: 1,
-  });
-  const contract = found(items[0]);
+  const contract = await getAmcContract(context, id);
   if (contract.sellerId !== user.id && !can(user.role, 'administer')) {
     throw new AppError('not_allowed');
   }

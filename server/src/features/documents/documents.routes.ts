@@ -1,1 +1,31 @@
-export function documentsRoutes(): void {}
+import {documentEndpoints} from '@pumpsetu/domain';
+import type {FastifyInstance} from 'fastify';
+import {route} from '../../http/route';
+import {
+  renderAmcCertificate,
+  renderInvoice,
+  renderLabels,
+  renderWarrantyCertificate,
+} from './documents.service';
+
+export function registerDocumentRoutes(app: FastifyInstance): void {
+  route(app, documentEndpoints.getInvoice, (context, {params}) =>
+    renderInvoice(context, params.id),
+  );
+  route(
+    app,
+    documentEndpoints.getWarrantyCertificate,
+    (context, {params, query}) =>
+      renderWarrantyCertificate(context, params.id, query.language),
+  );
+  route(app, documentEndpoints.getAmcCertificate, (context, {params, query}) =>
+    renderAmcCertificate(context, params.id, query.language),
+  );
+  route(
+    app,
+    documentEndpoints.createLabels,
+    (context, {body}) => renderLabels(context, body.serials),
+    // This POST only reads, and must not hold a connection while it renders.
+    {ownTransaction: true},
+  );
+}

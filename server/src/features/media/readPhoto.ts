@@ -8,7 +8,7 @@ import {eq} from 'drizzle-orm';
 import {onlyRow} from '../../db/queries';
 import type {Context} from '../../http/context';
 import {canSeeComplaint} from '../complaints/complaintAccess';
-import {canSeeBill} from '../warranty/warrantyAccess';
+import {canSeeWarrantyDetails} from '../warranty/warrantyAccess';
 import type {PhotoRecord} from './attachPhotos';
 import {photoAttachments, photoContents, photos} from './media.tables';
 
@@ -20,7 +20,7 @@ async function canSeeRecord(
     case 'complaint':
       return canSeeComplaint(context, id);
     case 'warranty':
-      return canSeeBill(context, id);
+      return canSeeWarrantyDetails(context, id);
     case 'model':
       return true;
   }

@@ -21,6 +21,8 @@ export function selectPumps(db: Db) {
     .select({
       id: amcContracts.id,
       planName: amcContracts.planName,
+      sellerId: amcContracts.sellerId,
+      customerMobile: amcContracts.customerMobile,
       startDate: amcContracts.startDate,
       endDate: amcContracts.endDate,
     })
@@ -81,6 +83,8 @@ export function selectPumps(db: Db) {
       amc: selectJoinedJson({
         id: contract.id,
         planName: contract.planName,
+        sellerId: contract.sellerId,
+        customerMobile: contract.customerMobile,
         startDate: contract.startDate,
         endDate: contract.endDate,
       }),

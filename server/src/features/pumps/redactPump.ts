@@ -69,6 +69,13 @@ export function redactPump(
       location: holderShown ? warranty.location : null,
       billPhotoUrl: holderShown ? warranty.billPhotoUrl : null,
     },
-    amc: amc && {...amc, status: coverStatus(amc, today)},
+    amc: amc && {
+      id: amc.id,
+      planName: amc.planName,
+      startDate: amc.startDate,
+      endDate: amc.endDate,
+      status: coverStatus(amc, today),
+      canReadCertificate: canSeePerson(amc.customerMobile, amc.sellerId),
+    },
   };
 }

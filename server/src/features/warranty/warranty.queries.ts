@@ -1,9 +1,10 @@
-import type {
-  Day,
-  Page,
-  Warranty,
-  WarrantyQuery,
-  WarrantyStatus,
+import {
+  found,
+  type Day,
+  type Page,
+  type Warranty,
+  type WarrantyQuery,
+  type WarrantyStatus,
 } from '@pumpsetu/domain';
 import {
   and,
@@ -19,7 +20,6 @@ import {
   matchDayRange,
   eqIfGiven,
   matchAny,
-  onlyRow,
   readPage,
   type ListSelection,
 } from '../../db/queries';
@@ -133,7 +133,11 @@ export function listWarranties(
   return readPage(selectWarranties(context, where), query);
 }
 
-/** Returns the unredacted warranty, for head office only. */
-export function getWarranty(context: Context, id: string): Promise<Warranty> {
-  return onlyRow(selectWarranties(context, eq(warranties.id, id)));
+/** Returns the unredacted warranty. The caller must check the user's access. */
+export async function getWarranty(
+  context: Context,
+  id: string,
+): Promise<Warranty> {
+  const [warranty] = await selectWarranties(context, eq(warranties.id, id));
+  return found(warranty);
 }

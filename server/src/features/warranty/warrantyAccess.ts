@@ -6,7 +6,7 @@ import {serials} from '../pumps/pumps.tables';
 import {users} from '../users/users.tables';
 import {warranties} from './warranty.tables';
 
-export async function canSeeBill(
+export async function canSeeWarrantyDetails(
   context: Context,
   warrantyId: string,
 ): Promise<boolean> {

@@ -18,6 +18,7 @@ import {
   WhenLoaded,
 } from '../../../shared';
 import {Colors} from '../../../theme';
+import {CertificateButton} from '../../documents';
 import {PayoutBadge} from '../../payouts';
 import {ContractBadge} from '../components/ContractBadge';
 import {ContractTerms} from '../components/ContractTerms';
@@ -63,6 +64,9 @@ function ContractDetails({contract}: ContractDetailsProps): ReactElement {
       <Panel>
         <ContractTerms {...contract} />
         <Fact label={t('amc.soldBy')} value={contract.sellerName} />
+        {contract.status !== 'cancelled' && (
+          <CertificateButton kind="amc" id={contract.id} />
+        )}
       </Panel>
       {payout && (
         <SummaryCard

@@ -4,6 +4,7 @@ import {useWording} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {Icon, Panel, Row, SummaryCard, Timeline, useGo} from '../../../shared';
 import {Colors} from '../../../theme';
+import {InvoicePdfButton} from '../../documents';
 import {InvoiceCard} from '../../invoices';
 import {EstimatePanel} from '../../jobs';
 import {PhotoStrip} from '../../media';
@@ -70,6 +71,7 @@ export function ComplaintDetails({
           subtitle={t(`jobs.paidBy.${invoice.payer}`)}
         />
       )}
+      {invoice && <InvoicePdfButton invoice={invoice} />}
       {jobCard && isShown(jobCard) && <EstimatePanel jobCard={jobCard} />}
       {isStaff && timeline}
       {canTransition(complaint, 'cancel') && (

@@ -13,6 +13,7 @@ import {
   WhenLoaded,
 } from '../../../shared';
 import {Colors} from '../../../theme';
+import {InvoicePdfButton} from '../../documents';
 import {InvoiceActions} from '../components/InvoiceActions';
 import {InvoiceBadge} from '../components/InvoiceBadge';
 import {InvoiceDetails} from '../components/InvoiceDetails';
@@ -36,6 +37,7 @@ function InvoiceContent({invoice}: InvoiceContentProps): ReactElement {
         trailing={<InvoiceBadge status={invoice.status} />}>
         <InvoiceDetails invoice={invoice} />
       </SummaryCard>
+      <InvoicePdfButton invoice={invoice} />
       <SummaryCard
         icon="construct-outline"
         tone="red"

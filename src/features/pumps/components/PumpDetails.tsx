@@ -12,6 +12,7 @@ import {
   SummaryCard,
   useGo,
 } from '../../../shared';
+import {CertificateButton} from '../../documents';
 import {CoverSummary} from './CoverSummary';
 import {HolderCard} from './HolderCard';
 import {PumpCard} from './PumpCard';
@@ -48,6 +49,12 @@ export function PumpDetails({pump}: PumpDetailsProps): ReactElement {
       {(warranty || amc) && (
         <Panel>
           <CoverSummary pump={pump} />
+          {warranty && pump.holderShown && (
+            <CertificateButton kind="warranty" id={warranty.id} />
+          )}
+          {amc?.canReadCertificate && (
+            <CertificateButton kind="amc" id={amc.id} />
+          )}
         </Panel>
       )}
       {holder && (warranty || !sale) && (

@@ -12,10 +12,12 @@ import {
   Screen,
   SearchBox,
   useGo,
+  useIsWide,
   useSearch,
   useSelection,
 } from '../../../shared';
 import {modelLookup} from '../../catalog';
+import {useOpenLabels} from '../../documents';
 import {ExportButton} from '../../exports';
 import {userLookup} from '../../users';
 import {DispatchSheet} from '../components/DispatchSheet';
@@ -30,6 +32,8 @@ export function SerialsScreen({
 }: ScreenParams['Serials']): ReactElement {
   const {t} = useWording();
   const go = useGo();
+  const isWide = useIsWide();
+  const openLabels = useOpenLabels();
   const search = useSearch();
   const status = WHEREABOUTS.find(value => value === params.status);
   const query = {q: search.q, status, dealerId, modelId};
@@ -53,6 +57,19 @@ export function SerialsScreen({
     label: count > 0 ? t('pumps.dispatchCount', {count}) : t('pumps.dispatch'),
     onPress: () => setIsDispatchOpen(true),
   };
+  const labelsButton = {
+    label: t('nav.Labels'),
+    onPress: () => openLabels(selection.selectedKeys),
+  };
+  // A phone's footer has room for two buttons in a row.
+  const footer = isWide ? (
+    <ButtonBar buttons={[selectButton, labelsButton, dispatchButton]} />
+  ) : (
+    <>
+      {count > 0 && <Button kind="outline" {...labelsButton} />}
+      <ButtonBar buttons={[selectButton, dispatchButton]} />
+    </>
+  );
 
   return (
     <Screen
@@ -70,7 +87,7 @@ export function SerialsScreen({
           )}
         </>
       }
-      footer={<ButtonBar buttons={[selectButton, dispatchButton]} />}>
+      footer={footer}>
       <PumpList
         rows={pumps}
         showsParties

@@ -1,0 +1,21 @@
+import {useEffect} from 'react';
+import {create} from 'zustand';
+import {useGo} from '../../../shared';
+
+// Screen params live in the URL, which cannot hold hundreds of serials.
+const useSelectionStore = create<{serials: string[]}>(() => ({serials: []}));
+
+/** Returns a function that opens the Labels screen prefilled with `serials`. */
+export function useOpenLabels(): (serials: string[]) => void {
+  const go = useGo();
+  return serials => {
+    useSelectionStore.setState({serials});
+    go.to('Labels');
+  };
+}
+
+/** Returns the serials given to `useOpenLabels`, and clears them on unmount. */
+export function useLabelSelection(): string[] {
+  useEffect(() => () => useSelectionStore.setState({serials: []}), []);
+  return useSelectionStore(state => state.serials);
+}

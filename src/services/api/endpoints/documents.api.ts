@@ -1,0 +1,4 @@
+import {documentEndpoints} from '@pumpsetu/domain';
+import {connect} from '../client';
+
+export const documentsApi = connect(documentEndpoints);

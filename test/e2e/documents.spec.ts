@@ -1,0 +1,88 @@
+import type {Page} from '@playwright/test';
+import {readFile} from 'node:fs/promises';
+import {createComplaintAt} from '../support/complaints';
+import {cropLabel, extractText, rasterizeFirstPage} from '../support/pdf';
+import {createRegisteredPump} from '../support/pumpRecords';
+import {test} from './support/fakeCamera';
+import {button, expect, field, signIn, tab, text} from './support/fixtures';
+
+async function downloadFile(page: Page, buttonName: string) {
+  const downloadEvent = page.waitForEvent('download');
+  await button(page, buttonName).click();
+  return readFile(await (await downloadEvent).path());
+}
+
+test('a customer downloads the invoice of a closed complaint', async ({
+  page,
+  world,
+}) => {
+  const customer = await world.user('customer');
+  const complaint = await createComplaintAt(world, 'closed', {
+    ho: await world.user('ho'),
+    station: await world.user('ss'),
+    raiser: customer,
+  });
+  await signIn(page, customer, `complaints/${complaint.id}`);
+
+  const pdf = await downloadFile(page, 'Invoice PDF');
+
+  expect(await extractText(pdf)).toContain(complaint.invoice.number);
+});
+
+test('a certificate download fails offline and succeeds after reconnecting', async ({
+  page,
+  context,
+  world,
+}) => {
+  const {customer, serial} = await createRegisteredPump(world);
+  await signIn(page, customer, `pump/${serial}`);
+  await expect(button(page, 'Warranty certificate')).toBeVisible();
+
+  await context.setOffline(true);
+  await button(page, 'Warranty certificate').click();
+  await expect(text(page, 'Connection needed')).toBeVisible();
+
+  await context.setOffline(false);
+  const pdf = await downloadFile(page, 'Warranty certificate');
+  expect(await extractText(pdf)).toContain(serial);
+});
+
+test('a label printed from the Serials list scans back to its pump', async ({
+  page,
+  world,
+  camera,
+}) => {
+  await world.pump();
+  const {serial} = await world.pump();
+  await signIn(page, await world.user('ho'), 'serials');
+  await button(page, 'Select').click();
+  await page.getByRole('checkbox', {name: serial}).click();
+  await button(page, 'QR labels').click();
+  const sheetImage = await rasterizeFirstPage(
+    await downloadFile(page, 'Create PDF'),
+  );
+
+  await camera.showImage(await cropLabel(sheetImage, 0, 0));
+  await page.goto('/app/');
+  await tab(page, 'Scan').click();
+
+  await expect(page).toHaveURL(`/app/pump/${serial}`);
+  await expect(text(page, 'V6 Borewell 7.5')).toBeVisible();
+});
+
+test('the Labels form names the unknown serial among typed and picked ones', async ({
+  page,
+  world,
+}) => {
+  const {serial} = await world.pump();
+  await signIn(page, await world.user('ho'), 'admin/labels');
+  await field(page, 'Serial numbers').fill('x1');
+  await button(page, 'Pick serials').click();
+  await page.getByRole('checkbox', {name: serial}).click();
+  await button(page, 'Done (2)').click();
+
+  await button(page, 'Create PDF').click();
+
+  await expect(text(page, 'Serials not recognised (1): X1')).toBeVisible();
+  await expect(field(page, 'Serial numbers')).toHaveValue(`X1\n${serial}`);
+});
