@@ -1,12 +1,7 @@
 import {expect, test} from '@jest/globals';
 import {screen} from '@testing-library/react-native';
 import queueItemV1 from './fixtures/queueItemV1.json';
-import {
-  fillField,
-  pressButton,
-  pressDialogButton,
-  renderSignedIn,
-} from './support/renderApp';
+import {fillField, pressButton, renderSignedIn} from './support/renderApp';
 import {submitSale} from './support/saleForm';
 
 /** Queues a sale of an unknown serial offline, reconnects and opens the Sync screen. */
@@ -80,7 +75,8 @@ test('Retry resends a rejected item', async () => {
 test('Discard removes a rejected item after confirmation', async () => {
   const {api} = await renderRejectedSale();
   await pressButton('Discard');
-  await pressDialogButton('Discard this form?', 'Discard');
+  await screen.findByText('Discard this form?');
+  await pressButton('Discard');
 
   expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
   expect(api.sales).toEqual([]);

@@ -1,12 +1,6 @@
 import {jest} from '@jest/globals';
 import type {Role} from '@pumpsetu/domain';
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  within,
-} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {App} from '../../../App';
 import {createInMemoryApi} from '../../stand-ins/api';
@@ -30,12 +24,6 @@ export async function pressButton(
 ) {
   const button = await screen.findByRole(role, {name});
   fireEvent.press(button);
-  await flushUpdates();
-}
-
-export async function pressDialogButton(title: string, name: string) {
-  const dialog = within(await screen.findByLabelText(title));
-  fireEvent.press(dialog.getByRole('button', {name}));
   await flushUpdates();
 }
 
