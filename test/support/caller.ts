@@ -47,7 +47,7 @@ export function caller(url: string, accessToken?: string) {
     patch: (path: string, body: unknown) => send('PATCH', path, body),
     upload(path: string, bytes: Uint8Array | string, name: string) {
       const form = new FormData();
-      form.append('file', new Blob([bytes]), name);
+      form.append('file', new Blob([Buffer.from(bytes)]), name);
       return send('POST', path, form);
     },
   };

@@ -20,10 +20,10 @@ export function buildTestWorkbook(rows: any[][]) {
 /** Reads the first sheet with a library that the server does not use. */
 export async function readTestWorkbook(bytes: Uint8Array): Promise<any[][]> {
   const [sheet] = await readWorkbook(Buffer.from(bytes));
-  return sheet.data;
+  return sheet?.data ?? [];
 }
 
 /** An import result's errors as `[row, column, code]`. */
-export function listErrorLocations({errors}) {
+export function listErrorLocations({errors}: {errors: any[]}) {
   return errors.map(({row, column, code}) => [row, column, code]);
 }

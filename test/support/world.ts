@@ -1,6 +1,7 @@
 import type {Role} from '@pumpsetu/domain';
 import {randomUUID} from 'node:crypto';
 import type {Db} from '../../server/src/db/database';
+import {onlyRow} from '../../server/src/db/queries';
 import {hashPassword} from '../../server/src/features/auth/passwords';
 import {branches} from '../../server/src/features/branches/branches.tables';
 import {
@@ -22,15 +23,17 @@ export function createWorld(url: string, db: Db) {
   let homeBranch: ReturnType<typeof branch> | undefined;
 
   async function branch(values: Partial<typeof branches.$inferInsert> = {}) {
-    const [row] = await db
-      .insert(branches)
-      .values({
-        name: `Branch ${++made}`,
-        phone: '0281 2000000',
-        address: 'Gondal Road, Rajkot',
-        ...values,
-      })
-      .returning();
+    const row = await onlyRow(
+      db
+        .insert(branches)
+        .values({
+          name: `Branch ${++made}`,
+          phone: '0281 2000000',
+          address: 'Gondal Road, Rajkot',
+          ...values,
+        })
+        .returning(),
+    );
     return row;
   }
 
@@ -41,20 +44,22 @@ export function createWorld(url: string, db: Db) {
   ) {
     const number = ++made;
     homeBranch ??= branch();
-    const [row] = await db
-      .insert(users)
-      .values({
-        role,
-        loginId: `${role}${number}`,
-        name: `Test ${role} ${number}`,
-        mobile: String(9100000000 + number),
-        branchId: (await homeBranch).id,
-        passwordHash: await passwordHash,
-        passwordIssued: false,
-        createdAt: new Date(0).toISOString(),
-        ...values,
-      })
-      .returning();
+    const row = await onlyRow(
+      db
+        .insert(users)
+        .values({
+          role,
+          loginId: `${role}${number}`,
+          name: `Test ${role} ${number}`,
+          mobile: String(9100000000 + number),
+          branchId: (await homeBranch).id,
+          passwordHash: await passwordHash,
+          passwordIssued: false,
+          createdAt: new Date(0).toISOString(),
+          ...values,
+        })
+        .returning(),
+    );
     const {accessToken, refreshToken} = await ok(
       anonymous.post('/auth/login', {loginId: row.loginId, password}),
     );
@@ -68,18 +73,20 @@ export function createWorld(url: string, db: Db) {
   }
 
   async function model(values: Partial<typeof models.$inferInsert> = {}) {
-    const [row] = await db
-      .insert(models)
-      .values({
-        code: `V6-${++made}`,
-        name: 'V6 Borewell 7.5',
-        hp: 7.5,
-        stage: 10,
-        phase: 3,
-        category: 'Borewell',
-        ...values,
-      })
-      .returning();
+    const row = await onlyRow(
+      db
+        .insert(models)
+        .values({
+          code: `V6-${++made}`,
+          name: 'V6 Borewell 7.5',
+          hp: 7.5,
+          stage: 10,
+          phase: 3,
+          category: 'Borewell',
+          ...values,
+        })
+        .returning(),
+    );
     return row;
   }
 
@@ -87,15 +94,17 @@ export function createWorld(url: string, db: Db) {
     modelIds = [],
     ...values
   }: Partial<typeof parts.$inferInsert> & {modelIds?: string[]} = {}) {
-    const [row] = await db
-      .insert(parts)
-      .values({
-        code: `IMP-${6000 + ++made}`,
-        name: 'Impeller, V6 radial',
-        price: 500,
-        ...values,
-      })
-      .returning();
+    const row = await onlyRow(
+      db
+        .insert(parts)
+        .values({
+          code: `IMP-${6000 + ++made}`,
+          name: 'Impeller, V6 radial',
+          price: 500,
+          ...values,
+        })
+        .returning(),
+    );
     for (const modelId of modelIds) {
       await db.insert(partFits).values({partId: row.id, modelId});
     }
@@ -106,16 +115,18 @@ export function createWorld(url: string, db: Db) {
   async function pump(values: Partial<typeof serials.$inferInsert> = {}) {
     const serial = `PS20A${String(++made).padStart(6, '0')}`;
     const modelId = values.modelId ?? (await model()).id;
-    const [row] = await db
-      .insert(serials)
-      .values({
-        serial,
-        modelId,
-        mfgDate: '2020-01-01',
-        status: values.dealerId ? 'with_dealer' : 'in_stock',
-        ...values,
-      })
-      .returning();
+    const row = await onlyRow(
+      db
+        .insert(serials)
+        .values({
+          serial,
+          modelId,
+          mfgDate: '2020-01-01',
+          status: values.dealerId ? 'with_dealer' : 'in_stock',
+          ...values,
+        })
+        .returning(),
+    );
     return row;
   }
 
