@@ -6,7 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useWording} from '../../../i18n';
 import {Spacing} from '../../../theme';
 import {useAction} from '../../hooks/useAction';
@@ -69,6 +69,10 @@ export function RecordList<Item>({
       }
     : empty;
 
+  // In screens. The next page must load before the draw buffer reaches the last row.
+  const windowHeight = useWindowDimensions().height;
+  const endReachedThreshold = 2 + (2 * (drawDistance ?? 0)) / windowHeight;
+
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     listRef.current?.scrollToTop();
@@ -103,7 +107,7 @@ export function RecordList<Item>({
         refreshing={refresh.busy}
         onRefresh={refresh.run}
         onEndReached={rows.loadMore}
-        onEndReachedThreshold={drawDistance ? 5 : 2}
+        onEndReachedThreshold={endReachedThreshold}
         ListHeaderComponent={
           <View style={styles.header}>
             <StaleNotice source={rows} />
