@@ -14,6 +14,18 @@ const pool = new Piscina({
   resourceLimits: {maxOldGenerationSizeMb: 400},
 });
 
+let previousTask: Promise<unknown> = Promise.resolve();
+
+// Piscina's own queue stalls when its only thread runs out of memory.
+function enqueueTask<Outcome>(task: object): Promise<Outcome> {
+  const outcome = previousTask.then(() => pool.run(task));
+  previousTask = outcome.then(
+    () => undefined,
+    () => undefined,
+  );
+  return outcome;
+}
+
 type TaskResult<Name extends keyof Tasks> = Awaited<ReturnType<Tasks[Name]>>;
 
 /**
@@ -24,13 +36,14 @@ export async function runInWorker<Name extends keyof Tasks>(
   name: Name,
   input: Parameters<Tasks[Name]>[0],
 ): Promise<TaskResult<Name>> {
-  const outcome: TaskOutcome<TaskResult<Name>> = await pool
-    .run({name, input})
-    .catch((error: NodeJS.ErrnoException) => {
-      throw error.code === 'ERR_WORKER_OUT_OF_MEMORY'
-        ? new AppError('too_much_data')
-        : error;
-    });
+  const outcome = await enqueueTask<TaskOutcome<TaskResult<Name>>>({
+    name,
+    input,
+  }).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'ERR_WORKER_OUT_OF_MEMORY'
+      ? new AppError('too_much_data')
+      : error;
+  });
   if ('error' in outcome) {
     throw new AppError(outcome.error.code, outcome.error.details);
   }
