@@ -16,6 +16,7 @@ import {readInvoice} from '../invoices/invoices.queries';
 import {listAssignedMobiles} from '../pumps/listAssignedMobiles';
 import {getPumpRow} from '../pumps/pumps.queries';
 import {serials} from '../pumps/pumps.tables';
+import {getSellingDealerId} from '../pumps/redactPump';
 import {readSettings} from '../settings/settings.service';
 import {getWarranty} from '../warranty/warranty.queries';
 import {canSeeWarrantyDetails} from '../warranty/warrantyAccess';
@@ -87,7 +88,7 @@ export async function renderAmcCertificate(
   const isAllowed = maySeeDetails(context.user, {
     mobile: contract.customerMobile,
     enteredBy: contract.sellerId,
-    sellingDealerId: pump.dealerId,
+    sellingDealerId: getSellingDealerId(pump, contract.customerMobile),
     viewerAssigned: assignedMobiles.includes(contract.customerMobile),
   });
   if (!isAllowed) {

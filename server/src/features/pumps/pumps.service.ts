@@ -42,7 +42,7 @@ function buildStatusFilter(status: PumpQuery['status']): SQL | undefined {
 }
 
 /** Builds one condition each for a match of `search` by serial, owner and buyer. */
-function buildSearchConditions(db: Db, search: string): SQL[] {
+function buildSearchConditions(db: Db, user: Actor, search: string): SQL[] {
   const ownerIds = db
     .select({id: users.id})
     .from(users)
@@ -53,6 +53,10 @@ function buildSearchConditions(db: Db, search: string): SQL[] {
     .where(
       and(
         isNull(sales.reversedAt),
+        // A match would reveal the first buyer to a later owner.
+        user.role === 'customer'
+          ? eq(sales.customerMobile, user.mobile)
+          : undefined,
         matchPerson(search, sales.customerName, sales.customerMobile),
       ),
     );
@@ -72,7 +76,7 @@ export function selectPageSerials({db, user}: Context, query: PumpQuery): SQL {
     eqIfGiven(serials.dealerId, query.dealerId),
     eqIfGiven(serials.modelId, query.modelId),
   );
-  const conditions = q ? buildSearchConditions(db, q) : [undefined];
+  const conditions = q ? buildSearchConditions(db, user, q) : [undefined];
 
   // A union lets each condition use its own index and limit, which an OR would not.
   const subqueries = conditions.map(condition =>

@@ -16,6 +16,16 @@ export function getHolder({owner, sale}: PumpRow): Holder | null {
   );
 }
 
+/** Null unless `mobile` is the current buyer's or owner's, because a returned pump can go to another dealer. */
+export function getSellingDealerId(
+  {sale, owner, dealerId}: PumpRow,
+  mobile: string,
+): string | null {
+  return mobile === sale?.customerMobile || mobile === owner?.mobile
+    ? dealerId
+    : null;
+}
+
 /**
  * Nulls or masks the fields of `row` that the user may not read. Access to the
  * buyer and to the owner is checked separately. `assignedMobiles` lists the
@@ -32,7 +42,7 @@ export function redactPump(
     maySeeDetails(user, {
       mobile,
       enteredBy,
-      sellingDealerId: dealerId,
+      sellingDealerId: getSellingDealerId(row, mobile),
       viewerAssigned: assignedMobiles.includes(mobile),
     });
 

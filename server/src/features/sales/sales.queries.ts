@@ -1,6 +1,7 @@
 import {
   maskMobile,
   maySeeDetails,
+  readMobile,
   type ListedSale,
   type ListFilters,
   type Page,
@@ -88,10 +89,16 @@ function buildAccessFilter({db, user}: Context): SQL | undefined {
   );
 }
 
-function buildSearchFilter(search: string): SQL | undefined {
+function buildSearchFilter({user}: Context, search: string): SQL | undefined {
+  // A match would confirm a mobile that is masked for a mechanic who only helped.
+  const isLimitedToOwnSales =
+    user.role === 'mechanic' && readMobile(search) !== null;
   return or(
     matchSerial(search, sales.serial),
-    matchPerson(search, sales.customerName, sales.customerMobile),
+    and(
+      matchPerson(search, sales.customerName, sales.customerMobile),
+      isLimitedToOwnSales ? eq(sales.sellerId, user.id) : undefined,
+    ),
     ilike(sales.invoiceNo, containing(search)),
   );
 }
@@ -111,7 +118,7 @@ export function buildSaleFilter(
 ): SQL | undefined {
   return and(
     buildAccessFilter(context),
-    query.q ? buildSearchFilter(query.q) : undefined,
+    query.q ? buildSearchFilter(context, query.q) : undefined,
     matchDayRange(sales.saleDate, query),
     eqIfGiven(sales.sellerId, query.sellerId),
     eqIfGiven(serials.modelId, query.modelId),
