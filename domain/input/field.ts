@@ -50,21 +50,32 @@ export function blankable<Input, Output>(
   return v.optional(emptyAsNull);
 }
 
-const typedNumber = v.pipe(
-  v.union([v.number(), v.string()]),
-  v.check(typed => typed !== '', packProblem('required')),
-  v.transform(typed => (typeof typed === 'string' ? readNumber(typed) : typed)),
-  v.number(packProblem('invalid_number')),
-);
+/** A number, or its text. `keywords` are copied into the field's OpenAPI schema. */
+function createNumberField(keywords: Record<string, number>): NumberField {
+  return v.pipe(
+    v.union([v.number(), v.string()]),
+    v.metadata(keywords),
+    v.check(input => input !== '', packProblem('required')),
+    v.transform(input =>
+      typeof input === 'string' ? readNumber(input) : input,
+    ),
+    v.number(packProblem('invalid_number')),
+  );
+}
 
 export function whole(min: number, max: number): NumberField {
-  return v.pipe(typedNumber, v.integer(), v.minValue(min), v.maxValue(max));
+  return v.pipe(
+    createNumberField({minimum: min, maximum: max, multipleOf: 1}),
+    v.integer(),
+    v.minValue(min),
+    v.maxValue(max),
+  );
 }
 
 /** A number with at most two decimals. */
 export function decimal(min: number, max: number): NumberField {
   return v.pipe(
-    typedNumber,
+    createNumberField({minimum: min, maximum: max}),
     v.minValue(min),
     v.maxValue(max),
     v.check(
@@ -90,12 +101,14 @@ export const yesNo = v.pipe(
 
 export const day = v.pipe(
   v.string(),
+  v.metadata({format: 'date'}),
   v.transform(toLatinDigits),
   v.check(isDay, packProblem('invalid_date')),
 );
 
 export const month = v.pipe(
   v.string(),
+  v.metadata({description: 'YYYY-MM'}),
   v.check(typed => isDay(`${typed}-01`), packProblem('invalid_date')),
 );
 

@@ -1,22 +1,23 @@
 import swagger from '@fastify/swagger';
-import {can, ROLES, type Endpoint} from '@pumpsetu/domain';
-import {toJsonSchema} from '@valibot/to-json-schema';
+import {can, Done, ROLES, type Endpoint} from '@pumpsetu/domain';
 import type {FastifyInstance, FastifySchema} from 'fastify';
-import type {GenericSchema} from 'valibot';
 import {ERROR_RESPONSES, addErrorResponseRefs} from './openApiErrors';
+import {toOpenApiSchema} from './toOpenApiSchema';
 
 const BINARY = {type: 'string', format: 'binary'};
 
-// OpenAPI 3.0's `nullable` also keeps the serializer off its slow `anyOf` path.
-function jsonSchema(schema: GenericSchema): object {
-  return toJsonSchema(schema, {
-    target: 'openapi-3.0',
-    typeMode: 'input',
-    errorMode: 'ignore',
-  });
+/** `GET /job-cards/:id` gives `getJobCardsById`. */
+function buildOperationId(method: string, path: string): string {
+  const words = path.replace(/:/g, 'by-').split(/\W+/);
+  return (
+    method.toLowerCase() +
+    words.map(word => word.charAt(0).toUpperCase() + word.slice(1)).join('')
+  );
 }
 
 export function describeEndpoint({
+  method,
+  path,
   summary,
   access,
   params,
@@ -27,17 +28,19 @@ export function describeEndpoint({
   response,
 }: Endpoint): FastifySchema {
   return {
+    operationId: buildOperationId(method, path),
+    tags: path.split('/').slice(1, 2),
     summary,
     ...(access !== 'public' && {
       description: `Roles: ${ROLES.filter(role => can(role, access)).join(', ')}`,
       security: [{bearer: []}],
     }),
-    ...(params && {params: jsonSchema(params)}),
-    ...(query && {querystring: jsonSchema(query)}),
-    ...(body && {body: jsonSchema(body)}),
+    ...(params && {params: toOpenApiSchema(params)}),
+    ...(query && {querystring: toOpenApiSchema(query)}),
+    ...(body && {body: toOpenApiSchema(body)}),
     ...(upload && {
       consumes: ['multipart/form-data'],
-      body: {type: 'object', properties: {file: BINARY}},
+      body: {type: 'object', required: ['file'], properties: {file: BINARY}},
     }),
     ...(idempotent && {
       headers: {
@@ -45,9 +48,18 @@ export function describeEndpoint({
         properties: {'Idempotency-Key': {type: 'string'}},
       },
     }),
-    response: {200: response === 'file' ? BINARY : jsonSchema(response)},
+    ...(response === 'file' && {produces: ['*/*']}),
+    response: {200: response === 'file' ? BINARY : toOpenApiSchema(response)},
   };
 }
+
+export const HEALTH_SCHEMA = describeEndpoint({
+  method: 'GET',
+  path: '/health',
+  summary: 'Check that the server can reach its database',
+  access: 'public',
+  response: Done,
+});
 
 export async function serveOpenApi(app: FastifyInstance): Promise<void> {
   // Request schemas are here for the document; `route` checks input with valibot.
