@@ -5,15 +5,18 @@ import multipart from '@fastify/multipart';
 import {sql} from 'drizzle-orm';
 import fastify, {type FastifyInstance} from 'fastify';
 import {FEATURE_ROUTES} from './features/routes';
+import {acceptEmptyBodies} from './http/acceptEmptyBodies';
 import type {Dependencies} from './http/context';
 import {replyWithError, sendCodedErrors} from './http/errorReplies';
-import {serveOpenApi} from './http/openApi';
+import {HEALTH_SCHEMA, serveOpenApi} from './http/openApi';
 import {registerRateLimits} from './http/rateLimits';
+import {replyToClientError} from './http/replyToClientError';
 import {addApiSecurityHeaders} from './http/securityHeaders';
 import {serveWebApp} from './http/webApp';
 
 async function serveApi(api: FastifyInstance): Promise<void> {
   addApiSecurityHeaders(api);
+  acceptEmptyBodies(api);
   await api.register(compress, {
     encodings: ['gzip'],
     // A response under one MTU gains nothing from compression. Up to 64 KB,
@@ -24,10 +27,14 @@ async function serveApi(api: FastifyInstance): Promise<void> {
   });
   await registerRateLimits(api);
 
-  api.get('/health', {config: {rateLimit: false}}, async () => {
-    await api.dependencies.database.db.execute(sql`select 1`);
-    return {ok: true};
-  });
+  api.get(
+    '/health',
+    {schema: HEALTH_SCHEMA, config: {rateLimit: false}},
+    async () => {
+      await api.dependencies.database.db.execute(sql`select 1`);
+      return {ok: true};
+    },
+  );
   for (const addRoutes of FEATURE_ROUTES) {
     addRoutes(api);
   }
@@ -48,6 +55,7 @@ export async function buildApp(
     },
     trustProxy: config.TRUST_PROXY ?? false,
     frameworkErrors: replyWithError,
+    clientErrorHandler: replyToClientError,
     // Requests on open connections are still served during shutdown.
     return503OnClosing: false,
   });

@@ -1,6 +1,12 @@
 /* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers each column's type from its builder. */
 import type {Instant} from '@pumpsetu/domain';
 import {bigint, customType, date, numeric, uuid} from 'drizzle-orm/pg-core';
+import pg from 'pg';
+
+// Unlike `new Date`, it accepts an offset with seconds, as Asia/Kolkata had before 1906.
+const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(
+  pg.types.builtins.TIMESTAMPTZ,
+);
 
 export const id = () => uuid().primaryKey().defaultRandom();
 
@@ -14,10 +20,10 @@ export const rupees = () => numeric({precision: 14, scale: 2, mode: 'number'});
 
 export const percent = () => numeric({precision: 5, scale: 2, mode: 'number'});
 
-/** Has no default: every time comes from the clock that the server is handed. */
+/** Has no default, because every timestamp comes from the injected `clock`. */
 export const instant = customType<{data: Instant; driverData: string}>({
   dataType: () => 'timestamp with time zone',
-  fromDriver: value => new Date(value).toISOString(),
+  fromDriver: value => parseTimestamp(value).toISOString(),
 });
 
 export const bytes = customType<{data: Buffer}>({dataType: () => 'bytea'});

@@ -8,12 +8,33 @@ export type Db = Omit<NodePgDatabase, 'transaction'>;
 
 export interface Database {
   db: Db;
+  /** Runs `work` again after a deadlock, so it must have no effect outside `db`. */
   transaction<T>(work: (db: Db) => Promise<T>): Promise<T>;
   close(): Promise<void>;
 }
 
 // A lost connection fails its query and leaves the pool; unheard, it would end the process.
 function ignoreLostConnection(): void {}
+
+const DEADLOCK_SQLSTATE = '40P01';
+const MAX_DEADLOCK_RETRIES = 2;
+
+function isDeadlock(error: unknown): boolean {
+  const cause = error instanceof Error ? error.cause : undefined;
+  return cause instanceof pg.DatabaseError && cause.code === DEADLOCK_SQLSTATE;
+}
+
+async function retryOnDeadlock<T>(runAttempt: () => Promise<T>): Promise<T> {
+  for (let retryCount = 0; ; retryCount++) {
+    try {
+      return await runAttempt();
+    } catch (error) {
+      if (!isDeadlock(error) || retryCount === MAX_DEADLOCK_RETRIES) {
+        throw error;
+      }
+    }
+  }
+}
 
 /** Migrates the database, then opens a pool on it. */
 export async function openDatabase(url: string): Promise<Database> {
@@ -32,7 +53,7 @@ export async function openDatabase(url: string): Promise<Database> {
   // One Db per connection, so that prepared queries outlive a transaction.
   const dbs = new WeakMap<pg.PoolClient, Db>();
 
-  async function transaction<T>(work: (db: Db) => Promise<T>): Promise<T> {
+  async function runTransaction<T>(work: (db: Db) => Promise<T>): Promise<T> {
     const client = await pool.connect().catch((cause: unknown) => {
       throw new DatabaseConnectionError(
         'Failed to acquire a database connection',
@@ -63,7 +84,7 @@ export async function openDatabase(url: string): Promise<Database> {
 
   return {
     db: drizzle(pool, {casing: 'snake_case'}),
-    transaction,
+    transaction: work => retryOnDeadlock(() => runTransaction(work)),
     close: () => pool.end(),
   };
 }

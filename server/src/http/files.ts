@@ -21,7 +21,8 @@ export async function readUpload(
       if (part.file.truncated) {
         throw new RequestFileTooLargeError();
       }
-      return {name: part.filename, bytes};
+      // Despite its type, `filename` is undefined for an unnamed binary part.
+      return {name: part.filename ?? '', bytes};
     }
   } catch (error) {
     throw error instanceof RequestFileTooLargeError

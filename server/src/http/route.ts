@@ -33,6 +33,13 @@ interface RouteOptions {
   ownTransaction?: boolean;
 }
 
+/** Treats `?hp=` as an omitted filter. */
+function omitEmptyValues(query: object): object {
+  return Object.fromEntries(
+    Object.entries(query).filter(([, value]) => value !== ''),
+  );
+}
+
 async function readInput(
   endpoint: Endpoint,
   request: FastifyRequest,
@@ -40,7 +47,7 @@ async function readInput(
   const {params, query, body, upload} = endpoint;
   return {
     params: params && parseInput(params, request.params),
-    query: query && parseInput(query, request.query),
+    query: query && parseInput(query, omitEmptyValues(request.query as object)),
     body: body && parseInput(body, request.body ?? {}),
     file: upload && (await readUpload(request, upload.maxBytes)),
   };

@@ -36,7 +36,7 @@ export async function serveWebApp(
       // Every screen has its own address, and all of them start from one page.
       web.setNotFoundHandler((request, reply) => {
         if (
-          request.method !== 'GET' ||
+          !['GET', 'HEAD'].includes(request.method) ||
           request.url.startsWith('/app/static/')
         ) {
           throw new AppError('not_found');

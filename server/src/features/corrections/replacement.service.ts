@@ -8,6 +8,7 @@ import {
   type PumpReplacement,
 } from '@pumpsetu/domain';
 import {eq} from 'drizzle-orm';
+import {refusing} from '../../db/queries';
 import type {Context} from '../../http/context';
 import {amcContracts} from '../amc/amc.tables';
 import {photoAttachments} from '../media/media.tables';
@@ -62,8 +63,10 @@ export async function replacePump(
   if (!warranty && !contractId) {
     throw new AppError('no_cover_to_move');
   }
+  const createUnavailableError = (): AppError =>
+    fieldError('newSerial', 'no_longer_in_stock', {serial: newSerial});
   if (!isUnsold(newPump) || (await findActiveContractId(context, newSerial))) {
-    throw fieldError('newSerial', 'no_longer_in_stock', {serial: newSerial});
+    throw createUnavailableError();
   }
 
   const warrantyId =
@@ -72,7 +75,8 @@ export async function replacePump(
     await db
       .update(amcContracts)
       .set({serial: newSerial})
-      .where(eq(amcContracts.id, contractId));
+      .where(eq(amcContracts.id, contractId))
+      .catch(refusing({amc_contracts_no_overlap: createUnavailableError}));
   }
   await updatePump(db, serial, {
     status: 'sold',
