@@ -27,7 +27,8 @@ export function caller(url: string, accessToken?: string) {
     });
     const isJson =
       response.headers.get('content-type')?.includes('json') &&
-      response.status !== 304;
+      response.status !== 304 &&
+      method !== 'HEAD';
     return {
       status: response.status,
       headers: response.headers,
