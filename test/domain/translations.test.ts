@@ -68,3 +68,28 @@ test('every $t(key) reference names an existing message', () => {
     [],
   );
 });
+
+/** Maps each preferred term to the synonyms and spellings that must not replace it. */
+const GLOSSARY = {
+  कमीशन: /पेआउट/,
+  કમિશન: /પેઆઉટ/,
+  एस्टीमेट: /अनुमान|एस्टिमेट/,
+  એસ્ટિમેટ: /અંદાજ/,
+  पॉइंट: /प्वाइंट|पोइंट/,
+  પોઇન્ટ: /પૉઇન્ટ/,
+  સ્ટોક: /સ્ટૉક/,
+  मंज़ूरी: /स्वीकृत|अनुमोदन/,
+  रकम: /राशि/,
+  'लिस्ट भाव': /सूची भाव/,
+  'લિસ્ટ ભાવ': /યાદી(ના)? ભાવ/,
+  'જોબ કાર્ડ': /જૉબ/,
+};
+
+test('no string uses a synonym of a glossary term', () => {
+  const violations = Object.entries(GLOSSARY).flatMap(([term, synonyms]) =>
+    keysWhere(({hi, gu}) => synonyms.test(hi + gu)).map(
+      key => `${key}: expected ${term}`,
+    ),
+  );
+  assert.deepEqual(violations, []);
+});

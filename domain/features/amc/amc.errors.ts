@@ -9,11 +9,11 @@ export const amcErrors = {
   amc_already_active: {
     en: 'This pump already has an active AMC.',
     hi: 'इस पंप का AMC पहले से चालू है।',
-    gu: 'આ પંપનું AMC પહેલેથી ચાલુ છે.',
+    gu: 'આ પંપનો AMC પહેલેથી ચાલુ છે.',
   },
   amc_start_not_allowed: {
     en: 'An AMC starts today, or the day after the warranty ends.',
-    hi: 'AMC आज से या वारंटी ख़त्म होने के अगले दिन से शुरू होता है।',
+    hi: 'AMC आज से या वारंटी खत्म होने के अगले दिन से शुरू होता है।',
     gu: 'AMC આજથી અથવા વોરંટી પૂરી થયાના બીજા દિવસથી શરૂ થાય છે.',
   },
   amc_already_cancelled: {

@@ -4,7 +4,7 @@ export const correctionsErrors = {
   nothing_corrected: {
     en: 'Change at least one detail before saving.',
     hi: 'सेव करने से पहले कम से कम एक जानकारी बदलें।',
-    gu: 'સેવ કરતાં પહેલાં ઓછામાં ઓછી એક વિગત બદલો.',
+    gu: 'સાચવતાં પહેલાં ઓછામાં ઓછી એક વિગત બદલો.',
   },
   sale_already_reversed: {
     en: 'This sale has already been reversed.',

@@ -8,7 +8,7 @@ export const jobsErrors = {
   },
   job_total_too_large: {
     en: 'The total cannot be more than {{limit}}.',
-    hi: 'कुल राशि {{limit}} से ज़्यादा नहीं हो सकती।',
+    hi: 'कुल रकम {{limit}} से ज़्यादा नहीं हो सकती।',
     gu: 'કુલ રકમ {{limit}} થી વધુ ન હોઈ શકે.',
   },
   job_part_unknown: {

@@ -79,8 +79,8 @@ export const FIGURES = {
   partsValue: {
     unit: 'rupees',
     en: 'Value at list price',
-    hi: 'सूची भाव से कीमत',
-    gu: 'યાદીના ભાવે કિંમત',
+    hi: 'लिस्ट भाव से कीमत',
+    gu: 'લિસ્ટ ભાવે કિંમત',
   },
   registeredCount: {
     unit: 'count',
@@ -104,7 +104,7 @@ export const FIGURES = {
     unit: 'rupees',
     en: 'AMC revenue',
     hi: 'AMC से आय',
-    gu: 'AMCની આવક',
+    gu: 'AMC ની આવક',
   },
   contractCount: {
     unit: 'count',

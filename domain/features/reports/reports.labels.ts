@@ -27,7 +27,7 @@ export const REPORT_TITLES: Record<ReportName, Translated> = {
   },
   'manufacture-months': {
     en: 'Complaints by month made',
-    hi: 'निर्माण माह की शिकायतें',
+    hi: 'बनने के महीने के हिसाब से शिकायतें',
     gu: 'બન્યાના મહિના મુજબ ફરિયાદો',
   },
   'warranty-cost': {en: 'Warranty cost', hi: 'वारंटी का खर्च', gu: 'વોરંટીનો ખર્ચ'},
@@ -44,7 +44,7 @@ export const REPORT_TITLES: Record<ReportName, Translated> = {
   amc: {
     en: 'AMC revenue and payouts',
     hi: 'AMC से आय और कमीशन',
-    gu: 'AMCની આવક અને કમિશન',
+    gu: 'AMC ની આવક અને કમિશન',
   },
   points: {en: 'Points outstanding', hi: 'बकाया पॉइंट', gu: 'બાકી પોઇન્ટ'},
 };
@@ -56,7 +56,7 @@ export const DIMENSION_LABELS = {
   mfgMonth: {en: 'Month made', hi: 'बनने का महीना', gu: 'બન્યાનો મહિનો'},
   month: {en: 'Month', hi: 'महीना', gu: 'મહિનો'},
   part: {en: 'Part', hi: 'पार्ट', gu: 'પાર્ટ'},
-  seller: {en: 'Sold by', hi: 'बेचने वाले', gu: 'વેચનાર'},
+  seller: {en: 'Sold by', hi: 'बेचने वाला', gu: 'વેચનાર'},
   partner: {en: 'Partner', hi: 'पार्टनर', gu: 'પાર્ટનર'},
 } as const satisfies Labels;
 

@@ -13,7 +13,7 @@ export const rewardsErrors = {
   },
   scheme_ends_before_start: {
     en: 'The last day cannot be before the first.',
-    hi: 'आख़िरी दिन पहले दिन से पहले नहीं हो सकता।',
+    hi: 'आखिरी दिन पहले दिन से पहले नहीं हो सकता।',
     gu: 'છેલ્લો દિવસ પહેલા દિવસ કરતાં વહેલો ન હોઈ શકે.',
   },
   not_an_earner: {

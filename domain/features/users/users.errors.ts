@@ -23,7 +23,7 @@ export const usersErrors = {
   },
   last_head_office: {
     en: 'The last active head office login cannot be deactivated.',
-    hi: 'हेड ऑफ़िस का आख़िरी चालू लॉगिन बंद नहीं हो सकता।',
+    hi: 'हेड ऑफ़िस का आखिरी चालू लॉगिन बंद नहीं हो सकता।',
     gu: 'હેડ ઑફિસનું છેલ્લું ચાલુ લૉગિન બંધ થઈ શકે નહીં.',
   },
   not_a_dealer: {

@@ -8,11 +8,11 @@ export const amc = {
     gu: 'સીરિયલ, નામ કે મોબાઇલ',
   },
   'status.active': {en: 'Active', hi: 'चालू', gu: 'ચાલુ'},
-  'status.expired': {en: 'Expired', hi: 'ख़त्म', gu: 'પૂરું થયું'},
+  'status.expired': {en: 'Expired', hi: 'खत्म', gu: 'પૂરો થયો'},
   'status.cancelled': {en: 'Cancelled', hi: 'रद्द', gu: 'રદ'},
   until: {en: 'until {{day}}', hi: '{{day}} तक', gu: '{{day}} સુધી'},
   startDate: {en: 'Start date', hi: 'शुरू होने की तारीख', gu: 'શરૂ થવાની તારીખ'},
-  endDate: {en: 'End date', hi: 'आख़िरी तारीख', gu: 'છેલ્લી તારીખ'},
+  endDate: {en: 'End date', hi: 'आखिरी तारीख', gu: 'છેલ્લી તારીખ'},
   price: {en: 'Price', hi: 'कीमत', gu: 'કિંમત'},
   soldBy: {en: 'Sold by', hi: 'बेचने वाला', gu: 'વેચનાર'},
   payout: {en: 'Payout', hi: 'कमीशन', gu: 'કમિશન'},
@@ -29,7 +29,7 @@ export const amc = {
   cancelReason: {
     en: 'Cancelled by head office: {{reason}}',
     hi: 'हेड ऑफ़िस ने रद्द किया: {{reason}}',
-    gu: 'હેડ ઑફિસે રદ કર્યું: {{reason}}',
+    gu: 'હેડ ઑફિસે રદ કર્યો: {{reason}}',
   },
   openCorrections: {
     en: 'Correct or cancel',
@@ -86,7 +86,7 @@ export const amc = {
   paymentMode: {en: 'Payment mode', hi: 'भुगतान का तरीका', gu: 'ચુકવણીની રીત'},
   paymentModeHint: {
     en: 'For the record only. Collect the money yourself.',
-    hi: 'यह केवल दर्ज होता है। रकम आप ख़ुद लें।',
+    hi: 'यह केवल दर्ज होता है। रकम आप खुद लें।',
     gu: 'આ ફક્ત નોંધ માટે છે. રકમ તમે જાતે લો.',
   },
   'mode.cash': {en: 'Cash', hi: 'नकद', gu: 'રોકડ'},
@@ -111,7 +111,7 @@ export const amc = {
   alreadyActive: {
     en: 'This pump already has an active AMC. The next one can be created from {{day}}.',
     hi: 'इस पंप का AMC पहले से चालू है। अगला {{day}} से बन सकता है।',
-    gu: 'આ પંપનું AMC પહેલેથી ચાલુ છે. નવું {{day}} થી બની શકશે.',
+    gu: 'આ પંપનો AMC પહેલેથી ચાલુ છે. નવો {{day}} થી બની શકશે.',
   },
   noPlansOnSale: {
     en: 'No plan is on sale now. Ask your branch.',
@@ -122,7 +122,7 @@ export const amc = {
   leads: {en: 'Leads', hi: 'लीड', gu: 'લીડ'},
   leadsHint: {
     en: 'Your customers whose cover ends within {{days}} days, or ended in the last {{days}}.',
-    hi: 'आपके वे ग्राहक जिनका कवर {{days}} दिन में ख़त्म होगा या पिछले {{days}} दिन में ख़त्म हुआ।',
+    hi: 'आपके वे ग्राहक जिनका कवर {{days}} दिन में खत्म होगा या पिछले {{days}} दिन में खत्म हुआ।',
     gu: 'તમારા એ ગ્રાહકો જેમનું કવર {{days}} દિવસમાં પૂરું થશે કે છેલ્લા {{days}} દિવસમાં પૂરું થયું.',
   },
   'ends.warranty': {
@@ -137,13 +137,13 @@ export const amc = {
   },
   'ended.warranty': {
     en: 'Warranty ended {{day}}',
-    hi: 'वारंटी {{day}} को ख़त्म हुई',
+    hi: 'वारंटी {{day}} को खत्म हुई',
     gu: 'વોરંટી {{day}} એ પૂરી થઈ',
   },
   'ended.amc': {
     en: 'AMC ended {{day}}',
-    hi: 'AMC {{day}} को ख़त्म हुआ',
-    gu: 'AMC {{day}} એ પૂરું થયું',
+    hi: 'AMC {{day}} को खत्म हुआ',
+    gu: 'AMC {{day}} એ પૂરો થયો',
   },
   renewableFrom: {
     en: 'Can be renewed from {{day}}',
@@ -153,8 +153,8 @@ export const amc = {
   noLeads: {en: 'No leads now', hi: 'अभी कोई लीड नहीं', gu: 'હાલ કોઈ લીડ નથી'},
   noLeadsHint: {
     en: 'Customers appear here as their warranty or AMC nears its end.',
-    hi: 'वारंटी या AMC ख़त्म होने के करीब आने पर ग्राहक यहाँ दिखेंगे।',
-    gu: 'વોરંટી કે AMC પૂરું થવા આવે ત્યારે ગ્રાહકો અહીં દેખાશે.',
+    hi: 'वारंटी या AMC खत्म होने के करीब आने पर ग्राहक यहाँ दिखेंगे।',
+    gu: 'વોરંટી કે AMC પૂરો થવા આવે ત્યારે ગ્રાહકો અહીં દેખાશે.',
   },
 
   plans: {en: 'Plans', hi: 'प्लान', gu: 'પ્લાન'},

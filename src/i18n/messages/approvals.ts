@@ -22,7 +22,7 @@ export const approvals = {
     gu: 'કીબોર્ડ: A થી મંજૂર, R થી નામંજૂર',
   },
   'queue.estimates': {en: 'Estimates', hi: 'एस्टीमेट', gu: 'એસ્ટિમેટ'},
-  'queue.assign': {en: 'To assign', hi: 'सौंपनी हैं', gu: 'સોંપવાની'},
+  'queue.assign': {en: 'To assign', hi: 'सौंपना बाकी', gu: 'સોંપણી બાકી'},
   'queue.invoices': {en: 'Invoices', hi: 'बिल', gu: 'બિલ'},
   'queue.spares': {en: 'Spare orders', hi: 'स्पेयर ऑर्डर', gu: 'સ્પેર ઑર્ડર'},
   'queue.redemptions': {
@@ -70,8 +70,8 @@ export const approvals = {
   },
   invoiceMessage: {
     en: 'It becomes final, and {{number}} closes.',
-    hi: 'बिल पक्का हो जाएगा और {{number}} बंद हो जाएगी।',
-    gu: 'બિલ પાકું થઈ જશે અને {{number}} બંધ થશે.',
+    hi: 'बिल पक्का हो जाएगा और {{number}} पूरी हो जाएगी।',
+    gu: 'બિલ પાકું થઈ જશે અને {{number}} પૂરી થશે.',
   },
   earlierRepairs: {
     en: 'Earlier repairs',
@@ -90,8 +90,8 @@ export const approvals = {
   },
   aboveListPrice: {
     en: '{{part}}: {{rate}} is above the list price of {{listPrice}}.',
-    hi: '{{part}}: {{rate}} सूची भाव {{listPrice}} से ज़्यादा है।',
-    gu: '{{part}}: {{rate}} યાદી ભાવ {{listPrice}} કરતાં વધુ છે.',
+    hi: '{{part}}: {{rate}} लिस्ट भाव {{listPrice}} से ज़्यादा है।',
+    gu: '{{part}}: {{rate}} લિસ્ટ ભાવ {{listPrice}} કરતાં વધુ છે.',
   },
   incompatiblePart: {
     en: '{{part}} does not fit this model.',

@@ -57,7 +57,7 @@ export const audit = {
   'field.category': {en: 'Category', hi: 'श्रेणी', gu: 'શ્રેણી'},
   'field.points': {en: 'Points', hi: 'पॉइंट', gu: 'પોઇન્ટ'},
   'field.startDate': {en: 'First day', hi: 'पहला दिन', gu: 'પહેલો દિવસ'},
-  'field.endDate': {en: 'Last day', hi: 'आख़िरी दिन', gu: 'છેલ્લો દિવસ'},
+  'field.endDate': {en: 'Last day', hi: 'आखिरी दिन', gu: 'છેલ્લો દિવસ'},
   'field.months': {en: 'Months', hi: 'महीने', gu: 'મહિના'},
   'field.payoutPct': {en: 'Payout (%)', hi: 'कमीशन (%)', gu: 'કમિશન (%)'},
   'field.warrantyMonths': {

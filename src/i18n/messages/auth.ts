@@ -32,7 +32,7 @@ export const auth = {
   contactBranch: {
     en: 'Contact your branch for a new password. Tell them your login ID or mobile number.',
     hi: 'नए पासवर्ड के लिए अपनी शाखा से संपर्क करें। उन्हें अपनी लॉगिन आईडी या मोबाइल नंबर बताएँ।',
-    gu: 'નવા પાસવર્ડ માટે તમારી શાખાનો સંપર્ક કરો. તેમને તમારી લૉગિન આઈડી અથવા મોબાઇલ નંબર જણાવો.',
+    gu: 'નવા પાસવર્ડ માટે તમારી શાખાનો સંપર્ક કરો. તેમને તમારું લૉગિન આઈડી અથવા મોબાઇલ નંબર જણાવો.',
   },
   'codeHint.sms': {
     en: "We will send a 6-digit code by SMS to this login's mobile.",

@@ -99,7 +99,7 @@ export const catalog = {
 
   editModel: {en: 'Edit model', hi: 'मॉडल बदलें', gu: 'મોડેલ બદલો'},
   modelSaved: {en: 'Model saved', hi: 'मॉडल सेव हो गया', gu: 'મોડેલ સાચવી લીધું'},
-  picture: {en: 'Picture', hi: 'तस्वीर', gu: 'ફોટો'},
+  picture: {en: 'Picture', hi: 'फ़ोटो', gu: 'ફોટો'},
   warrantyMonths: {
     en: 'Warranty (months)',
     hi: 'वारंटी (महीने)',
@@ -107,7 +107,7 @@ export const catalog = {
   },
   warrantyMonthsHint: {
     en: 'Warranties already registered keep their end date.',
-    hi: 'पहले से दर्ज वारंटी की आख़िरी तारीख नहीं बदलेगी।',
+    hi: 'पहले से दर्ज वारंटी की आखिरी तारीख नहीं बदलेगी।',
     gu: 'અગાઉ નોંધાયેલી વોરંટીની છેલ્લી તારીખ બદલાશે નહીં.',
   },
   specs: {en: 'Specifications', hi: 'तकनीकी जानकारी', gu: 'ટેકનિકલ વિગતો'},

@@ -37,7 +37,7 @@ export const common = {
   },
   lastUpdated: {
     en: 'Last updated {{time}}',
-    hi: 'आख़िरी अपडेट: {{time}}',
+    hi: 'आखिरी अपडेट: {{time}}',
     gu: 'છેલ્લું અપડેટ: {{time}}',
   },
   discardTitle: {
@@ -99,7 +99,7 @@ export const common = {
   date: {en: 'Date', hi: 'तारीख', gu: 'તારીખ'},
   month: {en: 'Month', hi: 'महीना', gu: 'મહિનો'},
   status: {en: 'Status', hi: 'स्थिति', gu: 'સ્થિતિ'},
-  amount: {en: 'Amount', hi: 'राशि', gu: 'રકમ'},
+  amount: {en: 'Amount', hi: 'रकम', gu: 'રકમ'},
   total: {en: 'Total', hi: 'कुल', gu: 'કુલ'},
   quantity: {en: 'Quantity', hi: 'मात्रा', gu: 'નંગ'},
   remark: {en: 'Remark', hi: 'टिप्पणी', gu: 'નોંધ'},

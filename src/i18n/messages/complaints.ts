@@ -70,7 +70,7 @@ export const complaints = {
   location: {
     en: 'Where the pump is',
     hi: 'पंप कहाँ लगा है',
-    gu: 'પંપ ક્યાં લગાવેલો છે',
+    gu: 'પંપ ક્યાં બેસાડેલો છે',
   },
   photos: {en: 'Photos', hi: 'फ़ोटो', gu: 'ફોટા'},
   send: {en: 'Send complaint', hi: 'शिकायत भेजें', gu: 'ફરિયાદ મોકલો'},
@@ -119,7 +119,7 @@ export const complaints = {
   },
   'prefill.leakage': {
     en: 'The pump leaks.',
-    hi: 'पंप से रिसाव हो रहा है।',
+    hi: 'पंप से लीकेज हो रहा है।',
     gu: 'પંપમાંથી લીકેજ થાય છે.',
   },
   'prefill.other': {

@@ -50,7 +50,7 @@ export const corrections = {
   },
   'effect.editSale': {
     en: 'Corrects the buyer, date or invoice number. Points and warranty stay as they are.',
-    hi: 'ख़रीदार, तारीख या बिल नंबर सुधारें। पॉइंट और वारंटी वैसे ही रहेंगे।',
+    hi: 'खरीदार, तारीख या बिल नंबर सुधारें। पॉइंट और वारंटी वैसे ही रहेंगे।',
     gu: 'ખરીદનાર, તારીખ કે બિલ નંબર સુધારો. પોઇન્ટ અને વોરંટી એમ જ રહેશે.',
   },
   'effect.reverseSale': {

@@ -8,23 +8,23 @@ export const flags = {
   },
   'reason.before_manufacture': {
     en: 'The purchase date is before the pump was made',
-    hi: 'ख़रीद की तारीख पंप बनने से पहले की है',
+    hi: 'खरीद की तारीख पंप बनने से पहले की है',
     gu: 'ખરીદીની તારીખ પંપ બન્યા પહેલાંની છે',
   },
   'reason.far_from_sale': {
     en: 'The purchase date is over 30 days from the recorded sale',
-    hi: 'ख़रीद और दर्ज बिक्री की तारीख में 30 दिन से ज़्यादा का फ़र्क़ है',
+    hi: 'खरीद और दर्ज बिक्री की तारीख में 30 दिन से ज़्यादा का फ़र्क़ है',
     gu: 'ખરીદી અને નોંધેલા વેચાણની તારીખમાં 30 દિવસથી વધુ ફરક છે',
   },
   'reason.owner_differs': {
     en: 'The owner’s mobile differs from the buyer’s',
-    hi: 'मालिक का मोबाइल ख़रीदार के मोबाइल से अलग है',
+    hi: 'मालिक का मोबाइल खरीदार के मोबाइल से अलग है',
     gu: 'માલિકનો મોબાઇલ ખરીદનારના મોબાઇલથી જુદો છે',
   },
   'reason.second_open_complaint': {
     en: 'The pump already had an open complaint',
-    hi: 'इस पंप की एक शिकायत पहले से चालू थी',
-    gu: 'આ પંપની એક ફરિયાદ પહેલેથી ચાલુ હતી',
+    hi: 'इस पंप की एक शिकायत पहले से खुली थी',
+    gu: 'આ પંપની એક ફરિયાદ પહેલેથી ખુલ્લી હતી',
   },
   'reason.early_amc_claim': {
     en: 'The complaint came in the AMC’s first 30 days',

@@ -15,7 +15,7 @@ export const help = {
   'registerOwnPump.steps': {
     en: 'On Home, tap “$t(nav.NewWarranty)”.\nScan the QR code on the pump, or type its serial number.\nFill in the purchase date and the install location, then tap “$t(warranty.save)”.',
     hi: 'होम पर “$t(nav.NewWarranty)” दबाएँ।\nपंप का QR कोड स्कैन करें या सीरियल नंबर लिखें।\nखरीद की तारीख और पंप लगाने की जगह भरें, फिर “$t(warranty.save)” दबाएँ।',
-    gu: 'હોમ પર “$t(nav.NewWarranty)” દબાવો.\nપંપનો QR કોડ સ્કેન કરો અથવા સીરિયલ નંબર લખો.\nખરીદીની તારીખ અને પંપ લગાવ્યાની જગ્યા ભરો, પછી “$t(warranty.save)” દબાવો.',
+    gu: 'હોમ પર “$t(nav.NewWarranty)” દબાવો.\nપંપનો QR કોડ સ્કેન કરો અથવા સીરિયલ નંબર લખો.\nખરીદીની તારીખ અને પંપ બેસાડ્યાની જગ્યા ભરો, પછી “$t(warranty.save)” દબાવો.',
   },
 
   'complainAboutOwnPump.title': {
@@ -26,7 +26,7 @@ export const help = {
   'complainAboutOwnPump.steps': {
     en: 'On Home, tap “$t(pumps.action.complaint)” under your pump.\nChoose what is wrong, then tap “$t(complaints.send)”.\nOpen “$t(nav.Complaints)” to follow the repair or call the service station.',
     hi: 'होम पर अपने पंप के नीचे “$t(pumps.action.complaint)” दबाएँ।\nखराबी चुनें, फिर “$t(complaints.send)” दबाएँ।\nमरम्मत का हाल देखने या सर्विस स्टेशन को फ़ोन करने के लिए “$t(nav.Complaints)” खोलें।',
-    gu: 'હોમ પર તમારા પંપ નીચે “$t(pumps.action.complaint)” દબાવો.\nખામી પસંદ કરો, પછી “$t(complaints.send)” દબાવો.\nરિપેરની સ્થિતિ જોવા કે સર્વિસ સ્ટેશનને ફોન કરવા “$t(nav.Complaints)” ખોલો.',
+    gu: 'હોમ પર તમારા પંપ નીચે “$t(pumps.action.complaint)” દબાવો.\nખામી પસંદ કરો, પછી “$t(complaints.send)” દબાવો.\nરિપેરિંગની સ્થિતિ જોવા કે સર્વિસ સ્ટેશનને ફોન કરવા “$t(nav.Complaints)” ખોલો.',
   },
 
   'recordSale.title': {
@@ -99,18 +99,18 @@ export const help = {
   'submitEstimate.steps': {
     en: 'Open “$t(nav.WorkQueue)” and tap “$t(complaints.accept)” on the complaint.\nAfter the inspection, tap “$t(complaints.openJobCard)”.\nAdd your notes, the parts and the labour, then tap “$t(jobs.submit)”.\nStart the repair once head office approves.',
     hi: '“$t(nav.WorkQueue)” खोलें और शिकायत पर “$t(complaints.accept)” दबाएँ।\nजाँच के बाद “$t(complaints.openJobCard)” दबाएँ।\nविवरण, पार्ट और मज़दूरी भरें, फिर “$t(jobs.submit)” दबाएँ।\nहेड ऑफ़िस की मंज़ूरी मिलने पर मरम्मत शुरू करें।',
-    gu: '“$t(nav.WorkQueue)” ખોલો અને ફરિયાદ પર “$t(complaints.accept)” દબાવો.\nતપાસ પછી “$t(complaints.openJobCard)” દબાવો.\nનોંધ, પાર્ટ અને મજૂરી ભરો, પછી “$t(jobs.submit)” દબાવો.\nહેડ ઑફિસની મંજૂરી મળે પછી રિપેર શરૂ કરો.',
+    gu: '“$t(nav.WorkQueue)” ખોલો અને ફરિયાદ પર “$t(complaints.accept)” દબાવો.\nતપાસ પછી “$t(complaints.openJobCard)” દબાવો.\nનોંધ, પાર્ટ અને મજૂરી ભરો, પછી “$t(jobs.submit)” દબાવો.\nહેડ ઑફિસની મંજૂરી મળે પછી રિપેરિંગ શરૂ કરો.',
   },
 
   'submitInvoice.title': {
     en: 'Bill a repair',
     hi: 'मरम्मत का बिल बनाएँ',
-    gu: 'રિપેરનું બિલ બનાવો',
+    gu: 'રિપેરિંગનું બિલ બનાવો',
   },
   'submitInvoice.steps': {
     en: 'When the repair is done, open the complaint and tap “$t(invoices.create)”.\nCheck the amount, then tap “$t(invoices.submit)”. It cannot exceed the approved estimate.\nHead office’s approval numbers the invoice and closes the complaint.',
-    hi: 'मरम्मत पूरी होने पर शिकायत खोलें और “$t(invoices.create)” दबाएँ।\nराशि जाँचें, फिर “$t(invoices.submit)” दबाएँ। यह मंज़ूर एस्टीमेट से ज़्यादा नहीं हो सकती।\nहेड ऑफ़िस की मंज़ूरी पर बिल को नंबर मिलता है और शिकायत बंद होती है।',
-    gu: 'રિપેર પૂરું થાય એટલે ફરિયાદ ખોલો અને “$t(invoices.create)” દબાવો.\nરકમ તપાસો, પછી “$t(invoices.submit)” દબાવો. તે મંજૂર એસ્ટિમેટથી વધુ ન હોઈ શકે.\nહેડ ઑફિસની મંજૂરીથી બિલને નંબર મળે છે અને ફરિયાદ બંધ થાય છે.',
+    hi: 'मरम्मत पूरी होने पर शिकायत खोलें और “$t(invoices.create)” दबाएँ।\nरकम जाँचें, फिर “$t(invoices.submit)” दबाएँ। यह मंज़ूर एस्टीमेट से ज़्यादा नहीं हो सकती।\nहेड ऑफ़िस की मंज़ूरी पर बिल को नंबर मिलता है और शिकायत पूरी होती है।',
+    gu: 'રિપેરિંગ પૂરું થાય એટલે ફરિયાદ ખોલો અને “$t(invoices.create)” દબાવો.\nરકમ તપાસો, પછી “$t(invoices.submit)” દબાવો. તે મંજૂર એસ્ટિમેટથી વધુ ન હોઈ શકે.\nહેડ ઑફિસની મંજૂરીથી બિલને નંબર મળે છે અને ફરિયાદ પૂરી થાય છે.',
   },
 
   'orderSpares.title': {
@@ -171,8 +171,8 @@ export const help = {
   },
   'importData.steps': {
     en: 'Open “$t(nav.Admin)”, then “$t(nav.Imports)”. Load models before parts and serials.\nTap “$t(imports.downloadTemplate)” and fill it in.\nTap “$t(imports.chooseFile)”, check the preview, then import it.',
-    hi: '“$t(nav.Admin)” में “$t(nav.Imports)” खोलें। पार्ट्स और सीरियल से पहले मॉडल लोड करें।\n“$t(imports.downloadTemplate)” दबाएँ और उसे भरें।\n“$t(imports.chooseFile)” दबाएँ, झलक जाँचें, फिर इम्पोर्ट करें।',
-    gu: '“$t(nav.Admin)” માં “$t(nav.Imports)” ખોલો. પાર્ટ્સ અને સીરિયલ પહેલાં મોડેલ લોડ કરો.\n“$t(imports.downloadTemplate)” દબાવો અને તે ભરો.\n“$t(imports.chooseFile)” દબાવો, ઝલક તપાસો, પછી ઇમ્પોર્ટ કરો.',
+    hi: '“$t(nav.Admin)” में “$t(nav.Imports)” खोलें। पार्ट्स और सीरियल से पहले मॉडल लोड करें।\n“$t(imports.downloadTemplate)” दबाएँ और उसे भरें।\n“$t(imports.chooseFile)” दबाएँ, प्रीव्यू जाँचें, फिर इम्पोर्ट करें।',
+    gu: '“$t(nav.Admin)” માં “$t(nav.Imports)” ખોલો. પાર્ટ્સ અને સીરિયલ પહેલાં મોડેલ લોડ કરો.\n“$t(imports.downloadTemplate)” દબાવો અને તે ભરો.\n“$t(imports.chooseFile)” દબાવો, પ્રીવ્યૂ તપાસો, પછી ઇમ્પોર્ટ કરો.',
   },
 
   'publishNews.title': {

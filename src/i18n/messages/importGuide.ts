@@ -4,7 +4,7 @@ import type {Messages} from '../messageTypes';
 export const importGuide = {
   kind: {en: 'What to import', hi: 'क्या इम्पोर्ट करना है', gu: 'શું ઇમ્પોર્ટ કરવું છે'},
   kind_models: {en: 'Models', hi: 'मॉडल', gu: 'મોડેલ'},
-  kind_parts: {en: 'Parts', hi: 'पार्ट', gu: 'પાર્ટ'},
+  kind_parts: {en: 'Parts', hi: 'पार्ट्स', gu: 'પાર્ટ્સ'},
   kind_serials: {en: 'Serials', hi: 'सीरियल', gu: 'સીરિયલ'},
   kind_users: {en: 'Users', hi: 'यूज़र', gu: 'યુઝર'},
   title_models: {
@@ -30,7 +30,7 @@ export const importGuide = {
   fileHint: {
     en: 'CSV or XLSX, up to {{megabytes}} MB and {{rows}} rows. You see a preview before anything is saved.',
     hi: 'CSV या XLSX, {{megabytes}} MB और {{rows}} पंक्तियों तक। सेव होने से पहले प्रीव्यू दिखेगा।',
-    gu: 'CSV કે XLSX, {{megabytes}} MB અને {{rows}} હરોળ સુધી. સેવ થતાં પહેલાં પ્રીવ્યૂ દેખાશે.',
+    gu: 'CSV કે XLSX, {{megabytes}} MB અને {{rows}} હરોળ સુધી. સાચવતાં પહેલાં પ્રીવ્યૂ દેખાશે.',
   },
   chooseFile: {en: 'Choose file', hi: 'फ़ाइल चुनें', gu: 'ફાઇલ પસંદ કરો'},
   downloadTemplate: {
@@ -43,7 +43,7 @@ export const importGuide = {
     hi: 'कॉलम, किसी भी क्रम में',
     gu: 'કૉલમ, કોઈ પણ ક્રમમાં',
   },
-  optional: {en: 'Optional', hi: 'वैकल्पिक', gu: 'વૈકલ્પિક'},
+  optional: {en: 'Optional', hi: 'ज़रूरी नहीं', gu: 'મરજિયાત'},
   note_models: {
     en: 'Any other column becomes a specification. A column left out keeps its stored values.',
     hi: 'बाकी हर कॉलम मॉडल की जानकारी बनता है। जो कॉलम फ़ाइल में नहीं, उसके मान नहीं बदलते।',

@@ -24,12 +24,12 @@ export const imports = {
     hi: 'पंक्तियाँ जाँची जा रही हैं',
     gu: 'હરોળ તપાસાઈ રહી છે',
   },
-  stage_saving: {en: 'Saving', hi: 'सेव हो रहा है', gu: 'સેવ થઈ રહ્યું છે'},
+  stage_saving: {en: 'Saving', hi: 'सेव हो रहा है', gu: 'સચવાઈ રહ્યું છે'},
   preview: {en: 'Preview', hi: 'प्रीव्यू', gu: 'પ્રીવ્યૂ'},
   previewHint: {
     en: 'Nothing is saved yet.',
     hi: 'अभी कुछ सेव नहीं हुआ है।',
-    gu: 'હજી કંઈ સેવ થયું નથી.',
+    gu: 'હજી કંઈ સાચવ્યું નથી.',
   },
   nothingToImport: {
     en: 'This file has nothing to add or change.',
@@ -39,7 +39,7 @@ export const imports = {
   created: {en: 'New', hi: 'नई', gu: 'નવી'},
   updated: {en: 'Changed', hi: 'बदली हुई', gu: 'બદલાયેલી'},
   unchanged: {en: 'Unchanged', hi: 'बिना बदलाव', gu: 'ફેરફાર વગર'},
-  refused: {en: 'Refused', hi: 'अस्वीकृत', gu: 'નામંજૂર'},
+  refused: {en: 'Refused', hi: 'नामंज़ूर', gu: 'નામંજૂર'},
   sheetRead: {
     en: 'Sheet read: {{sheet}}',
     hi: 'पढ़ी गई शीट: {{sheet}}',
@@ -69,7 +69,7 @@ export const imports = {
   rowNumber: {en: 'Row {{row}}', hi: 'पंक्ति {{row}}', gu: 'હરોળ {{row}}'},
   column: {en: 'Column', hi: 'कॉलम', gu: 'કૉલમ'},
   value: {en: 'Value', hi: 'मान', gu: 'મૂલ્ય'},
-  refusedRows: {en: 'Refused rows', hi: 'अस्वीकृत पंक्तियाँ', gu: 'નામંજૂર હરોળ'},
+  refusedRows: {en: 'Refused rows', hi: 'नामंज़ूर पंक्तियाँ', gu: 'નામંજૂર હરોળ'},
   refusedHint: {
     en: 'Download these rows with their reasons, correct them, and import that file.',
     hi: 'ये पंक्तियाँ कारण के साथ डाउनलोड करें, उन्हें ठीक करें और वही फ़ाइल इम्पोर्ट करें।',
@@ -77,7 +77,7 @@ export const imports = {
   },
   downloadRefused: {
     en: 'Download refused rows',
-    hi: 'अस्वीकृत पंक्तियाँ डाउनलोड करें',
+    hi: 'नामंज़ूर पंक्तियाँ डाउनलोड करें',
     gu: 'નામંજૂર હરોળ ડાઉનલોડ કરો',
   },
   restInDownload: {
@@ -97,7 +97,7 @@ export const imports = {
   },
   skipAndImport: {
     en: 'Skip refused rows and import',
-    hi: 'अस्वीकृत छोड़कर इम्पोर्ट करें',
+    hi: 'नामंज़ूर छोड़कर इम्पोर्ट करें',
     gu: 'નામંજૂર છોડીને ઇમ્પોર્ટ કરો',
   },
   skipTitle_one: {
@@ -112,7 +112,7 @@ export const imports = {
   },
   skipMessage: {
     en: 'The other rows are imported now, and you can download the refused ones afterwards.',
-    hi: 'बाकी पंक्तियाँ अभी इम्पोर्ट होंगी, और अस्वीकृत पंक्तियाँ आप बाद में डाउनलोड कर सकते हैं।',
+    hi: 'बाकी पंक्तियाँ अभी इम्पोर्ट होंगी, और नामंज़ूर पंक्तियाँ आप बाद में डाउनलोड कर सकते हैं।',
     gu: 'બાકીની હરોળ હમણાં ઇમ્પોર્ટ થશે, અને નામંજૂર હરોળ તમે પછી ડાઉનલોડ કરી શકશો.',
   },
   imported: {en: 'Import complete', hi: 'इम्पोर्ट पूरा हुआ', gu: 'ઇમ્પોર્ટ પૂરું થયું'},

@@ -68,12 +68,12 @@ export const inbox = {
   estimate_approved: {
     en: 'The estimate for {{label}} was approved',
     hi: '{{label}} का एस्टीमेट मंज़ूर हुआ',
-    gu: '{{label}} નો અંદાજ મંજૂર થયો',
+    gu: '{{label}} નો એસ્ટિમેટ મંજૂર થયો',
   },
   estimate_rejected: {
     en: 'The estimate for {{label}} was rejected',
     hi: '{{label}} का एस्टीमेट नामंज़ूर हुआ',
-    gu: '{{label}} નો અંદાજ નામંજૂર થયો',
+    gu: '{{label}} નો એસ્ટિમેટ નામંજૂર થયો',
   },
   invoice_approved: {
     en: 'Invoice approved: {{label}}',

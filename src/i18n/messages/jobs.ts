@@ -4,7 +4,7 @@ export const jobs = {
   title: {en: 'Job card', hi: 'जॉब कार्ड', gu: 'જોબ કાર્ડ'},
   estimate: {en: 'Estimate', hi: 'एस्टीमेट', gu: 'એસ્ટિમેટ'},
   notes: {en: 'Inspection notes', hi: 'जाँच का विवरण', gu: 'તપાસની નોંધ'},
-  parts: {en: 'Parts', hi: 'पार्ट', gu: 'પાર્ટ'},
+  parts: {en: 'Parts', hi: 'पार्ट्स', gu: 'પાર્ટ્સ'},
   addPart: {en: 'Add part', hi: 'पार्ट जोड़ें', gu: 'પાર્ટ ઉમેરો'},
   addOtherItem: {
     en: 'Add other item',
@@ -19,11 +19,11 @@ export const jobs = {
   item: {en: 'Item', hi: 'सामान', gu: 'વસ્તુ'},
   qty: {en: 'Qty', hi: 'मात्रा', gu: 'નંગ'},
   rate: {en: 'Rate', hi: 'भाव', gu: 'ભાવ'},
-  listPrice: {en: 'List price', hi: 'सूची भाव', gu: 'યાદી ભાવ'},
+  listPrice: {en: 'List price', hi: 'लिस्ट भाव', gu: 'લિસ્ટ ભાવ'},
   listPriceOf: {
     en: 'List price {{price}}',
-    hi: 'सूची भाव {{price}}',
-    gu: 'યાદી ભાવ {{price}}',
+    hi: 'लिस्ट भाव {{price}}',
+    gu: 'લિસ્ટ ભાવ {{price}}',
   },
   charge: {en: 'Charge', hi: 'शुल्क', gu: 'ચાર્જ'},
   free: {en: 'Free', hi: 'मुफ़्त', gu: 'મફત'},

@@ -74,7 +74,7 @@ export const news = {
   },
   audience: {en: 'Who sees it', hi: 'किसे दिखेगी', gu: 'કોને દેખાશે'},
   everyone: {en: 'Everyone', hi: 'सभी को', gu: 'બધાને'},
-  preview: {en: 'Preview', hi: 'झलक देखें', gu: 'ઝલક જુઓ'},
+  preview: {en: 'Preview', hi: 'प्रीव्यू', gu: 'પ્રીવ્યૂ'},
   publish: {en: 'Publish', hi: 'प्रकाशित करें', gu: 'પ્રકાશિત કરો'},
   publishedToast: {
     en: 'Post published',

@@ -85,8 +85,8 @@ export const pumps = {
   },
   'action.receive': {
     en: 'Mark received',
-    hi: 'मिल गया दर्ज करें',
-    gu: 'મળી ગયો નોંધો',
+    hi: 'मिल गया, दर्ज करें',
+    gu: 'મળ્યાની નોંધ કરો',
   },
   'action.sale': {en: 'Register sale', hi: 'बिक्री दर्ज करें', gu: 'વેચાણ નોંધો'},
   'action.warranty': {
@@ -109,7 +109,7 @@ export const pumps = {
   noHistory: {
     en: 'Nothing to show yet. Sales, warranties and repairs appear here.',
     hi: 'अभी दिखाने को कुछ नहीं है। बिक्री, वारंटी और मरम्मत यहाँ दिखेंगी।',
-    gu: 'હજી બતાવવા જેવું કંઈ નથી. વેચાણ, વોરંટી અને રિપેર અહીં દેખાશે.',
+    gu: 'હજી બતાવવા જેવું કંઈ નથી. વેચાણ, વોરંટી અને રિપેરિંગ અહીં દેખાશે.',
   },
   moreHistory: {en: 'Show more', hi: 'और देखें', gu: 'વધુ જુઓ'},
   historyReason: {

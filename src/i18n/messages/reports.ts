@@ -15,7 +15,7 @@ export const reports = {
   'period.all_time': {en: 'All time', hi: 'शुरू से अब तक', gu: 'શરૂઆતથી આજ સુધી'},
   chooseDates: {en: 'Choose dates', hi: 'तारीखें चुनें', gu: 'તારીખો પસંદ કરો'},
   firstDay: {en: 'First day', hi: 'पहला दिन', gu: 'પહેલો દિવસ'},
-  lastDay: {en: 'Last day', hi: 'आख़िरी दिन', gu: 'છેલ્લો દિવસ'},
+  lastDay: {en: 'Last day', hi: 'आखिरी दिन', gu: 'છેલ્લો દિવસ'},
   show: {en: 'Show report', hi: 'रिपोर्ट दिखाएँ', gu: 'રિપોર્ટ બતાવો'},
   chartFigure: {
     en: 'Show in the chart',
@@ -61,7 +61,7 @@ export const reports = {
   },
   rateDefinition: {
     en: 'Complaints raised in the period, per 100 pumps sold up to its last day.',
-    hi: 'अवधि के आख़िरी दिन तक बिके हर 100 पंप पर इस अवधि की शिकायतें।',
+    hi: 'अवधि के आखिरी दिन तक बिके हर 100 पंप पर इस अवधि की शिकायतें।',
     gu: 'સમયગાળાના છેલ્લા દિવસ સુધી વેચાયેલા દર 100 પંપ પર આ સમયગાળાની ફરિયાદો.',
   },
   'description.batches': {
@@ -71,7 +71,7 @@ export const reports = {
   },
   'description.models': {
     en: '$t(reports.rateDefinition) Models with fewer than 10 sold come last.',
-    hi: '$t(reports.rateDefinition) 10 से कम बिके मॉडल आख़िर में हैं।',
+    hi: '$t(reports.rateDefinition) 10 से कम बिके मॉडल आखिर में हैं।',
     gu: '$t(reports.rateDefinition) 10થી ઓછાં વેચાયેલાં મોડેલ છેલ્લે છે.',
   },
   'description.manufacture-months': {
@@ -81,8 +81,8 @@ export const reports = {
   },
   'description.warranty-cost': {
     en: 'Approved invoices that head office pays, before GST, plus their free parts at list price.',
-    hi: 'हेड ऑफ़िस के ज़िम्मे के मंज़ूर बिल, GST से पहले, और उनके मुफ़्त पार्ट सूची भाव से।',
-    gu: 'હેડ ઑફિસે ચૂકવવાનાં મંજૂર બિલ, GST પહેલાં, અને તેમના મફત પાર્ટ યાદીના ભાવે.',
+    hi: 'हेड ऑफ़िस के ज़िम्मे के मंज़ूर बिल, GST से पहले, और उनके मुफ़्त पार्ट लिस्ट भाव से।',
+    gu: 'હેડ ઑફિસે ચૂકવવાનાં મંજૂર બિલ, GST પહેલાં, અને તેમના મફત પાર્ટ લિસ્ટ ભાવે.',
   },
   'description.parts': {
     en: 'Catalog parts on the approved estimates of complaints raised in the period.',

@@ -132,8 +132,8 @@ export const rewards = {
 
   searchPartners: {
     en: 'Name, mobile or login ID',
-    hi: 'नाम, मोबाइल या लॉगिन ID',
-    gu: 'નામ, મોબાઇલ કે લૉગિન ID',
+    hi: 'नाम, मोबाइल या लॉगिन आईडी',
+    gu: 'નામ, મોબાઇલ કે લૉગિન આઈડી',
   },
   noPartners: {
     en: 'No dealers or mechanics yet',
@@ -227,9 +227,9 @@ export const rewards = {
   },
   period: {en: 'Period', hi: 'अवधि', gu: 'સમયગાળો'},
   firstDay: {en: 'First day', hi: 'पहला दिन', gu: 'પહેલો દિવસ'},
-  lastDay: {en: 'Last day', hi: 'आख़िरी दिन', gu: 'છેલ્લો દિવસ'},
+  lastDay: {en: 'Last day', hi: 'आखिरी दिन', gu: 'છેલ્લો દિવસ'},
   'scheme.upcoming': {en: 'Upcoming', hi: 'आने वाली', gu: 'આવનારી'},
   'scheme.running': {en: 'Running', hi: 'चालू', gu: 'ચાલુ'},
-  'scheme.ended': {en: 'Ended', hi: 'ख़त्म', gu: 'પૂરી થઈ'},
+  'scheme.ended': {en: 'Ended', hi: 'खत्म', gu: 'પૂરી થઈ'},
   'scheme.inactive': {en: 'Inactive', hi: 'बंद', gu: 'બંધ'},
 } as const satisfies Messages;

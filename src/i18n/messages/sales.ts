@@ -25,9 +25,9 @@ export const sales = {
     hi: 'बिक्री इस डिवाइस में सेव हो गई',
     gu: 'વેચાણ આ ડિવાઇસમાં સાચવ્યું',
   },
-  next: {en: 'Next sale', hi: 'अगली बिक्री', gu: 'આગલું વેચાણ'},
+  next: {en: 'Next sale', hi: 'अगली बिक्री', gu: 'બીજું વેચાણ'},
   add: {en: 'New sale', hi: 'नई बिक्री', gu: 'નવું વેચાણ'},
-  seller: {en: 'Sold by', hi: 'बेचने वाले', gu: 'વેચનાર'},
+  seller: {en: 'Sold by', hi: 'बेचने वाला', gu: 'વેચનાર'},
   search: {
     en: 'Serial, customer or invoice',
     hi: 'सीरियल, ग्राहक या बिल नंबर',

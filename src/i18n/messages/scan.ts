@@ -23,7 +23,7 @@ export const scan = {
   'aim.ready': {
     en: 'Point at the QR code on the pump or its box',
     hi: 'पंप या उसके डिब्बे का QR कोड कैमरे के सामने रखें',
-    gu: 'પંપ કે તેના ખોખાનો QR કોડ કેમેરા સામે રાખો',
+    gu: 'પંપ કે તેના બૉક્સનો QR કોડ કેમેરા સામે રાખો',
   },
   'aim.several': {
     en: 'Several codes are in view. Move closer to one.',
@@ -57,7 +57,7 @@ export const scan = {
   serialHint: {
     en: 'It is on the nameplate, the box and the bill.',
     hi: 'यह नेमप्लेट, डिब्बे और बिल पर लिखा होता है।',
-    gu: 'તે નેમપ્લેટ, ખોખા અને બિલ પર લખેલો હોય છે.',
+    gu: 'તે નેમપ્લેટ, બૉક્સ અને બિલ પર લખેલો હોય છે.',
   },
   find: {en: 'Find pump', hi: 'पंप खोजें', gu: 'પંપ શોધો'},
   fromStock: {en: 'Pick from stock', hi: 'स्टॉक में से चुनें', gu: 'સ્ટોકમાંથી પસંદ કરો'},

@@ -24,7 +24,7 @@ export const settings = {
     hi: 'मज़दूरी का SAC कोड',
     gu: 'મજૂરીનો SAC કોડ',
   },
-  dueTimes: {en: 'Due times', hi: 'समय सीमा', gu: 'સમયમર્યાદા'},
+  dueTimes: {en: 'Due times', hi: 'समय-सीमा', gu: 'સમયમર્યાદા'},
   inspectionDueDays: {
     en: 'Days from assignment to inspection',
     hi: 'काम सौंपने से जाँच तक के दिन',

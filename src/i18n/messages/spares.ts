@@ -89,7 +89,7 @@ export const spares = {
   docketNo: {en: 'Docket number', hi: 'डॉकेट नंबर', gu: 'ડોકેટ નંબર'},
   carrier: {en: 'Transporter', hi: 'ट्रांसपोर्टर', gu: 'ટ્રાન્સપોર્ટર'},
   dispatch: {en: 'Mark dispatched', hi: 'रवाना दर्ज करें', gu: 'રવાના થયો નોંધો'},
-  receive: {en: 'Mark received', hi: 'मिल गया दर्ज करें', gu: 'મળી ગયો નોંધો'},
+  receive: {en: 'Mark received', hi: 'मिल गया, दर्ज करें', gu: 'મળ્યાની નોંધ કરો'},
   receiveTitle: {
     en: 'Have all the parts arrived?',
     hi: 'क्या सारे पार्ट्स मिल गए?',

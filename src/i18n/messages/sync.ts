@@ -2,7 +2,7 @@ import type {Messages} from '../messageTypes';
 
 export const sync = {
   pending: {en: 'Pending sync', hi: 'सिंक बाकी', gu: 'સિંક બાકી'},
-  rejected: {en: 'Not accepted', hi: 'स्वीकार नहीं हुआ', gu: 'સ્વીકાર્યું નથી'},
+  rejected: {en: 'Not accepted', hi: 'स्वीकार नहीं हुआ', gu: 'સ્વીકારાયું નથી'},
   'kind.sale': {en: 'Sale', hi: 'बिक्री', gu: 'વેચાણ'},
   'kind.warranty': {en: 'Warranty', hi: 'वारंटी', gu: 'વોરંટી'},
   'kind.complaint': {en: 'Complaint', hi: 'शिकायत', gu: 'ફરિયાદ'},

@@ -35,8 +35,8 @@ export const users = {
   },
   gstinHint: {
     en: "Without a GSTIN, the station's invoices carry no GST.",
-    hi: 'GSTIN के बिना स्टेशन के इनवॉइस में GST नहीं लगेगा।',
-    gu: 'GSTIN વિના સ્ટેશનના ઇન્વૉઇસમાં GST નહીં લાગે.',
+    hi: 'GSTIN के बिना स्टेशन के बिल में GST नहीं लगेगा।',
+    gu: 'GSTIN વિના સ્ટેશનના બિલમાં GST નહીં લાગે.',
   },
   addedOn: {en: 'Added on', hi: 'जुड़ने की तारीख', gu: 'ઉમેર્યાની તારીખ'},
   moreDetails: {en: 'More details', hi: 'और जानकारी', gu: 'વધુ વિગત'},
@@ -54,7 +54,7 @@ export const users = {
   issueLogin: {en: 'Issue login', hi: 'लॉगिन दें', gu: 'લૉગિન આપો'},
   issueMessage: {
     en: 'After signing in, {{name}} will see the pumps already registered to them.',
-    hi: 'साइन इन करने पर {{name}} को अपने पहले से रजिस्टर पंप दिखेंगे।',
+    hi: 'साइन इन करने पर {{name}} को अपने पहले से दर्ज पंप दिखेंगे।',
     gu: 'સાઇન ઇન કર્યા પછી {{name}} ને પોતાના અગાઉ નોંધાયેલા પંપ દેખાશે.',
   },
   resetPassword: {

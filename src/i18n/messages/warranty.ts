@@ -3,14 +3,14 @@ import type {Messages} from '../messageTypes';
 import {prefixKeys} from '../prefixKeys';
 
 export const warranty = {
-  purchaseDate: {en: 'Purchase date', hi: 'ख़रीद की तारीख', gu: 'ખરીદીની તારીખ'},
+  purchaseDate: {en: 'Purchase date', hi: 'खरीद की तारीख', gu: 'ખરીદીની તારીખ'},
   purchaseDateHint: {
     en: 'The warranty runs until {{date}}.',
     hi: 'वारंटी {{date}} तक रहेगी।',
     gu: 'વોરંટી {{date}} સુધી રહેશે.',
   },
   startDate: {en: 'Start date', hi: 'शुरू होने की तारीख', gu: 'શરૂ થવાની તારીખ'},
-  endDate: {en: 'End date', hi: 'खत्म होने की तारीख', gu: 'પૂરી થવાની તારીખ'},
+  endDate: {en: 'End date', hi: 'आखिरी तारीख', gu: 'છેલ્લી તારીખ'},
   location: {
     en: 'Install location',
     hi: 'पंप लगाने की जगह',

@@ -27,7 +27,7 @@ export const CERTIFICATE_MESSAGES = {
     hi: 'पंप लगाने की जगह',
     gu: 'પંપ બેસાડ્યાની જગ્યા',
   },
-  soldBy: {en: 'Sold by', hi: 'विक्रेता', gu: 'વેચનાર'},
+  soldBy: {en: 'Sold by', hi: 'बेचने वाला', gu: 'વેચનાર'},
   replacementFor: {en: 'Replaces pump', hi: 'इस पंप के बदले', gu: 'આ પંપના બદલે'},
   plan: {en: 'Plan', hi: 'प्लान', gu: 'પ્લાન'},
   price: {en: 'Price', hi: 'कीमत', gu: 'કિંમત'},
