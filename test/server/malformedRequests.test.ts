@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {mapValues} from 'lodash-es';
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {refused} from '../support/caller';
+import {ok, refused} from '../support/caller';
 import {ACCESS_TABLE, type AccessRow} from '../support/routes/accessTable';
 import {assertCodedError, assertHandled} from '../support/routes/assertHandled';
 import {
