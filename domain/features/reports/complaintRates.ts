@@ -1,23 +1,26 @@
 import type {RateLevel} from './reports.contract';
 
-export const MIN_SOLD_COUNT = 10;
+const MIN_SOLD_COUNT = 10;
 export const MIN_COMPLAINT_COUNT = 5;
 const HIGH_RATE_FACTOR = 1.5;
-
-// Three standard deviations, because thousands of groups are tested at once.
-const Z_SCORE = 3;
+const MIN_Z_SCORE = 3;
 
 export interface ComplaintSample {
   complaintCount: number;
   soldCount: number;
 }
 
-/** The square root of a Poisson `count` has a standard deviation of about 0.5. */
-function getLowerConfidenceBound(count: number): number {
-  return Math.max(0, Math.sqrt(count) - Z_SCORE / 2) ** 2;
+/** The largest z-score that chance alone is likely to produce among `groupCount` groups. */
+function getZScoreThreshold(groupCount: number): number {
+  return Math.max(MIN_Z_SCORE, Math.sqrt(2 * Math.log(groupCount)));
 }
 
-/** A rate is `high` if its lower confidence bound exceeds `HIGH_RATE_FACTOR` times the rate of `overall`. */
+/** The square root of a Poisson count has a standard deviation of about 0.5. */
+function getZScore(count: number, expectedCount: number): number {
+  return (Math.sqrt(count) - Math.sqrt(expectedCount)) / 0.5;
+}
+
+/** A rate is `high` if it is well above the rate of `overall`, by more than chance explains. */
 export function getRateLevel(
   {complaintCount, soldCount}: ComplaintSample,
   overall: ComplaintSample,
@@ -25,10 +28,12 @@ export function getRateLevel(
   if (soldCount < MIN_SOLD_COUNT) {
     return 'small_sample';
   }
-  const expectedCount =
-    (soldCount * overall.complaintCount) / overall.soldCount;
+  const sameSizeGroupCount = overall.soldCount / soldCount;
+  const expectedCount = overall.complaintCount / sameSizeGroupCount;
   const isHigh =
     complaintCount >= MIN_COMPLAINT_COUNT &&
-    getLowerConfidenceBound(complaintCount) > HIGH_RATE_FACTOR * expectedCount;
+    complaintCount >= HIGH_RATE_FACTOR * expectedCount &&
+    getZScore(complaintCount, expectedCount) >
+      getZScoreThreshold(sameSizeGroupCount);
   return isHigh ? 'high' : 'normal';
 }

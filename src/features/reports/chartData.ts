@@ -22,12 +22,6 @@ const SERIES_COLORS: Partial<Record<FigureName, string>> = {
   unregisteredCount: ChartColors.amber,
 };
 
-const RATE_LEVEL_COLORS = {
-  high: ChartColors.red,
-  normal: ChartColors.blue,
-  small_sample: ChartColors.gray,
-};
-
 export interface ChartSeries {
   figure: FigureName;
   color: string;
@@ -76,6 +70,13 @@ export function listChartableRows(
   return reliableRows.length > 0 ? reliableRows : rows;
 }
 
+function getRateColor({rateLevel}: ReportRow): string {
+  if (rateLevel === 'high') {
+    return ChartColors.red;
+  }
+  return rateLevel === 'normal' ? ChartColors.blue : ChartColors.gray;
+}
+
 export function buildBars(
   rows: ReportRow[],
   figure: FigureName,
@@ -84,12 +85,14 @@ export function buildBars(
 ): ChartBar[] {
   const maxValue =
     Math.max(0, ...rows.map(row => row.values[figure] ?? 0)) || 1;
+  const isRate = figure === 'complaintRate';
   return rows.map(row => {
     const label = formatRowLabel(row, language);
     const valueText = formatFigure(figure, row.values[figure]);
-    const rateLevel = figure === 'complaintRate' ? row.rateLevel : undefined;
     const warning =
-      rateLevel === 'high' ? RATE_LEVEL_LABELS.high[language] : undefined;
+      isRate && row.rateLevel === 'high'
+        ? RATE_LEVEL_LABELS.high[language]
+        : undefined;
     return {
       key: getRowKey(row),
       row,
@@ -101,7 +104,7 @@ export function buildBars(
       ),
       segments: series.map(({figure: name, color}) => ({
         figure: name,
-        color: rateLevel ? RATE_LEVEL_COLORS[rateLevel] : color,
+        color: isRate ? getRateColor(row) : color,
         fraction: Math.max(0, row.values[name] ?? 0) / maxValue,
       })),
     };

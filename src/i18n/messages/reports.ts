@@ -24,6 +24,7 @@ export const reports = {
   },
   'order.descending': {en: 'Highest first', hi: 'ज़्यादा पहले', gu: 'વધુ પહેલાં'},
   'order.ascending': {en: 'Lowest first', hi: 'कम पहले', gu: 'ઓછા પહેલાં'},
+  allPumps: {en: 'All pumps', hi: 'सभी पंप', gu: 'બધા પંપ'},
   chartCoverage: {
     en: 'The chart shows {{shown}} of {{total}}. All are listed below.',
     hi: 'चार्ट में {{total}} में से {{shown}} हैं। पूरी सूची नीचे है।',

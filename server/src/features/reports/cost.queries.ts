@@ -1,5 +1,5 @@
 import {REPORTS, sumRupees, type ReportQuery} from '@pumpsetu/domain';
-import {and, count, countDistinct, eq, isNotNull, not, sql} from 'drizzle-orm';
+import {and, count, eq, isNotNull, not, sql} from 'drizzle-orm';
 import {monthInIndia, sumWhere} from '../../db/queries';
 import type {Context} from '../../http/context';
 import {parts} from '../catalog/catalog.tables';
@@ -70,34 +70,54 @@ export async function getReplacedParts(
   query: ReportQuery,
 ): Promise<ReportTable> {
   const {db} = context;
-  const filters = {...query, q: ''};
-  const rows = await db
-    .select({
-      id: sql<string>`${jobLines.partId}`,
-      values: {
-        partQuantity: sumWhere(jobLines.qty),
-        repairCount: countDistinct(complaints.number),
-        partsValue: linesValue,
-      },
-    })
-    .from(jobLines)
-    .innerJoin(jobCards, eq(jobCards.id, jobLines.jobCardId))
-    .innerJoin(complaints, eq(complaints.id, jobCards.complaintId))
-    .where(
-      and(
-        isNotNull(jobLines.partId),
-        eq(jobCards.status, 'approved'),
-        buildComplaintFilter(context, filters),
-      ),
-    )
-    .groupBy(jobLines.partId);
-  // A repair can use several parts, so the total is not the sum of the rows.
-  const repairCount = await db.$count(
-    complaints,
-    buildComplaintFilter(context, {...filters, subset: 'with_parts'}),
+  // Collecting the complaint numbers avoids the full sort of `count(distinct)`.
+  const usage = db.$with('usage').as(
+    db
+      .select({
+        partId: jobLines.partId,
+        quantity: sumWhere(jobLines.qty).as('quantity'),
+        value: linesValue.as('value'),
+        complaintNumbers: sql`array_agg(${complaints.number})`.as(
+          'complaint_numbers',
+        ),
+      })
+      .from(jobLines)
+      .innerJoin(jobCards, eq(jobCards.id, jobLines.jobCardId))
+      .innerJoin(complaints, eq(complaints.id, jobCards.complaintId))
+      .where(
+        and(
+          isNotNull(jobLines.partId),
+          eq(jobCards.status, 'approved'),
+          buildComplaintFilter(context, {...query, q: ''}),
+        ),
+      )
+      .groupBy(jobLines.partId),
   );
+  const numbers = sql`unnest(${usage.complaintNumbers}) as number`;
+  const groups = await db
+    .with(usage)
+    .select({
+      id: sql<string>`${usage.partId}`,
+      values: {
+        partQuantity: usage.quantity,
+        repairCount:
+          sql`(select count(distinct number) from ${numbers})`.mapWith(Number),
+        partsValue: usage.value,
+      },
+      // A repair can use several parts, so this is not the sum of `repairCount`.
+      totalRepairCount:
+        sql`(select count(distinct number) from ${usage}, ${numbers})`.mapWith(
+          Number,
+        ),
+    })
+    .from(usage);
+
+  const rows = groups.map(({id, values}) => ({id, values}));
   return {
     rows: await addCatalogNames(db, parts, rows),
-    totals: {...sumFigures(rows, ['partQuantity', 'partsValue']), repairCount},
+    totals: {
+      ...sumFigures(rows, ['partQuantity', 'partsValue']),
+      repairCount: groups[0]?.totalRepairCount ?? 0,
+    },
   };
 }

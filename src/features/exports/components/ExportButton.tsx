@@ -10,7 +10,8 @@ import {exportsApi} from '../../../services/api/endpoints/exports.api';
 import type {CallOptions} from '../../../services/api/transport';
 import {services} from '../../../services/services';
 import {useProfile} from '../../../services/session';
-import {Button, useAction} from '../../../shared';
+import {Button, IconButton, useAction, useIsWide} from '../../../shared';
+import {Colors} from '../../../theme';
 
 // A large export can wait behind others on the server.
 const EXPORT_TIMEOUT_MS = 3 * 60_000;
@@ -40,6 +41,7 @@ export function ExportButton<Name extends ExportName>({
 }: ExportButtonProps<Name>): ReactElement | null {
   const {t} = useWording();
   const {role} = useProfile();
+  const isWide = useIsWide();
   const download = useAction(async () => {
     const file = await downloaders[name]({
       ...request,
@@ -50,6 +52,17 @@ export function ExportButton<Name extends ExportName>({
 
   if (!can(role, 'administer')) {
     return null;
+  }
+  if (!isWide) {
+    return (
+      <IconButton
+        icon={download.busy ? 'hourglass-outline' : 'download-outline'}
+        color={Colors.primary}
+        label={t('reports.export')}
+        disabled={download.busy}
+        onPress={download.run}
+      />
+    );
   }
   return (
     <Button

@@ -3,6 +3,7 @@ import {
   formatCount,
   REPORTS,
   type FigureName,
+  type FigureValues,
   type RankOrder,
   type ReportName,
   type ReportRow,
@@ -44,6 +45,7 @@ function ChartLegend({series}: {series: ChartSeries[]}): ReactElement {
 interface ChartPanelProps {
   report: ReportName;
   rows: ReportRow[];
+  totals: FigureValues;
   figure: FigureName;
   order: RankOrder;
   onFigureChange(figure: FigureName): void;
@@ -54,6 +56,7 @@ interface ChartPanelProps {
 export function ChartPanel({
   report,
   rows,
+  totals,
   figure,
   order,
   onFigureChange,
@@ -68,7 +71,15 @@ export function ChartPanel({
     0,
     isTimeSeries ? MAX_MONTH_BARS : MAX_RANKED_BARS,
   );
-  const bars = buildBars(chartRows, figure, series, language);
+  // Ranked rates show only the extremes, so the overall rate is drawn for comparison.
+  const baselineRow = {name: t('reports.allPumps'), values: totals};
+  const hasBaseline = figure === 'complaintRate' && !isTimeSeries;
+  const bars = buildBars(
+    hasBaseline ? [...chartRows, baselineRow] : chartRows,
+    figure,
+    series,
+    language,
+  );
   const Bars = isTimeSeries && isWide ? MonthColumns : HorizontalBars;
 
   return (
@@ -96,12 +107,15 @@ export function ChartPanel({
       </Row>
       {series.length > 1 && <ChartLegend series={series} />}
       <View role="group" aria-label={FIGURES[figure][language]}>
-        <Bars bars={bars} onPress={row => onOpen(figure, row)} />
+        <Bars
+          bars={bars}
+          onPress={row => onOpen(figure, row === baselineRow ? undefined : row)}
+        />
       </View>
-      {bars.length < rows.length && (
+      {chartRows.length < rows.length && (
         <AppText size="xs" soft>
           {t('reports.chartCoverage', {
-            shown: bars.length,
+            shown: chartRows.length,
             total: formatCount(rows.length),
           })}
         </AppText>

@@ -85,6 +85,7 @@ export function ReportView({
               <ChartPanel
                 report={name}
                 rows={sortedRows}
+                totals={report.data.totals}
                 figure={ranking.figure}
                 order={ranking.order}
                 onFigureChange={ranking.setFigure}

@@ -1,0 +1,68 @@
+import type {Page} from '@playwright/test';
+import {readFile} from 'node:fs/promises';
+import {createTestComplaint} from '../support/complaints';
+import {readTestWorkbook} from '../support/imports';
+import {createTestSale, SALE_DATE} from '../support/pumpRecords';
+import {
+  button,
+  DESKTOP,
+  expect,
+  field,
+  signIn,
+  test,
+  text,
+  tile,
+} from './support/fixtures';
+
+async function downloadExport(page: Page) {
+  const download = page.waitForEvent('download');
+  await button(page, 'Export').click();
+  return readTestWorkbook(await readFile(await (await download).path()));
+}
+
+test('head office opens a report, follows a figure to its records and exports them', async ({
+  page,
+  world,
+}) => {
+  const dealer = await world.user('dealer', {name: 'Ambika Machinery'});
+  for (const [serial, overrides] of [
+    ['001', {warranty: {location: 'Survey 42, Gondal'}}],
+    ['002', {}],
+    ['003', {saleDate: '2023-01-01'}],
+  ] as const) {
+    await world.pump({serial, dealerId: dealer.id});
+    await createTestSale(dealer, serial, overrides);
+  }
+  await page.setViewportSize(DESKTOP);
+  await signIn(page, await world.user('ho'));
+
+  await tile(page, 'Reports').click();
+  await page.getByRole('radio', {name: 'Sales by dealer'}).click();
+  await page.getByRole('radio', {name: 'Choose dates'}).click();
+  await field(page, 'First day').fill(SALE_DATE);
+  await field(page, 'Last day').fill(SALE_DATE);
+  await button(page, 'Show report').click();
+  await button(page, 'Ambika Machinery, No warranty yet: 1').click();
+
+  await expect(text(page, /^002$/)).toBeVisible();
+  await expect(text(page, /^00[13]$/)).toBeHidden();
+  const rows = await downloadExport(page);
+  expect(rows.map(row => row[1])).toEqual(['Serial number', '002']);
+});
+
+test('a report keeps its filters after Back, and exports with them', async ({
+  page,
+  world,
+}) => {
+  const ho = await world.user('ho');
+  const {number} = await createTestComplaint(world, ho);
+  await signIn(page, ho, 'reports?report=models&period=all_time');
+
+  await button(page, 'V6 Borewell 7.5, Complaints: 1').click();
+  await expect(text(page, number)).toBeVisible();
+  await page.goBack();
+
+  await expect(button(page, 'All time')).toBeVisible();
+  const rows = await downloadExport(page);
+  expect(rows.map(row => row[0])).toEqual(['Model', 'V6 Borewell 7.5']);
+});
