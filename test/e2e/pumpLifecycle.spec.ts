@@ -72,7 +72,7 @@ test('acceptance 1: a dealer created by head office sees the dealer tiles', asyn
   await expect(page.getByTestId('tiles')).not.toContainText('Invoice');
 });
 
-test('head office adds the other users, the catalog, a serial and a reward rule', async ({
+test('acceptance setup: head office adds the other users, the catalog, a serial and a reward rule', async ({
   page,
 }) => {
   await signIn(page, ho);
