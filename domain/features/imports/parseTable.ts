@@ -75,6 +75,17 @@ function isNonDataRow({titles}: ImportHeader, {cells}: SheetRow): boolean {
   );
 }
 
+/** Runs before any row is validated, so that an oversized file fails quickly. */
+function assertRowLimit({header, rows}: ImportTable): void {
+  if (rows.length <= IMPORT_LIMITS.rows) {
+    return;
+  }
+  const dataRows = rows.filter(row => !isNonDataRow(header, row));
+  if (dataRows.length > IMPORT_LIMITS.rows) {
+    throw createRowLimitError();
+  }
+}
+
 function getCustomerMobile({values}: ParsedRow): string | undefined {
   return values && 'role' in values && values.role === 'customer'
     ? values.mobile
@@ -94,6 +105,7 @@ export function normalizeNumbers(table: ImportTable): Map<number, RowError> {
 /** Applies every rule that needs no database, and omits the rows that hold no record. */
 export function parseTable(table: ImportTable): ParsedRow[] {
   const {kind, header} = table;
+  assertRowLimit(table);
   listColumnIndexes(table, 'day').forEach(index =>
     assertDayFirstDates(table, index),
   );
@@ -112,9 +124,6 @@ export function parseTable(table: ImportTable): ParsedRow[] {
     if (!isIgnored) {
       rows.push(row);
     }
-  }
-  if (rows.length > IMPORT_LIMITS.rows) {
-    throw createRowLimitError();
   }
   if (rows.length === 0) {
     throw new AppError('import_no_rows');
