@@ -4,6 +4,7 @@ import jwt from '@fastify/jwt';
 import multipart from '@fastify/multipart';
 import {sql} from 'drizzle-orm';
 import fastify, {type FastifyInstance} from 'fastify';
+import {constants} from 'node:zlib';
 import {FEATURE_ROUTES} from './features/routes';
 import {acceptEmptyBodies} from './http/acceptEmptyBodies';
 import type {Dependencies} from './http/context';
@@ -23,6 +24,7 @@ async function serveApi(api: FastifyInstance): Promise<void> {
     // synchronous compression is faster than the thread pool.
     threshold: 1400,
     syncThreshold: 65_536,
+    zlibOptions: {level: constants.Z_BEST_SPEED},
     globalDecompression: false,
   });
   await registerRateLimits(api);

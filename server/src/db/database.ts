@@ -36,6 +36,10 @@ async function retryOnDeadlock<T>(runAttempt: () => Promise<T>): Promise<T> {
   }
 }
 
+// JIT compilation costs these short queries more than it saves. The default
+// `random_page_cost` assumes spinning disks, and so prefers table scans to indexes.
+const SESSION_SETTINGS = 'set jit = off; set random_page_cost = 1.1';
+
 /** Migrates the database, then opens a pool on it. */
 export async function openDatabase(url: string): Promise<Database> {
   await migrateDatabase(url);
@@ -43,6 +47,10 @@ export async function openDatabase(url: string): Promise<Database> {
     connectionString: url,
     max: 10,
     connectionTimeoutMillis: 15_000,
+    // A new connection starts with no prepared statements and a cold catalog cache.
+    idleTimeoutMillis: 300_000,
+    allowExitOnIdle: true,
+    onConnect: client => client.query(SESSION_SETTINGS),
     // TCP keep-alive detects half-open connections.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,

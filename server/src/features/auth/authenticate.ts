@@ -1,12 +1,17 @@
 import {AppError} from '@pumpsetu/domain';
 import {eq, sql} from 'drizzle-orm';
 import type {FastifyRequest} from 'fastify';
+import {batchReads} from '../../db/batchReads';
 import {prepared} from '../../db/prepared';
+import {matchAny} from '../../db/queries';
 import type {Actor} from '../../http/context';
 import {users} from '../users/users.tables';
 import {sessions} from './auth.tables';
 
-const actorOfSession = prepared('actor_of_session', db =>
+// The subquery hides the array's length from the planner, so it reuses one generic plan.
+const SESSION_IDS = sql`(select unnest(${sql.placeholder('sessionIds')}::uuid[]))`;
+
+const selectActors = prepared('select_actors', db =>
   db
     .select({
       id: users.id,
@@ -21,10 +26,15 @@ const actorOfSession = prepared('actor_of_session', db =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, sql.placeholder('sessionId'))),
+    .where(matchAny(sessions.id, SESSION_IDS)),
 );
 
-function sessionIdOf(request: FastifyRequest): string {
+const findActor = batchReads(async (db, sessionIds: readonly string[]) => {
+  const actors = await selectActors(db).execute({sessionIds});
+  return sessionIds.map(id => actors.find(actor => actor.sessionId === id));
+});
+
+function getSessionId(request: FastifyRequest): string {
   try {
     const token = request.server.jwt.lookupToken(request);
     return request.server.jwt.verify<{sid: string}>(token).sid;
@@ -36,9 +46,7 @@ function sessionIdOf(request: FastifyRequest): string {
 /** Reads the user afresh, so that sign-out and deactivation hold from the next request. */
 export async function authenticate(request: FastifyRequest): Promise<Actor> {
   const {db} = request.server.dependencies.database;
-  const [actor] = await actorOfSession(db).execute({
-    sessionId: sessionIdOf(request),
-  });
+  const actor = await findActor(db, getSessionId(request));
   if (!actor?.active) {
     throw new AppError(actor ? 'account_disabled' : 'not_signed_in');
   }

@@ -2,7 +2,7 @@ import {catalogEndpoints, found, partsListedFor} from '@pumpsetu/domain';
 import type {FastifyInstance, FastifyReply} from 'fastify';
 import {route} from '../../http/route';
 import {updateModel, updatePart} from './catalog.service';
-import {currentCatalog, type CatalogCopy} from './catalogCopy';
+import {getCurrentCatalog, type CatalogCopy} from './catalogCopy';
 
 function sendDownload(
   reply: FastifyReply,
@@ -22,25 +22,25 @@ function sendDownload(
 
 export function catalogRoutes(app: FastifyInstance): void {
   route(app, catalogEndpoints.download, async ({db}, {reply}) =>
-    sendDownload(reply, await currentCatalog(db)),
+    sendDownload(reply, await getCurrentCatalog(db)),
   );
   route(app, catalogEndpoints.models, async ({db}, {query}) =>
-    (await currentCatalog(db)).catalog.findModels(query),
+    (await getCurrentCatalog(db)).catalog.findModels(query),
   );
   route(app, catalogEndpoints.model, async ({db}, {params}) =>
-    found((await currentCatalog(db)).catalog.model(params.id)),
+    found((await getCurrentCatalog(db)).catalog.model(params.id)),
   );
   route(app, catalogEndpoints.updateModel, (context, {params, body}) =>
     updateModel(context, params.id, body),
   );
   route(app, catalogEndpoints.parts, async ({db, user}, {query}) =>
-    (await currentCatalog(db)).catalog.findParts({
+    (await getCurrentCatalog(db)).catalog.findParts({
       ...query,
       ...partsListedFor(user.role),
     }),
   );
   route(app, catalogEndpoints.part, async ({db}, {params}) =>
-    found((await currentCatalog(db)).catalog.part(params.id)),
+    found((await getCurrentCatalog(db)).catalog.part(params.id)),
   );
   route(app, catalogEndpoints.updatePart, (context, {params, body}) =>
     updatePart(context, params.id, body),

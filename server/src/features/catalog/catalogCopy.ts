@@ -7,6 +7,7 @@ import {
 import {createHash} from 'node:crypto';
 import {promisify} from 'node:util';
 import {constants, gzip} from 'node:zlib';
+import {batchReads} from '../../db/batchReads';
 import type {Db} from '../../db/database';
 import {prepared} from '../../db/prepared';
 import {onlyRow} from '../../db/queries';
@@ -18,9 +19,14 @@ export interface CatalogCopy {
   download: {json: Buffer; gzipped: Buffer};
 }
 
-const currentStamp = prepared('catalog_stamp', db =>
+const selectStamp = prepared('catalog_stamp', db =>
   db.select().from(catalogState),
 );
+
+const readStamp = batchReads(async (db, keys: readonly 'stamp'[]) => {
+  const {stamp} = await onlyRow(selectStamp(db).execute());
+  return keys.map(() => stamp);
+});
 
 const copies = new WeakMap<Db, {stamp: string; copy: Promise<CatalogCopy>}>();
 
@@ -65,8 +71,8 @@ async function readCopy(db: Db): Promise<CatalogCopy> {
 }
 
 /** This process's copy of the catalog, read again if anyone has written to it since. */
-export async function currentCatalog(db: Db): Promise<CatalogCopy> {
-  const {stamp} = await onlyRow(currentStamp(db).execute());
+export async function getCurrentCatalog(db: Db): Promise<CatalogCopy> {
+  const stamp = await readStamp(db, 'stamp');
   const held = copies.get(db);
   if (held?.stamp === stamp) {
     return held.copy;

@@ -9,19 +9,13 @@ import {
   rateComplaint,
 } from './complaints.service';
 import {createComplaint} from './createComplaint';
-import {listComplaints} from './listComplaints';
 import {readComplaint} from './readComplaint';
-import {
-  isUnfilteredStationQuery,
-  serializeStationComplaints,
-} from './stationComplaints';
+import {serializeComplaints} from './serializeComplaints';
 import {listWorkQueue} from './workQueue';
 
 export function registerComplaintRoutes(app: FastifyInstance): void {
   route(app, complaintEndpoints.list, (context, {query}) =>
-    isUnfilteredStationQuery(context, query)
-      ? serializeStationComplaints(context, query)
-      : listComplaints(context, query),
+    serializeComplaints(context, query),
   );
   route(app, complaintEndpoints.get, (context, {params}) =>
     readComplaint(context, params.id),

@@ -2,7 +2,7 @@ import {
   daysOfMonth,
   type ComplaintQuery,
   type ComplaintRow,
-  type Page,
+  type Instant,
 } from '@pumpsetu/domain';
 import {
   and,
@@ -13,15 +13,11 @@ import {
   isNotNull,
   lt,
   ne,
+  type Placeholder,
   type SQL,
 } from 'drizzle-orm';
 import type {Db} from '../../db/database';
-import {
-  duringDays,
-  eqIfGiven,
-  readPage,
-  type ListSelection,
-} from '../../db/queries';
+import {duringDays, eqIfGiven, type ListSelection} from '../../db/queries';
 import type {Context} from '../../http/context';
 import {models} from '../catalog/catalog.tables';
 import {jobCards, jobLines} from '../jobs/jobs.tables';
@@ -99,14 +95,19 @@ export function buildComplaintFilter(
 export type SelectedComplaint = ComplaintRow &
   Pick<StoredComplaint, 'mfgDate' | 'closedAt'>;
 
+export function getComplaintRowFields(
+  now: Instant | Placeholder,
+): typeof complaintRowColumns & {overdue: SQL<boolean>} {
+  return {...complaintRowColumns, overdue: selectIsOverdue(now)};
+}
+
 export function selectComplaints(
-  {db, now}: Context,
+  {db, now}: {db: Db; now: Instant | Placeholder},
   where: SQL | undefined,
 ): ListSelection<SelectedComplaint> {
   return db
     .select({
-      ...complaintRowColumns,
-      overdue: selectIsOverdue(now),
+      ...getComplaintRowFields(now),
       mfgDate: complaints.mfgDate,
       closedAt: complaints.closedAt,
     })
@@ -115,12 +116,4 @@ export function selectComplaints(
     .leftJoin(stations, eq(stations.id, complaints.ssId))
     .where(where)
     .orderBy(desc(complaints.createdAt), desc(complaints.number));
-}
-
-export function listComplaints(
-  context: Context,
-  query: ComplaintQuery,
-): Promise<Page<ComplaintRow>> {
-  const where = buildComplaintFilter(context, query);
-  return readPage(selectComplaints(context, where), query);
 }
