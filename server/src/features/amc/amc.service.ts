@@ -73,6 +73,9 @@ export async function cancelAmcContract(
   reason: string,
 ): Promise<AmcContract> {
   const {db, now} = context;
+  const {serial: initialSerial} = await readAmcContract(context, id);
+  await lockPump(db, initialSerial);
+  // A replacement that held the lock may have moved the contract to another pump.
   const {serial, sellerId} = await readAmcContract(context, id);
   const {customerId} = await lockPump(db, serial);
   const {rowCount} = await db
