@@ -9,6 +9,7 @@ import {
   expect,
   field,
   signIn,
+  tab,
   test,
   text,
   tile,
@@ -38,7 +39,7 @@ test('head office opens a report, follows a figure to its records and exports th
 
   await tile(page, 'Reports').click();
   await page.getByRole('radio', {name: 'Sales by dealer'}).click();
-  await page.getByRole('radio', {name: 'Choose dates'}).click();
+  await button(page, 'Choose dates').click();
   await field(page, 'First day').fill(SALE_DATE);
   await field(page, 'Last day').fill(SALE_DATE);
   await button(page, 'Show report').click();
@@ -65,4 +66,21 @@ test('a report keeps its filters after Back, and exports with them', async ({
   await expect(button(page, 'All time')).toBeVisible();
   const rows = await downloadExport(page);
   expect(rows.map(row => row[0])).toEqual(['Model', 'V6 Borewell 7.5']);
+});
+
+test("a figure replaces the Complaints tab's earlier search and filters", async ({
+  page,
+  world,
+}) => {
+  const ho = await world.user('ho');
+  const {number} = await createTestComplaint(world, ho);
+  await page.setViewportSize(DESKTOP);
+  await signIn(page, ho, 'complaints?status=closed');
+  await page.getByPlaceholder(/Serial/).fill('no such pump');
+
+  await tab(page, 'Reports').click();
+  await page.getByRole('radio', {name: 'Complaints by model'}).click();
+  await button(page, 'V6 Borewell 7.5, Complaints: 1').click();
+
+  await expect(text(page, number)).toBeVisible();
 });

@@ -9,7 +9,6 @@ import {
   type ReportName,
   type ReportRow,
 } from '@pumpsetu/domain';
-import {compact} from 'lodash-es';
 import {ChartColors} from '../../theme';
 
 export const MAX_RANKED_BARS = 10;
@@ -34,7 +33,6 @@ export interface ChartBar {
   valueText: string;
   /** Set for an unusually high complaint rate. */
   warning: string | undefined;
-  accessibilityLabel: string;
   /** Each `fraction` is relative to the longest bar. */
   segments: (ChartSeries & {fraction: number})[];
 }
@@ -99,9 +97,6 @@ export function buildBars(
       label,
       valueText,
       warning,
-      accessibilityLabel: compact([`${label}: ${valueText}`, warning]).join(
-        ', ',
-      ),
       segments: series.map(({figure: name, color}) => ({
         figure: name,
         color: isRate ? getRateColor(row) : color,

@@ -1,5 +1,5 @@
 import {REPORTS, sumRupees, type ReportQuery} from '@pumpsetu/domain';
-import {and, count, eq, isNotNull, not, sql} from 'drizzle-orm';
+import {and, count, eq, isNotNull, not, sql, type SQL} from 'drizzle-orm';
 import {monthInIndia, sumWhere} from '../../db/queries';
 import type {Context} from '../../http/context';
 import {parts} from '../catalog/catalog.tables';
@@ -65,6 +65,13 @@ export async function getWarrantyCost(
   return {rows, totals: sumFigures(rows, REPORTS['warranty-cost'].figures)};
 }
 
+/** Counts the distinct values of a single-column `subquery`. */
+function countDistinctValues(subquery: SQL): SQL<number> {
+  return sql`(select count(distinct item) from (${subquery}) as items (item))`.mapWith(
+    Number,
+  );
+}
+
 export async function getReplacedParts(
   context: Context,
   query: ReportQuery,
@@ -93,22 +100,20 @@ export async function getReplacedParts(
       )
       .groupBy(jobLines.partId),
   );
-  const numbers = sql`unnest(${usage.complaintNumbers}) as number`;
+  const numbers = sql`unnest(${usage.complaintNumbers})`;
   const groups = await db
     .with(usage)
     .select({
       id: sql<string>`${usage.partId}`,
       values: {
         partQuantity: usage.quantity,
-        repairCount:
-          sql`(select count(distinct number) from ${numbers})`.mapWith(Number),
+        repairCount: countDistinctValues(sql`select ${numbers}`),
         partsValue: usage.value,
       },
       // A repair can use several parts, so this is not the sum of `repairCount`.
-      totalRepairCount:
-        sql`(select count(distinct number) from ${usage}, ${numbers})`.mapWith(
-          Number,
-        ),
+      totalRepairCount: countDistinctValues(
+        sql`select ${numbers} from ${usage}`,
+      ),
     })
     .from(usage);
 

@@ -5,7 +5,7 @@ import {
   dayInIndia,
   type ComplaintRow,
 } from '@pumpsetu/domain';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
@@ -56,6 +56,23 @@ export function ComplaintsScreen(
   const query = {...reportFilters, status, overdue, q: search.q};
   const complaints = usePages(complaintsApi.list, {query});
   const hasPendingItems = usePendingItems(QUEUED_KINDS).length > 0;
+
+  // This tab stays mounted, and an earlier search would hide records of a report's link.
+  const {setTyped: setSearchText} = search;
+  useEffect(
+    () => setSearchText(''),
+    [
+      setSearchText,
+      subset,
+      ssId,
+      modelId,
+      mfgMonth,
+      partId,
+      from,
+      to,
+      branchId,
+    ],
+  );
 
   const raiseAction = can(role, 'raiseComplaint')
     ? {

@@ -68,7 +68,6 @@ export function HorizontalBars({bars, onPress}: BarsProps): ReactElement[] {
   return bars.map(bar => (
     <Tappable
       key={bar.key}
-      aria-label={bar.accessibilityLabel}
       onPress={() => onPress(bar.row)}
       style={styles.target}>
       <Bar bar={bar} />

@@ -11,6 +11,9 @@ const PLOT_HEIGHT = MAX_BAR_HEIGHT + 44;
 function MonthColumn({bar}: {bar: ChartBar}): ReactElement {
   return (
     <>
+      <AppText size="xs" soft align="center" style={styles.month}>
+        {bar.label.replace(' ', '\n')}
+      </AppText>
       <View style={styles.plot}>
         {bar.warning ? (
           <AppText size="xs" bold color={Tones.red.ink}>
@@ -32,9 +35,6 @@ function MonthColumn({bar}: {bar: ChartBar}): ReactElement {
           ))}
         </View>
       </View>
-      <AppText size="xs" soft align="center" style={styles.month}>
-        {bar.label.replace(' ', '\n')}
-      </AppText>
     </>
   );
 }
@@ -53,7 +53,6 @@ export function MonthColumns({bars, onPress}: BarsProps): ReactElement {
       {[...bars].reverse().map(bar => (
         <Tappable
           key={bar.key}
-          aria-label={bar.accessibilityLabel}
           onPress={() => onPress(bar.row)}
           style={styles.column}>
           <MonthColumn bar={bar} />
@@ -65,7 +64,8 @@ export function MonthColumns({bars, onPress}: BarsProps): ReactElement {
 
 const styles = StyleSheet.create({
   columns: {flexGrow: 1},
-  column: {flexGrow: 1},
+  // Reversed, so that a screen reader reads the month before its value.
+  column: {flexGrow: 1, flexDirection: 'column-reverse'},
   plot: {
     height: PLOT_HEIGHT,
     alignItems: 'center',

@@ -10,6 +10,7 @@ import {useWording} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {branchesApi} from '../../../services/api/endpoints/branches.api';
 import {
+  Chip,
   ChipChoice,
   ChipMenu,
   ChipStrip,
@@ -80,20 +81,15 @@ export function ReportFilters({
     !preset && range.from && range.to
       ? `${dayText(range.from)} – ${dayText(range.to)}`
       : t('reports.chooseDates');
-  const periodChoice: ChoiceProps<PeriodPreset | 'custom'> = {
+  const presetChoice: ChoiceProps<PeriodPreset | undefined> = {
     label: t('reports.periodFilter'),
-    value: preset ?? 'custom',
-    options: [
-      ...PERIOD_PRESETS.map(value => ({
-        value,
-        label: t(`reports.period.${value}`),
-      })),
-      {value: 'custom', label: customLabel},
-    ],
+    value: preset,
+    options: PERIOD_PRESETS.map(value => ({
+      value,
+      label: t(`reports.period.${value}`),
+    })),
     onChange: value =>
-      value === 'custom'
-        ? setIsSheetOpen(true)
-        : go.setParams({period: value, from: undefined, to: undefined}),
+      go.setParams({period: value, from: undefined, to: undefined}),
   };
 
   return (
@@ -107,10 +103,16 @@ export function ReportFilters({
           onChange={value => go.setParams({branchId: value})}
         />
         {isWide ? (
-          <ChipChoice {...periodChoice} />
+          <ChipChoice {...presetChoice} />
         ) : (
-          <ChipMenu {...periodChoice} />
+          <ChipMenu {...presetChoice} />
         )}
+        <Chip
+          chosen={!preset}
+          icon="calendar-outline"
+          label={customLabel}
+          onPress={() => setIsSheetOpen(true)}
+        />
       </ChipStrip>
       {isSheetOpen && (
         <CustomPeriodSheet

@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     columnGap: Spacing.sm,
     rowGap: Spacing.xs,
   },
-  figure: {minWidth: '30%', maxWidth: '100%'},
+  figure: {minWidth: '30%', maxWidth: '100%', paddingRight: Spacing.xs},
 });
