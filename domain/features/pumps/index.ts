@@ -1,4 +1,5 @@
 export * from './cover';
+export * from './ownPumps';
 export * from './personalDetails';
 export * from './pumpActions';
 export * from './pumps.contract';

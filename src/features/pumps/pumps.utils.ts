@@ -1,5 +1,9 @@
-import {dayInIndia, type CoverPeriod} from '@pumpsetu/domain';
-import type {Wording} from '../../i18n';
+import {
+  dayInIndia,
+  type ComplaintStatus,
+  type CoverPeriod,
+} from '@pumpsetu/domain';
+import type {Translate, Wording} from '../../i18n';
 
 /** Describes `period` as future, running or ended, relative to the current day. */
 export function formatCoverPeriod(
@@ -16,4 +20,14 @@ export function formatCoverPeriod(
   return t(today <= endDate ? 'pumps.activeUntil' : 'pumps.endedOn', {
     date: dayText(endDate),
   });
+}
+
+/** Describes a complaint's `status` in a sentence for the pump's owner. */
+export function formatRepairProgress(
+  t: Translate,
+  status: ComplaintStatus,
+): string {
+  return status === 'estimate_approved' || status === 'estimate_rejected'
+    ? t(`complaints.status.${status}`)
+    : t(`complaints.progress.${status}`);
 }

@@ -52,7 +52,7 @@ const TILES: Record<Role, Destination[]> = {
 
 const NARROWEST_TILE = 84;
 
-function tilesFor({role, dealerId}: Profile): Destination[] {
+function listTiles({role, dealerId}: Profile): Destination[] {
   const hasStock = role !== 'mechanic' || dealerId !== null;
   return TILES[role].filter(tile => tile !== 'Stock' || hasStock);
 }
@@ -62,16 +62,22 @@ export function TileGrid(): ReactElement {
   const go = useGo();
   const wide = useIsWide();
   const {width, fontScale} = useWindowDimensions();
-  const perRow = clamp(
+  const maxColumnCount = clamp(
     Math.floor((width - Spacing.xxl) / (NARROWEST_TILE * fontScale)),
     2,
     wide ? 8 : 4,
   );
+  const tiles = listTiles(useProfile());
+  // Balanced rows: five tiles become 3 + 2, not 4 + 1.
+  const rowCount = Math.ceil(tiles.length / maxColumnCount);
+  const columnCount = Math.ceil(tiles.length / rowCount);
 
   return (
     <View testID="tiles" style={styles.grid}>
-      {tilesFor(useProfile()).map(tile => (
-        <View key={tile} style={[styles.slot, {width: `${100 / perRow}%`}]}>
+      {tiles.map(tile => (
+        <View
+          key={tile}
+          style={[styles.slot, {width: `${100 / columnCount}%`}]}>
           <Tappable
             onPress={() => openDestination(go, tile)}
             style={styles.tile}>

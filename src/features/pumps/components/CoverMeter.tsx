@@ -1,23 +1,13 @@
-import {
-  coverStatus,
-  dayInIndia,
-  shareLeft,
-  type CoverPeriod,
-} from '@pumpsetu/domain';
+import {coverStatus, dayInIndia, shareLeft, type Cover} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useWording} from '../../../i18n';
-import {AppText, Badge, Column, Row} from '../../../shared';
+import {AppText, Column, Row} from '../../../shared';
 import {Colors, Radius} from '../../../theme';
 import {formatCoverPeriod} from '../pumps.utils';
+import {CoverStatusBadge} from './CoverStatusBadge';
 
-interface CoverMeterProps {
-  kind: 'warranty' | 'amc';
-  period: CoverPeriod;
-}
-
-/** Derives the status from the dates, so that a cached pump is still correct offline. */
-export function CoverMeter({kind, period}: CoverMeterProps): ReactElement {
+export function CoverMeter({kind, period}: Cover): ReactElement {
   const i18n = useWording();
   const today = dayInIndia(new Date());
   const status = coverStatus(period, today);
@@ -26,10 +16,7 @@ export function CoverMeter({kind, period}: CoverMeterProps): ReactElement {
   return (
     <Column gap="sm">
       <Row wrap spread gap="xs">
-        <Badge
-          tone={status === 'active' ? 'green' : 'gray'}
-          label={i18n.t(`pumps.cover.${kind}.${status}`)}
-        />
+        <CoverStatusBadge kind={kind} period={period} />
         <AppText size="sm" soft>
           {formatCoverPeriod(i18n, period)}
         </AppText>

@@ -14,11 +14,11 @@ import {OwnPumpCard} from './OwnPumpCard';
 
 const MAX_CARD_COUNT = 3;
 
-/** The customer's first pumps for Home, each with its complaint button. */
+/** The customer's first pumps for Home, each with its complaint button or repair status. */
 export function OwnPumps(): ReactElement {
   const {t} = useWording();
   const go = useGo();
-  const {pumps, emptyState} = useOwnPumps();
+  const {pumps, findOpenComplaint, emptyState} = useOwnPumps();
 
   if (!pumps.data) {
     return pumps.error ? (
@@ -27,6 +27,7 @@ export function OwnPumps(): ReactElement {
       <Placeholder rows={1} />
     );
   }
+  const isCompact = pumps.data.length > 1;
   return (
     <Column gap="sm">
       <PendingCards kinds={['warranty']} />
@@ -40,7 +41,12 @@ export function OwnPumps(): ReactElement {
         </SummaryCard>
       )}
       {pumps.data.slice(0, MAX_CARD_COUNT).map(pump => (
-        <OwnPumpCard key={pump.serial} pump={pump} />
+        <OwnPumpCard
+          key={pump.serial}
+          pump={pump}
+          openComplaint={findOpenComplaint(pump.serial)}
+          isCompact={isCompact}
+        />
       ))}
       {pumps.data.length > MAX_CARD_COUNT && (
         <Button

@@ -1,6 +1,12 @@
-import type {Pump} from '@pumpsetu/domain';
+import {
+  dayInIndia,
+  sortOwnPumps,
+  type ComplaintRow,
+  type Pump,
+} from '@pumpsetu/domain';
 import {useWording} from '../../../i18n';
 import {usePages} from '../../../services/api';
+import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
 import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
 import {
   openDestination,
@@ -12,6 +18,7 @@ import {usePendingItems} from '../../sync';
 
 interface OwnPumpsState {
   pumps: LoadingRows<Pump>;
+  findOpenComplaint(serial: string): ComplaintRow | undefined;
   /** Null while a queued warranty is displayed instead. */
   emptyState: BlankStateProps | null;
 }
@@ -20,6 +27,12 @@ export function useOwnPumps(): OwnPumpsState {
   const {t} = useWording();
   const go = useGo();
   const pumps = usePages(pumpsApi.list, {query: {}});
+  const openComplaints =
+    usePages(complaintsApi.list, {query: {status: 'unfinished'}}).data ?? [];
+  const serialsInRepair = openComplaints.map(complaint => complaint.serial);
+  const sortedPumps =
+    pumps.data &&
+    sortOwnPumps(pumps.data, serialsInRepair, dayInIndia(new Date()));
   const hasPendingWarranty = usePendingItems(['warranty']).length > 0;
   const emptyState: BlankStateProps = {
     icon: 'water-outline',
@@ -31,5 +44,10 @@ export function useOwnPumps(): OwnPumpsState {
       onPress: () => openDestination(go, 'NewWarranty'),
     },
   };
-  return {pumps, emptyState: hasPendingWarranty ? null : emptyState};
+  return {
+    pumps: {...pumps, data: sortedPumps},
+    findOpenComplaint: serial =>
+      openComplaints.find(complaint => complaint.serial === serial),
+    emptyState: hasPendingWarranty ? null : emptyState,
+  };
 }

@@ -14,7 +14,7 @@ import {useOwnPumps} from '../hooks/useOwnPumps';
 export function MyProductsScreen(): ReactElement {
   const {t} = useWording();
   const go = useGo();
-  const {pumps, emptyState} = useOwnPumps();
+  const {pumps, findOpenComplaint, emptyState} = useOwnPumps();
 
   return (
     <Screen
@@ -32,7 +32,12 @@ export function MyProductsScreen(): ReactElement {
         rows={pumps}
         keyOf={pump => pump.serial}
         header={<PendingCards kinds={['warranty']} />}
-        card={pump => <OwnPumpCard pump={pump} />}
+        card={pump => (
+          <OwnPumpCard
+            pump={pump}
+            openComplaint={findOpenComplaint(pump.serial)}
+          />
+        )}
         empty={emptyState}
       />
     </Screen>

@@ -1,0 +1,43 @@
+import type {ComplaintRow} from '@pumpsetu/domain';
+import {useWording} from '../../../i18n';
+import {useGo, type IconName} from '../../../shared';
+import type {Tone} from '../../../theme';
+import {usePendingItems} from '../../sync';
+import {formatRepairProgress} from '../pumps.utils';
+
+export interface RepairStatus {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  onPress(): void;
+}
+
+/** Describes `openComplaint` or a queued complaint for `serial`; null if there is neither. */
+export function useRepairStatus(
+  serial: string,
+  openComplaint: ComplaintRow | undefined,
+): RepairStatus | null {
+  const {t} = useWording();
+  const go = useGo();
+  const queuedItem = usePendingItems(['complaint']).find(
+    item => item.body.serial === serial,
+  );
+
+  if (openComplaint) {
+    return {
+      icon: 'construct-outline',
+      tone: 'blue',
+      label: formatRepairProgress(t, openComplaint.status),
+      onPress: () => go.to('Complaint', {id: openComplaint.id}),
+    };
+  }
+  if (queuedItem && !queuedItem.rejection) {
+    return {
+      icon: 'time-outline',
+      tone: 'amber',
+      label: t('complaints.queued'),
+      onPress: () => go.to('Sync'),
+    };
+  }
+  return null;
+}
