@@ -10,6 +10,7 @@ import {
   listPumpActions,
   maskHolder,
   parseInput,
+  SaleDetails,
   SerialLines,
   shareLeft,
   warrantyFlags,
@@ -261,3 +262,7 @@ for (const [pumpName, expectedCorrections] of [
     );
   });
 }
+
+test('an invoice number is stored with Latin digits', () => {
+  assert.equal(parseInput(SaleDetails.entries.invoiceNo, 'AM/૧૨'), 'AM/12');
+});

@@ -1,3 +1,4 @@
+import {addDays, dayInIndia} from '@pumpsetu/domain';
 import {createImage} from '../support/images';
 import {
   createDealerWithPump,
@@ -85,4 +86,21 @@ test("a dealer registers a sold pump from the sale's details, with a bill photo"
     startDate: SALE_DATE,
     billPhotoUrl: expect.stringMatching(/^\/media\//),
   });
+});
+
+test('a future sale date is rejected offline instead of queued', async ({
+  page,
+  world,
+}) => {
+  const {dealer, serial} = await createDealerWithPump(world);
+  await signIn(page, dealer, `pump/${serial}/sale`);
+  await field(page, 'Customer mobile').fill('9000000012');
+  await field(page, 'Customer name').fill('Narmada Dairy');
+  await field(page, 'Invoice number').fill('AM/1042');
+  await field(page, 'Sale date').fill(addDays(dayInIndia(new Date()), 2));
+
+  await page.context().setOffline(true);
+  await button(page, 'Save sale').click();
+
+  await expect(text(page, 'The date cannot be in the future.')).toBeVisible();
 });

@@ -149,3 +149,7 @@ export function getNextActor(state: ComplaintState): NextActor | null {
       return 'station';
   }
 }
+
+export function isUnfinished(status: ComplaintStatus): boolean {
+  return getNextActor({status, needsRevision: false}) !== null;
+}

@@ -31,10 +31,6 @@ export function isInOtherStock(
 export function listPumpActions(viewer: PumpViewer, pump: Pump): PumpAction[] {
   const {id, role} = viewer;
   const isInUse = pump.replacedBy === null;
-  const hasOtherOwner =
-    role === 'customer' &&
-    pump.status === 'registered' &&
-    pump.customerId !== id;
   const isAmcEligible =
     isInUse && !isInOtherStock(viewer, pump) && pump.amc?.status !== 'active';
 
@@ -45,7 +41,7 @@ export function listPumpActions(viewer: PumpViewer, pump: Pump): PumpAction[] {
       can(role, 'registerWarranty') &&
       !findClaimError(viewer, pump, 'warranty'),
     correct: can(role, 'administer'),
-    complaint: can(role, 'raiseComplaint') && isInUse && !hasOtherOwner,
+    complaint: can(role, 'raiseComplaint') && !findComplaintError(viewer, pump),
     amc: can(role, 'sellAmc') && isAmcEligible,
   };
   return PUMP_ACTIONS.filter(action => isAllowed[action]);
@@ -70,6 +66,21 @@ export function findClaimError(
     return 'already_registered';
   }
   return isInOtherStock(viewer, pump) ? 'in_other_stock' : null;
+}
+
+export type ComplaintErrorCode = 'pump_has_other_owner' | 'pump_replaced';
+
+/** Returns the error that forbids `viewer` to raise a complaint on `pump`, or null if it is allowed. */
+export function findComplaintError(
+  viewer: Pick<PumpViewer, 'id' | 'role'>,
+  pump: Pick<Pump, 'status' | 'customerId' | 'replacedBy'>,
+): ComplaintErrorCode | null {
+  const hasOtherOwner =
+    pump.status === 'registered' && pump.customerId !== viewer.id;
+  if (viewer.role === 'customer' && hasOtherOwner) {
+    return 'pump_has_other_owner';
+  }
+  return pump.replacedBy ? 'pump_replaced' : null;
 }
 
 /** Lists the actions of `role` whose forms can be queued without a serial lookup. */

@@ -3,6 +3,7 @@ import {ROLES} from '../../access/roles';
 import type {Endpoints} from '../../http/endpoint';
 import {pageOf, periodQuery, searchQuery} from '../../http/paging';
 import * as field from '../../input/field';
+import {toLatinDigits} from '../../values/typed';
 import {OwnerInput, Warranty} from '../warranty';
 
 export const Sale = v.object({
@@ -43,7 +44,7 @@ export type SaleReceipt = v.InferOutput<typeof SaleReceipt>;
 export const SaleDetails = v.object({
   ...OwnerInput.entries,
   saleDate: field.day,
-  invoiceNo: field.text(40),
+  invoiceNo: v.pipe(field.text(40), v.transform(toLatinDigits)),
 });
 export type SaleDetails = v.InferOutput<typeof SaleDetails>;
 

@@ -49,7 +49,7 @@ export function buildTimelineSteps(
     state: getEventState(event, isUnfinished && index === timeline.length - 1),
   }));
   if (isUnfinished) {
-    steps.push({title: t('complaints.status.closed'), state: 'upcoming'});
+    steps.push({title: t('complaints.closingPending'), state: 'upcoming'});
   }
   return steps;
 }

@@ -1,6 +1,7 @@
 export {ClaimFormScreen} from './components/ClaimFormScreen';
 export {CustomerFields} from './components/CustomerFields';
 export {DispatchSheet} from './components/DispatchSheet';
+export {IneligiblePumpScreen} from './components/IneligiblePumpScreen';
 export {OwnPumps} from './components/OwnPumps';
 export {PumpCard} from './components/PumpCard';
 export {PumpDetails} from './components/PumpDetails';
@@ -8,4 +9,4 @@ export {PumpList} from './components/PumpList';
 export {ReceiptScreen} from './components/ReceiptScreen';
 export {usePump} from './hooks/usePump';
 export {pumpsScreens} from './pumps.screens';
-export {formatCoverPeriod} from './pumps.utils';
+export {formatCoverPeriod, formatRepairProgress} from './pumps.utils';

@@ -51,12 +51,12 @@ export const catalog = {
   },
   fits_one: {
     en: 'fits {{count}} model',
-    hi: '{{count}} मॉडल में लगता है',
+    hi: '{{count}} मॉडल के लिए',
     gu: '{{count}} મોડેલમાં લાગે',
   },
   fits_other: {
     en: 'fits {{count}} models',
-    hi: '{{count}} मॉडलों में लगता है',
+    hi: '{{count}} मॉडल के लिए',
     gu: '{{count}} મોડેલમાં લાગે',
   },
   fitsThisPump: {en: 'fits this pump', hi: 'इस पंप में लगता है', gu: 'આ પંપમાં લાગે'},

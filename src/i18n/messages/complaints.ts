@@ -65,6 +65,11 @@ export const complaints = {
     gu: 'સીરિયલ નંબર પંપના લેબલ અને બિલ પર લખેલો હોય છે.',
   },
   chooseFault: {en: 'What is wrong?', hi: 'क्या खराबी है?', gu: 'શું ખામી છે?'},
+  faultRequired: {
+    en: 'Choose one of these.',
+    hi: 'इनमें से एक चुनें।',
+    gu: 'આમાંથી એક પસંદ કરો.',
+  },
   description: {en: 'Description', hi: 'विवरण', gu: 'વિગત'},
   contact: {en: 'Contact number', hi: 'संपर्क नंबर', gu: 'સંપર્ક નંબર'},
   location: {
@@ -277,6 +282,11 @@ export const complaints = {
     en: 'Complaint cancelled',
     hi: 'शिकायत रद्द हुई',
     gu: 'ફરિયાદ રદ થઈ',
+  },
+  closingPending: {
+    en: 'Closed',
+    hi: 'काम पूरा होना बाकी',
+    gu: 'કામ પૂરું થવાનું બાકી',
   },
   repairStarted: {en: 'Repair started', hi: 'मरम्मत शुरू हुई', gu: 'રિપેરિંગ શરૂ થયું'},
   returnedToStation: {

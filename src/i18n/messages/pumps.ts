@@ -105,6 +105,7 @@ export const pumps = {
     hi: 'रिकॉर्ड सुधारें',
     gu: 'રેકોર્ડ સુધારો',
   },
+  trackRepair: {en: 'Track repair', hi: 'मरम्मत की स्थिति', gu: 'રિપેરિંગની સ્થિતિ'},
   history: {en: 'History', hi: 'अब तक का ब्योरा', gu: 'અત્યાર સુધીની વિગત'},
   noHistory: {
     en: 'Nothing to show yet. Sales, warranties and repairs appear here.',

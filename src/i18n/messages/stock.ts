@@ -53,6 +53,11 @@ export const stock = {
     hi: '{{total}} लेना बाकी',
     gu: '{{total}} લેવાના બાકી',
   },
+  contactBranch: {
+    en: 'Contact your branch',
+    hi: 'शाखा से संपर्क करें',
+    gu: 'શાખાનો સંપર્ક કરો',
+  },
   'none.dispatched': {
     en: 'Nothing to receive',
     hi: 'लेने को कुछ बाकी नहीं',

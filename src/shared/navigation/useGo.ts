@@ -53,8 +53,15 @@ export function useGo(): Go {
         navigation.dispatch(
           tabs.includes(name) ? openTab(name, params) : onStack(name, params),
         );
+    const pushScreen = opener(StackActions.push);
+    // On a phone the screen still receives taps during the transition, after it has lost focus.
+    function pushIfFocused(name: string, params?: object): void {
+      if (navigation.isFocused()) {
+        pushScreen(name, params);
+      }
+    }
     return {
-      to: opener(StackActions.push) as Open,
+      to: pushIfFocused as Open,
       instead: opener(onTab ? StackActions.push : StackActions.replace) as Open,
       back: () =>
         navigation.dispatch(

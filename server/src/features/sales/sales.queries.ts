@@ -2,6 +2,7 @@ import {
   maskMobile,
   maySeeDetails,
   readMobile,
+  toLatinDigits,
   type ListedSale,
   type ListFilters,
   type Page,
@@ -99,7 +100,7 @@ function buildSearchFilter({user}: Context, search: string): SQL | undefined {
       matchPerson(search, sales.customerName, sales.customerMobile),
       isLimitedToOwnSales ? eq(sales.sellerId, user.id) : undefined,
     ),
-    ilike(sales.invoiceNo, containing(search)),
+    ilike(sales.invoiceNo, containing(toLatinDigits(search))),
   );
 }
 

@@ -1,7 +1,8 @@
 import {PAYMENT_MODES} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
-import {SegmentsField, TextField} from '../../../shared';
+import {SegmentsField} from '../../../shared';
+import {CustomerFields} from '../../pumps';
 import type {AmcForm} from '../hooks/useAmcForm';
 
 interface CustomerStepProps {
@@ -12,18 +13,7 @@ export function CustomerStep({form}: CustomerStepProps): ReactElement {
   const {t} = useWording();
   return (
     <>
-      <TextField
-        form={form}
-        name="customerName"
-        kind="name"
-        label={t('common.customerName')}
-      />
-      <TextField
-        form={form}
-        name="customerMobile"
-        kind="phone"
-        label={t('common.customerMobile')}
-      />
+      <CustomerFields form={form} />
       <SegmentsField
         form={form}
         name="paymentMode"

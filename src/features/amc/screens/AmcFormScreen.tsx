@@ -4,7 +4,7 @@ import {useWording} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {amcApi, amcPlansApi} from '../../../services/api/endpoints/amc.api';
 import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
-import {Callout, LoadFirst, Screen} from '../../../shared';
+import {Button, Callout, LoadFirst, Screen, useGo} from '../../../shared';
 import {PumpCard} from '../../pumps';
 import {AmcWizard} from '../components/AmcWizard';
 import type {AmcFormData} from '../hooks/useAmcForm';
@@ -26,9 +26,18 @@ function useBlockingReason({pump, plans}: AmcFormData): string | null {
 
 function LoadedAmcForm(data: AmcFormData): ReactElement {
   const {t} = useWording();
+  const go = useGo();
   const blockingReason = useBlockingReason(data);
   return blockingReason ? (
-    <Screen title={t('amc.create')} layout="form">
+    <Screen
+      title={t('amc.create')}
+      layout="form"
+      footer={
+        <Button
+          label={t('pumps.scanAnother')}
+          onPress={() => go.instead('ScanFor', {purpose: 'amc'})}
+        />
+      }>
       <PumpCard pump={data.pump} />
       <Callout
         tone="amber"

@@ -1,10 +1,10 @@
-import {MAX_COMPLAINT_PHOTOS} from '@pumpsetu/domain';
+import {findComplaintError, MAX_COMPLAINT_PHOTOS} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {dotted, FormScreen, SummaryCard, TextField} from '../../../shared';
 import {PhotoPicker} from '../../media';
-import {usePump} from '../../pumps';
+import {IneligiblePumpScreen, usePump} from '../../pumps';
 import {useComplaintForm} from '../hooks/useComplaintForm';
 import {FaultField} from './FaultField';
 import {OpenComplaintWarning} from './OpenComplaintWarning';
@@ -14,10 +14,23 @@ export function ComplaintForm(
 ): ReactElement {
   const {t} = useWording();
   const {serial, queuedId} = params;
-  const isCustomer = useProfile().role === 'customer';
+  const profile = useProfile();
+  const isCustomer = profile.role === 'customer';
   const {data: pump, error: lookupError} = usePump(serial);
   const {form, selectCategory} = useComplaintForm(params, pump);
   const isSerialEditable = !serial || queuedId || (lookupError && !pump);
+
+  // With a `lookupError`, `pump` is a cached copy that may be outdated, so the server decides.
+  const errorCode = pump && !lookupError && findComplaintError(profile, pump);
+  if (errorCode && !form.dirty && !queuedId) {
+    return (
+      <IneligiblePumpScreen
+        purpose="complaint"
+        pump={pump}
+        errorCode={errorCode}
+      />
+    );
+  }
 
   return (
     <FormScreen

@@ -28,7 +28,7 @@ export function FaultField({form, onSelect}: FaultFieldProps): ReactElement {
   const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const label = t('complaints.chooseFault');
   return (
-    <Labelled label={label} error={error}>
+    <Labelled label={label} error={error && t('complaints.faultRequired')}>
       <Row wrap role="radiogroup" aria-label={label} style={styles.grid}>
         {FAULT_CATEGORIES.map(category => {
           const isSelected = field.value === category;

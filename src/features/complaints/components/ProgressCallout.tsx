@@ -7,12 +7,7 @@ import type {ReactElement} from 'react';
 import {useWording, type Translate} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {Callout} from '../../../shared';
-
-function formatProgress(t: Translate, {status}: Complaint): string {
-  return status === 'estimate_approved' || status === 'estimate_rejected'
-    ? t(`complaints.status.${status}`)
-    : t(`complaints.progress.${status}`);
-}
+import {formatRepairProgress} from '../../pumps';
 
 function formatCharge(
   t: Translate,
@@ -44,13 +39,15 @@ export function ProgressCallout({
   const {t} = useWording();
   const isCustomer = useProfile().role === 'customer';
   if (complaint.status === 'cancelled') {
-    return <Callout tone="gray" title={formatProgress(t, complaint)} />;
+    return (
+      <Callout tone="gray" title={formatRepairProgress(t, complaint.status)} />
+    );
   }
   const cover = t(`complaints.cover.${complaint.coveredBy ?? 'none'}`);
   return (
     <Callout
       tone={complaint.status === 'closed' ? 'green' : 'blue'}
-      title={isCustomer ? formatProgress(t, complaint) : undefined}
+      title={isCustomer ? formatRepairProgress(t, complaint.status) : undefined}
       message={`${cover} ${formatCharge(t, complaint, isCustomer)}`}
     />
   );

@@ -1,10 +1,15 @@
-import {maskMobile, type ClaimErrorCode, type Pump} from '@pumpsetu/domain';
+import {
+  maskMobile,
+  type ClaimErrorCode,
+  type ComplaintErrorCode,
+  type Pump,
+} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {Callout, dotted} from '../../../shared';
 
 interface ClaimErrorCalloutProps {
-  code: ClaimErrorCode;
+  code: ClaimErrorCode | ComplaintErrorCode;
   pump: Pump;
 }
 

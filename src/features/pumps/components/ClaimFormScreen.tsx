@@ -4,7 +4,6 @@ import type {Path} from 'react-hook-form';
 import {useWording} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {
-  Button,
   FormScreen,
   Screen,
   SummaryCard,
@@ -14,6 +13,7 @@ import {
 } from '../../../shared';
 import {usePump} from '../hooks/usePump';
 import {ClaimErrorCallout} from './ClaimErrorCallout';
+import {IneligiblePumpScreen} from './IneligiblePumpScreen';
 import {PumpCard} from './PumpCard';
 import {isUnknownSerialError, SerialNotFound} from './SerialNotFound';
 
@@ -60,20 +60,11 @@ export function ClaimFormScreen<Input extends {serial: string}>({
   // With an `error`, `pump` is a cached copy that may be outdated, so it only warns.
   if (!hasInput && !error && errorCode) {
     return (
-      <Screen
-        title={title}
-        layout="form"
-        footer={
-          <Button label={t('pumps.scanAnother')} onPress={openScanner} />
-        }>
-        <ClaimErrorCallout code={errorCode} pump={pump} />
-        <PumpCard pump={pump} />
-        <Button
-          kind="outline"
-          label={t('pumps.open')}
-          onPress={() => go.instead('Pump', {serial})}
-        />
-      </Screen>
+      <IneligiblePumpScreen
+        purpose={purpose}
+        pump={pump}
+        errorCode={errorCode}
+      />
     );
   }
   return (

@@ -1,4 +1,4 @@
-import {stockKeeperOf, type Pump, type Whereabouts} from '@pumpsetu/domain';
+import {type Pump, type Whereabouts} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {useProfile} from '../../../services/session';
@@ -17,18 +17,17 @@ interface PumpBadgeProps {
   pump: Pump;
 }
 
-/** Where a pump is, as this user would say it. */
+/** The `whereabouts` of `pump`, with separate labels for a dealer's own stock. */
 export function PumpBadge({pump}: PumpBadgeProps): ReactElement {
   const {t} = useWording();
-  const keeper = stockKeeperOf(useProfile());
+  const {id: userId} = useProfile();
   const {whereabouts} = pump;
 
   if (pump.replacedBy) {
     return <Badge tone="gray" label={t('pumps.replaced')} />;
   }
   const inOwnStock =
-    keeper !== null &&
-    keeper === pump.dealerId &&
+    pump.dealerId === userId &&
     (whereabouts === 'dispatched' || whereabouts === 'with_dealer');
   return (
     <Badge

@@ -1,5 +1,5 @@
 import type {Pump} from '@pumpsetu/domain';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useWording} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {
@@ -19,10 +19,12 @@ import {PumpCard} from './PumpCard';
 
 interface PumpDetailsProps {
   pump: Pump;
+  /** Displayed below the first card. */
+  actions?: ReactNode;
 }
 
 /** The model, cover, holder and sale of `pump`, as far as the server disclosed them. */
-export function PumpDetails({pump}: PumpDetailsProps): ReactElement {
+export function PumpDetails({pump, actions}: PumpDetailsProps): ReactElement {
   const {t, dayText} = useWording();
   const go = useGo();
   const {role} = useProfile();
@@ -46,6 +48,7 @@ export function PumpDetails({pump}: PumpDetailsProps): ReactElement {
         <Fact label={t('common.role.dealer')} value={pump.dealerName} />
         <Fact label={t('pumps.replacementFor')} value={pump.replacementFor} />
       </PumpCard>
+      {actions}
       {(warranty || amc) && (
         <Panel>
           <CoverSummary pump={pump} />

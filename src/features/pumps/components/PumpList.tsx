@@ -6,6 +6,7 @@ import {
   Checkbox,
   CheckboxIcon,
   dotted,
+  Icon,
   RecordList,
   SummaryCard,
   Tappable,
@@ -15,11 +16,12 @@ import {
   type Selection,
   type TableColumn,
 } from '../../../shared';
+import {Colors} from '../../../theme';
 import {PumpBadge} from './PumpBadge';
 
 interface PumpListProps {
   rows: LoadingRows<Pump>;
-  /** Adds each pump's dealer and holder. */
+  /** Adds each pump's dealer and holder, and its status on a card. */
   showsParties?: boolean;
   /** When set, rows are selected instead of opened. */
   selection?: Selection<Pump>;
@@ -50,7 +52,13 @@ export function PumpList({
         <SummaryCard
           title={pump.serial}
           subtitle={subtitle}
-          trailing={<PumpBadge pump={pump} />}
+          trailing={
+            showsParties ? (
+              <PumpBadge pump={pump} />
+            ) : (
+              <Icon name="chevron-forward" color={Colors.textSoft} />
+            )
+          }
           onPress={onPress}
         />
       );

@@ -1,11 +1,14 @@
 import {
   isTransientError,
+  isUnfinished,
   listOfflineActions,
   listPumpActions,
   type Pump,
   type PumpAction,
 } from '@pumpsetu/domain';
 import {useWording} from '../../../i18n';
+import {usePages} from '../../../services/api';
+import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
 import {stockApi} from '../../../services/api/endpoints/stock.api';
 import {useProfile} from '../../../services/session';
 import {
@@ -32,6 +35,15 @@ export function usePumpButtons(
   const {t} = useWording();
   const go = useGo();
   const profile = useProfile();
+  // PumpHistory sends the same query, so this adds no request.
+  const history = usePages(
+    pumpsApi.history,
+    {params: {serial}, query: {}},
+    {enabled: lookup.data !== undefined},
+  );
+  const openComplaint = history.data
+    ?.map(entry => entry.complaint)
+    .find(complaint => complaint && isUnfinished(complaint.status));
   const receiveAction = useAction(async () => {
     const {count} = await stockApi.receive({body: {serials: [serial]}});
     showToast(t('stock.received', {count}));
@@ -48,6 +60,13 @@ export function usePumpButtons(
       };
     }
     const {screen, icon} = ACTION_TARGETS[action];
+    if (action === 'complaint' && openComplaint) {
+      return {
+        label: t('pumps.trackRepair'),
+        icon,
+        onPress: () => go.to('Complaint', {id: openComplaint.id}),
+      };
+    }
     return {label, icon, onPress: () => go.to(screen, {serial})};
   }
 

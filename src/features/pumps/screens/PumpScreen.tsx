@@ -73,9 +73,8 @@ export function PumpScreen({serial}: ScreenParams['Pump']): ReactElement {
       <WhenLoaded source={lookup}>
         {pump => (
           <Column gap="xl" style={isWide && styles.columns}>
-            <Column gap="md" grow={isWide}>
-              <PumpDetails pump={pump} />
-              {!isWide && secondaryButtons}
+            <Column grow={isWide}>
+              <PumpDetails pump={pump} actions={!isWide && secondaryButtons} />
             </Column>
             <Column grow={isWide}>
               <PumpHistory pump={pump} />

@@ -32,6 +32,10 @@ export function PointsOverview({summary}: PointsOverviewProps): ReactElement {
   const [isSheetOpen, setSheetOpen] = useState(false);
   const hasSchemes = summary.runningSchemes.length > 0;
   const ActionSheet = isHeadOffice ? AdjustmentSheet : RedeemSheet;
+  const action = {
+    label: t(isHeadOffice ? 'rewards.adjust' : 'rewards.redeem'),
+    onPress: (): void => setSheetOpen(true),
+  };
 
   return (
     <>
@@ -41,10 +45,7 @@ export function PointsOverview({summary}: PointsOverviewProps): ReactElement {
         caption={t('rewards.thisMonth', {
           points: formatPoints(summary.thisMonth),
         })}
-        action={{
-          label: t(isHeadOffice ? 'rewards.adjust' : 'rewards.redeem'),
-          onPress: () => setSheetOpen(true),
-        }}
+        action={isHeadOffice || summary.balance > 0 ? action : undefined}
       />
       {summary.requested > 0 && (
         <Callout

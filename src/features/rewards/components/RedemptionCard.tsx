@@ -25,8 +25,9 @@ export function RedemptionCard({
     <SummaryCard
       title={formatPointCount(t, redemption.points)}
       subtitle={dotted(
-        isOwn ? redemption.note : redemption.userName,
+        !isOwn && redemption.userName,
         dayText(dayInIndia(redemption.createdAt)),
+        isOwn && redemption.note,
       )}
       trailing={<RedemptionBadge status={redemption.status} />}
       selected={selected}

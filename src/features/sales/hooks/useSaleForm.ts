@@ -1,4 +1,9 @@
-import {dayInIndia, SaleInput, type SaleReceipt} from '@pumpsetu/domain';
+import {
+  assertNotFuture,
+  dayInIndia,
+  SaleInput,
+  type SaleReceipt,
+} from '@pumpsetu/domain';
 import {omit} from 'lodash-es';
 import {useState} from 'react';
 import * as v from 'valibot';
@@ -48,6 +53,7 @@ export function useSaleForm({
       ...draft?.body,
     },
     async onSubmit(values) {
+      assertNotFuture('saleDate', values.saleDate, dayInIndia(new Date()));
       const result = await send(omit(values, 'hasWarranty'));
       if (result.sent) {
         setReceipt(result.response);

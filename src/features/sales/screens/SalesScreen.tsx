@@ -7,6 +7,7 @@ import {useProfile} from '../../../services/session';
 import {
   AppText,
   Button,
+  ChipChoice,
   ChipStrip,
   dotted,
   openDestination,
@@ -29,9 +30,10 @@ export function SalesScreen(params: ScreenParams['Sales']): ReactElement {
   const search = useSearch();
   const {sellerId, modelId, mfgMonth, from, to, branchId} = params;
   const subset = SALE_SUBSETS.find(value => value === params.subset);
-  const filters = {subset, sellerId, modelId, mfgMonth, from, to, branchId};
-  const hasFilters = Object.values(filters).some(Boolean);
-  const query = {q: search.q, ...filters};
+  const filters = {sellerId, modelId, mfgMonth, from, to, branchId};
+  const hasFilters = [subset, ...Object.values(filters)].some(Boolean);
+  const subsetChoice = subset === 'not_reversed' ? undefined : subset;
+  const query = {q: search.q, subset, ...filters};
   const sales = usePages(salesApi.list, {query});
   const hasPendingSales = usePendingItems(['sale']).length > 0;
   const addButton = can(profile.role, 'recordSale')
@@ -55,11 +57,21 @@ export function SalesScreen(params: ScreenParams['Sales']): ReactElement {
         controls={
           <>
             <SearchBox search={search} placeholder={t('sales.search')} />
-            {hasFilters && (
-              <ChipStrip>
-                <ReportFilterChip params={filters} />
-              </ChipStrip>
-            )}
+            <ChipStrip>
+              <ReportFilterChip
+                params={subsetChoice ? filters : {...filters, subset}}
+              />
+              <ChipChoice
+                label={t('common.status')}
+                value={subsetChoice}
+                options={[
+                  {value: undefined, label: t('common.all')},
+                  {value: 'unregistered', label: t('sales.unregistered')},
+                  {value: 'registered', label: t('pumps.at.registered')},
+                ]}
+                onChange={value => go.setParams({subset: value})}
+              />
+            </ChipStrip>
           </>
         }
         header={<PendingCards kinds={['sale']} />}

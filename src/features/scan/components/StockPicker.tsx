@@ -34,6 +34,11 @@ export function StockPicker({onPick}: StockPickerProps): ReactElement {
         <LookupSheet
           title={t('scan.fromStock')}
           lookup={stockLookup}
+          empty={{
+            icon: 'cube-outline',
+            title: t('stock.none.with_dealer'),
+            hint: t('stock.noneHint.with_dealer'),
+          }}
           onPick={pump => onPick(pump.serial)}
           onClose={() => setIsOpen(false)}
         />

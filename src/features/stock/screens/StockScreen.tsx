@@ -69,7 +69,7 @@ export function StockScreen(params: ScreenParams['Stock']): ReactElement {
         }}
         selection={isReceiving ? selection : undefined}
         controls={
-          <Column gap="sm">
+          <Column gap="md">
             <SearchBox search={search} placeholder={t('common.serial')} />
             <Segments
               label={t('common.status')}
@@ -100,6 +100,11 @@ export function StockScreen(params: ScreenParams['Stock']): ReactElement {
           icon: 'cube-outline',
           title: t(`stock.none.${status}`),
           hint: t(`stock.noneHint.${status}`),
+          action: {
+            kind: 'outline',
+            label: t('stock.contactBranch'),
+            onPress: () => go.to('Help'),
+          },
         }}
       />
     </Screen>

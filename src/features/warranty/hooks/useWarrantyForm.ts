@@ -1,4 +1,5 @@
 import {
+  assertNotFuture,
   dayInIndia,
   WarrantyInput,
   type Pump,
@@ -68,6 +69,11 @@ export function useWarrantyForm({
       ? {...draft.body, photos: draft.photos}
       : buildDefaults(serial, isDealer, sale),
     async onSubmit({photos, ...body}) {
+      assertNotFuture(
+        'purchaseDate',
+        body.purchaseDate,
+        dayInIndia(new Date()),
+      );
       const result = await send(body, photos);
       if (result.sent) {
         setReceipt(result.response);

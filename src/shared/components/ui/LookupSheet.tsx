@@ -3,6 +3,7 @@ import {useWording} from '../../../i18n';
 import {useIsWide} from '../../hooks/useIsWide';
 import {useSearch} from '../../hooks/useSearch';
 import type {LoadingRows} from '../../loading.types';
+import type {BlankStateProps} from './BlankState';
 import {OptionCard} from './OptionSheet';
 import {RecordList} from './RecordList';
 import {SearchBox} from './SearchBox';
@@ -19,6 +20,8 @@ interface LookupSheetProps<Item> {
   title: string;
   lookup: Lookup<Item>;
   chosen?: string;
+  /** Displayed when `lookup` has no rows without a search. */
+  empty?: BlankStateProps;
   onPick(item: Item): void;
   onClose(): void;
 }
@@ -27,6 +30,7 @@ export function LookupSheet<Item>({
   title,
   lookup: {useRows, toOption},
   chosen,
+  empty,
   onPick,
   onClose,
 }: LookupSheetProps<Item>): ReactElement {
@@ -56,7 +60,7 @@ export function LookupSheet<Item>({
             }}
           />
         )}
-        empty={{icon: 'search-outline', title: t('common.noMatch')}}
+        empty={empty ?? {icon: 'search-outline', title: t('common.noMatch')}}
         filtered={search.q !== ''}
       />
     </Sheet>

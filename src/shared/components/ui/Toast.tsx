@@ -11,7 +11,8 @@ import {Icon} from './Icon';
 type Outcome = 'success' | 'failure';
 
 const SHOWN_MS = {success: 4000, failure: 8000};
-const ABOVE_BARS = 88;
+// Clears a screen's footer stacked on the tab bar.
+const BOTTOM_OFFSET = 140;
 
 const useToast = create<{toast?: {message: string; outcome: Outcome}}>(
   () => ({}),
@@ -30,7 +31,7 @@ export function hideToast(): void {
 export function ToastHost(): ReactElement {
   const {toast} = useToast();
   const insets = useSafeAreaInsets();
-  const bottom = Math.max(insets.bottom, useKeyboardHeight()) + ABOVE_BARS;
+  const bottom = Math.max(insets.bottom, useKeyboardHeight()) + BOTTOM_OFFSET;
 
   useEffect(() => {
     const timer = toast && setTimeout(hideToast, SHOWN_MS[toast.outcome]);
