@@ -16,6 +16,7 @@ export * from './components/form/useSchemaForm';
 export * from './components/layout/ButtonBar';
 export * from './components/layout/Flex';
 export * from './components/layout/LoadFirst';
+export * from './components/layout/ReviewPane';
 export * from './components/layout/Screen';
 export * from './components/layout/ScreenHeader';
 export * from './components/ui/AppText';

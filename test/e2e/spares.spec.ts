@@ -40,6 +40,7 @@ test('a spare order is submitted, approved, dispatched and received', async ({
   await signIn(page, ho, 'spare-orders');
   await button(page, /SO-1001.*₹1,500.*Submitted.*3 × Impeller/).click();
   await button(page, 'Approve').click();
+  await button(page, 'Dispatch order').click();
   await field(page, 'Docket number').fill('LR-4471');
   await button(page, 'Mark dispatched').click();
   await expect(text(page, 'Order SO-1001 dispatched')).toBeVisible();

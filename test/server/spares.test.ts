@@ -203,15 +203,15 @@ test('the station is notified of each decision and of dispatch', async () => {
   );
 });
 
-test('waiting=true lists undecided and undispatched orders, oldest first', async () => {
+test('waiting=true lists undecided orders, then undispatched ones', async () => {
   const owner = await server.user('ss');
   const approved = await createOrder({}, owner);
   await ok(ho.post(`/spare-orders/${approved.id}/approve`));
   await createDispatchedOrder('LR-3', owner);
   const submitted = await createOrder({}, owner);
   assert.deepEqual(await listOrderIds(ho, `waiting=true&ssId=${owner.id}`), [
-    approved.id,
     submitted.id,
+    approved.id,
   ]);
 });
 

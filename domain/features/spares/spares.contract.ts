@@ -90,7 +90,7 @@ export const SpareDispatch = v.object({
 const SpareOrdersQuery = v.object({
   ...searchQuery,
   status: v.optional(Status),
-  /** Only the orders that head office has yet to decide or dispatch, oldest first. */
+  /** Only the orders that head office has yet to decide, then those to dispatch; each oldest first. */
   waiting: v.optional(field.yesNo),
   ssId: v.optional(field.id),
   complaintId: v.optional(field.id),

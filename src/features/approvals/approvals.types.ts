@@ -19,6 +19,11 @@ export interface QueueReviewProps {
 
 /** How the Approvals screens load and render the records of one queue. */
 export interface QueueDefinition<Item extends QueueItem = QueueItem> {
+  searchPlaceholderKey:
+    | 'complaints.search'
+    | 'spares.searchAllStations'
+    | 'payouts.searchPartners'
+    | 'pumps.search';
   useRows(q: string): LoadingRows<Item>;
   /** Returns a value that differs when a decided `item` re-enters the queue. */
   getVersion(item: Item): string;
@@ -28,5 +33,7 @@ export interface QueueDefinition<Item extends QueueItem = QueueItem> {
 
 export interface DecisionProps {
   review: ComplaintReview;
+  /** Rendered first in the pane. */
+  header: ReactElement;
   onDecided(): void;
 }

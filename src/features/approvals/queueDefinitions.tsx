@@ -23,6 +23,7 @@ function defineComplaintQueue(
   queue: ComplaintQueue,
 ): QueueDefinition<QueuedComplaint> {
   return {
+    searchPlaceholderKey: 'complaints.search',
     useRows: q => usePages(approvalsApi.listComplaints, {query: {queue, q}}),
     getVersion: complaint => complaint.updatedAt,
     renderCard: (complaint, props) => (
@@ -35,6 +36,7 @@ function defineComplaintQueue(
 }
 
 const spares: QueueDefinition<SpareOrder> = {
+  searchPlaceholderKey: 'spares.searchAllStations',
   useRows: q => usePages(sparesApi.list, {query: {waiting: true, q}}),
   getVersion: order => order.status,
   renderCard: (order, props) => <SpareOrderCard order={order} {...props} />,
@@ -44,6 +46,7 @@ const spares: QueueDefinition<SpareOrder> = {
 };
 
 const redemptions: QueueDefinition<Redemption> = {
+  searchPlaceholderKey: 'payouts.searchPartners',
   useRows: q => usePages(rewardsApi.redemptions, {query: {status: 'open', q}}),
   getVersion: redemption => redemption.createdAt,
   renderCard: (redemption, props) => (
@@ -55,6 +58,7 @@ const redemptions: QueueDefinition<Redemption> = {
 };
 
 const flags: QueueDefinition<Flag> = {
+  searchPlaceholderKey: 'pumps.search',
   useRows: q => usePages(flagsApi.list, {query: {q}}),
   getVersion: flag => flag.createdAt,
   renderCard: (flag, props) => <FlagCard flag={flag} {...props} />,

@@ -17,9 +17,9 @@ export const approvals = {
     gu: 'પહેલાં કારણ લખો.',
   },
   shortcuts: {
-    en: 'Keys: A approves, R rejects',
-    hi: 'कीबोर्ड: A से मंज़ूर, R से नामंज़ूर',
-    gu: 'કીબોર્ડ: A થી મંજૂર, R થી નામંજૂર',
+    en: 'A approve · R reject · N next · P previous · 1–6 queue',
+    hi: 'A मंज़ूर · R नामंज़ूर · N अगला · P पिछला · 1–6 सूची',
+    gu: 'A મંજૂર · R નામંજૂર · N આગળ · P પાછળ · 1–6 યાદી',
   },
   'queue.estimates': {en: 'Estimates', hi: 'एस्टीमेट', gu: 'એસ્ટિમેટ'},
   'queue.assign': {en: 'To assign', hi: 'सौंपना बाकी', gu: 'સોંપણી બાકી'},
@@ -108,5 +108,16 @@ export const approvals = {
     en: 'There is no active service station. Add one under Users.',
     hi: 'कोई चालू सर्विस स्टेशन नहीं है। यूज़र में जाकर जोड़ें।',
     gu: 'કોઈ ચાલુ સર્વિસ સ્ટેશન નથી. યુઝરમાં જઈને ઉમેરો.',
+  },
+  addRemark: {en: 'Add a remark', hi: 'टिप्पणी लिखें', gu: 'નોંધ લખો'},
+  incompleteInvoice: {
+    en: 'This invoice lacks your company’s GSTIN or address. Fill them in, then reject it: it gets them when the station submits it again.',
+    hi: 'इस बिल में आपकी कंपनी का GSTIN या पता नहीं है। उन्हें भरें, फिर बिल नामंज़ूर करें: स्टेशन के दोबारा भेजने पर वे बिल में आ जाएँगे।',
+    gu: 'આ બિલમાં તમારી કંપનીનો GSTIN કે સરનામું નથી. તે ભરો, પછી બિલ નામંજૂર કરો: સ્ટેશન ફરી મોકલશે ત્યારે તે બિલમાં આવી જશે.',
+  },
+  incompleteInvoiceMessage: {
+    en: 'It becomes final without your company’s GSTIN or address, and {{number}} closes.',
+    hi: 'बिल आपकी कंपनी के GSTIN या पते के बिना पक्का हो जाएगा और {{number}} पूरी हो जाएगी।',
+    gu: 'બિલ તમારી કંપનીના GSTIN કે સરનામા વગર પાકું થઈ જશે અને {{number}} પૂરી થશે.',
   },
 } as const satisfies Messages;

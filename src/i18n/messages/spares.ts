@@ -126,4 +126,9 @@ export const spares = {
     hi: 'ऑर्डर {{number}} मिल गया',
     gu: 'ઑર્ડર {{number}} મળી ગયો',
   },
+  enterDocket: {
+    en: 'Dispatch order',
+    hi: 'ऑर्डर रवाना करें',
+    gu: 'ઑર્ડર રવાના કરો',
+  },
 } as const satisfies Messages;

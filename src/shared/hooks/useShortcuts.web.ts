@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useLayoutEffect, useRef} from 'react';
+import {useLayoutEffect, useRef} from 'react';
 import type {Shortcuts} from './shortcuts.types';
 
 export const HAS_SHORTCUTS: boolean = true;
@@ -19,7 +19,8 @@ export function useShortcuts(shortcuts: Shortcuts): void {
     shortcutsRef.current = shortcuts;
   });
 
-  useEffect(() => {
+  // A layout effect binds the keys before the browser paints the record.
+  useLayoutEffect(() => {
     if (!isFocused) {
       return undefined;
     }

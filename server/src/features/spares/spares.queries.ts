@@ -37,10 +37,17 @@ type SpareOrderRow = typeof spareOrders.$inferSelect &
     complaintNumber: number | null;
   };
 
+const NEWEST_FIRST = [desc(spareOrders.number)];
+// An approved order can wait days for its docket, so undecided orders precede it.
+const UNDECIDED_FIRST = [
+  desc(eq(spareOrders.status, 'submitted')),
+  asc(spareOrders.number),
+];
+
 function selectSpareOrders(
   db: Db,
   condition: SQL | undefined,
-  direction = desc,
+  sortOrder = NEWEST_FIRST,
 ): Pageable<SpareOrderRow> & PromiseLike<SpareOrderRow[]> {
   return db
     .select({
@@ -54,7 +61,7 @@ function selectSpareOrders(
     .innerJoin(users, eq(users.id, spareOrders.ssId))
     .leftJoin(complaints, eq(complaints.id, spareOrders.complaintId))
     .where(condition)
-    .orderBy(direction(spareOrders.number));
+    .orderBy(...sortOrder);
 }
 
 function toSpareOrder(row: SpareOrderRow): SpareOrder {
@@ -100,7 +107,11 @@ export async function listSpareOrders(
     buildSearchCondition(context, query.q),
   );
   const page = await readPage(
-    selectSpareOrders(context.db, condition, query.waiting ? asc : desc),
+    selectSpareOrders(
+      context.db,
+      condition,
+      query.waiting ? UNDECIDED_FIRST : NEWEST_FIRST,
+    ),
     query,
   );
   return {...page, items: page.items.map(toSpareOrder)};

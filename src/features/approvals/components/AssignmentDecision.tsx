@@ -8,6 +8,7 @@ import {
   LookupSheet,
   NotLoaded,
   OptionCard,
+  ReviewPane,
   SectionTitle,
   useGo,
 } from '../../../shared';
@@ -18,6 +19,7 @@ import {useSuggestedStations} from '../hooks/useSuggestedStations';
 
 export function AssignmentDecision({
   review,
+  header,
   onDecided,
 }: DecisionProps): ReactElement {
   const {t} = useWording();
@@ -37,7 +39,17 @@ export function AssignmentDecision({
   const selected = pickedStation ?? stations[0];
 
   return (
-    <>
+    <ReviewPane
+      footer={
+        selected && (
+          <DecisionBar
+            remarkLabel={null}
+            approveLabel={t('approvals.assignTo', {station: selected.name})}
+            onApprove={() => assignStation(selected).then(onDecided)}
+          />
+        )
+      }>
+      {header}
       <NoteWithPhotos
         label={t('complaints.complaint')}
         text={review.description}
@@ -68,13 +80,6 @@ export function AssignmentDecision({
           onPress={() => setPickedStation(station)}
         />
       ))}
-      {selected && (
-        <DecisionBar
-          remarkLabel={null}
-          approveLabel={t('approvals.assignTo', {station: selected.name})}
-          onApprove={() => assignStation(selected).then(onDecided)}
-        />
-      )}
       {isSheetOpen && (
         <LookupSheet
           title={t('approvals.allStations')}
@@ -84,6 +89,6 @@ export function AssignmentDecision({
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </>
+    </ReviewPane>
   );
 }

@@ -1,8 +1,8 @@
-import type {ComplaintQueue, ComplaintReview} from '@pumpsetu/domain';
+import type {ComplaintQueue} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useRecord} from '../../../services/api';
 import {approvalsApi} from '../../../services/api/endpoints/approvals.api';
-import {Column, Placeholder, WhenLoaded} from '../../../shared';
+import {NotLoaded, ReviewPane, StaleNotice} from '../../../shared';
 import type {QueueReviewProps} from '../approvals.types';
 import {useSuggestedStations} from '../hooks/useSuggestedStations';
 import {AssignmentDecision} from './AssignmentDecision';
@@ -26,47 +26,37 @@ export function ComplaintReviewPane({
   useRecord(approvalsApi.getReview, nextId ? {params: {id: nextId}} : null);
   useSuggestedStations(queue === 'assign' ? nextId : undefined);
 
-  function renderDecision(review: ComplaintReview): ReactElement {
-    const {jobCard, invoice} = review;
-    if (queue === 'assign') {
-      return <AssignmentDecision review={review} onDecided={onDecided} />;
-    }
-    if (queue === 'estimates' && jobCard) {
-      return (
-        <EstimateDecision
-          key={jobCard.revision}
-          review={review}
-          jobCard={jobCard}
-          onDecided={onDecided}
-        />
-      );
-    }
-    if (queue === 'invoices' && invoice) {
-      return (
-        <InvoiceDecision
-          key={invoice.revision}
-          invoice={invoice}
-          onDecided={onDecided}
-        />
-      );
-    }
-    // The cached review is from an earlier queue, and is being refetched.
-    return <Placeholder />;
+  const review = source.data;
+  const fallback = (
+    <ReviewPane>
+      <NotLoaded source={source} />
+    </ReviewPane>
+  );
+  if (!review) {
+    return fallback;
   }
 
-  return (
-    <Column gap="md">
-      <WhenLoaded source={source}>
-        {review => (
-          <>
-            <ReviewHeader
-              review={review}
-              showsWarnings={queue !== 'invoices'}
-            />
-            {renderDecision(review)}
-          </>
-        )}
-      </WhenLoaded>
-    </Column>
+  const {jobCard, invoice} = review;
+  const header = (
+    <>
+      <StaleNotice source={source} />
+      <ReviewHeader review={review} showsWarnings={queue !== 'invoices'} />
+    </>
   );
+  const props = {review, header, onDecided};
+  if (queue === 'assign') {
+    return <AssignmentDecision {...props} />;
+  }
+  if (queue === 'estimates' && jobCard) {
+    return (
+      <EstimateDecision key={jobCard.revision} {...props} jobCard={jobCard} />
+    );
+  }
+  if (queue === 'invoices' && invoice) {
+    return (
+      <InvoiceDecision key={invoice.revision} {...props} invoice={invoice} />
+    );
+  }
+  // The cached review is from an earlier queue, and is being refetched.
+  return fallback;
 }

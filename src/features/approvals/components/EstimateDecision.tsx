@@ -1,13 +1,14 @@
-import {PAYERS, type JobCard} from '@pumpsetu/domain';
+import {formatRupees, PAYERS, type JobCard} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useWording} from '../../../i18n';
 import {jobsApi} from '../../../services/api/endpoints/jobs.api';
 import {
-  AppText,
   Column,
   DecisionBar,
-  Row,
+  Fact,
+  Labelled,
+  ReviewPane,
   Segments,
   showToast,
   useIsWide,
@@ -22,6 +23,7 @@ interface EstimateDecisionProps extends DecisionProps {
 
 export function EstimateDecision({
   review,
+  header,
   jobCard,
   onDecided,
 }: EstimateDecisionProps): ReactElement {
@@ -43,8 +45,35 @@ export function EstimateDecision({
     onDecided();
   }
 
+  const payerField = (
+    <Labelled label={t('jobs.payer')}>
+      <Segments
+        label={t('jobs.payer')}
+        value={payer}
+        options={PAYERS.map(value => ({
+          value,
+          label: t(`common.role.${value}`),
+        }))}
+        onChange={setPayer}
+      />
+    </Labelled>
+  );
+  const totalSummary = (
+    <Fact
+      strong
+      label={t(`jobs.paidBy.${payer}`)}
+      value={formatRupees(jobCard.total)}
+    />
+  );
+
   return (
-    <>
+    <ReviewPane
+      footer={
+        <DecisionBar onApprove={approveEstimate} onReject={rejectEstimate}>
+          {isWide ? payerField : totalSummary}
+        </DecisionBar>
+      }>
+      {header}
       <HeadOfficeRemark record={jobCard} />
       <Column gap="md" style={isWide && styles.sideBySide}>
         <NoteWithPhotos
@@ -61,21 +90,9 @@ export function EstimateDecision({
         />
       </Column>
       <EstimateLines jobCard={jobCard} showsListPrice />
-      <Row wrap gap="md">
-        <AppText>{t('jobs.payer')}</AppText>
-        <Segments
-          label={t('jobs.payer')}
-          value={payer}
-          options={PAYERS.map(value => ({
-            value,
-            label: t(`common.role.${value}`),
-          }))}
-          onChange={setPayer}
-        />
-      </Row>
+      {!isWide && payerField}
       <EarlierRepairs repairs={review.earlierRepairs} />
-      <DecisionBar onApprove={approveEstimate} onReject={rejectEstimate} />
-    </>
+    </ReviewPane>
   );
 }
 

@@ -1,28 +1,47 @@
-import {formatRupees, type Invoice} from '@pumpsetu/domain';
+import {
+  formatRupees,
+  lacksCompanyDetails,
+  type Invoice,
+} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {invoicesApi} from '../../../services/api/endpoints/invoices.api';
-import {askFirst, DecisionBar, showToast} from '../../../shared';
+import {
+  askFirst,
+  Callout,
+  DecisionBar,
+  ReviewPane,
+  showToast,
+  useGo,
+} from '../../../shared';
 import {InvoiceDetails} from '../../invoices';
+import type {DecisionProps} from '../approvals.types';
 
-interface InvoiceDecisionProps {
+interface InvoiceDecisionProps extends DecisionProps {
   invoice: Invoice;
-  onDecided(): void;
 }
 
 export function InvoiceDecision({
   invoice,
+  header,
   onDecided,
 }: InvoiceDecisionProps): ReactElement {
   const {t} = useWording();
+  const go = useGo();
   const {id, revision, complaintNumber} = invoice;
+  const isIncomplete = lacksCompanyDetails(invoice);
 
   async function approveInvoice(remark: string): Promise<void> {
     const isConfirmed = await askFirst({
       icon: 'receipt-outline',
-      tone: 'green',
+      tone: isIncomplete ? 'amber' : 'green',
       title: t('approvals.invoiceTitle', {total: formatRupees(invoice.total)}),
-      message: t('approvals.invoiceMessage', {number: complaintNumber}),
+      message: t(
+        isIncomplete
+          ? 'approvals.incompleteInvoiceMessage'
+          : 'approvals.invoiceMessage',
+        {number: complaintNumber},
+      ),
       yes: t('common.approve'),
     });
     if (isConfirmed) {
@@ -44,9 +63,20 @@ export function InvoiceDecision({
   }
 
   return (
-    <>
+    <ReviewPane
+      footer={
+        <DecisionBar onApprove={approveInvoice} onReject={rejectInvoice} />
+      }>
+      {header}
+      {isIncomplete && (
+        <Callout
+          tone="amber"
+          icon="alert-circle-outline"
+          message={t('approvals.incompleteInvoice')}
+          action={{label: t('nav.Settings'), onPress: () => go.to('Settings')}}
+        />
+      )}
       <InvoiceDetails invoice={invoice} />
-      <DecisionBar onApprove={approveInvoice} onReject={rejectInvoice} />
-    </>
+    </ReviewPane>
   );
 }

@@ -1,6 +1,6 @@
-import {COMPLAINT_QUEUES, type ApprovalQueue} from '@pumpsetu/domain';
+import type {ApprovalQueue} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useWording} from '../../../i18n';
 import {
   ApprovalQueueContext,
@@ -9,9 +9,9 @@ import {
   useGo,
   useIsWide,
   useSearch,
+  useShortcuts,
   type ButtonProps,
 } from '../../../shared';
-import {Colors, Radius, Spacing} from '../../../theme';
 import {useApprovalQueue} from '../hooks/useApprovalQueue';
 import {QUEUE_DEFINITIONS} from '../queueDefinitions';
 
@@ -33,13 +33,12 @@ export function QueueView({
   const isWide = useIsWide();
   const search = useSearch();
   const definition = QUEUE_DEFINITIONS[queue];
-  const {rows, selected, ...reviewProps} = useApprovalQueue(
+  const {rows, selected, selectedIndex, ...reviewProps} = useApprovalQueue(
     definition,
     search.q,
     selectedId,
   );
   const showsDetail = isWide && selected;
-  const isComplaintQueue = COMPLAINT_QUEUES.some(name => name === queue);
 
   function openItem(id: string): void {
     if (isWide) {
@@ -49,18 +48,25 @@ export function QueueView({
     }
   }
 
+  function moveSelection(offset: number): void {
+    const item = rows.data?.[selectedIndex + offset];
+    if (item) {
+      go.setParams({id: item.id});
+    }
+  }
+  useShortcuts({KeyN: () => moveSelection(1), KeyP: () => moveSelection(-1)});
+
   return (
     <View style={styles.container}>
       <View style={showsDetail ? styles.listBesideDetail : styles.list}>
         <RecordList
           rows={rows}
           keyOf={item => item.id}
+          selectedIndex={showsDetail ? selectedIndex : undefined}
           controls={
             <SearchBox
               search={search}
-              placeholder={t(
-                isComplaintQueue ? 'complaints.search' : 'common.search',
-              )}
+              placeholder={t(definition.searchPlaceholderKey)}
             />
           }
           card={item =>
@@ -80,16 +86,9 @@ export function QueueView({
         />
       </View>
       {showsDetail && (
-        <View style={styles.detail}>
-          <ScrollView
-            key={selected.id}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.detailContent}>
-            <ApprovalQueueContext value>
-              {definition.renderReview(selected, reviewProps)}
-            </ApprovalQueueContext>
-          </ScrollView>
-        </View>
+        <ApprovalQueueContext key={selected.id} value>
+          {definition.renderReview(selected, reviewProps)}
+        </ApprovalQueueContext>
       )}
     </View>
   );
@@ -99,16 +98,4 @@ const styles = StyleSheet.create({
   container: {flex: 1, flexDirection: 'row'},
   list: {flex: 1},
   listBesideDetail: {width: '33%'},
-  detail: {
-    flex: 1,
-    marginTop: Spacing.md,
-    marginRight: Spacing.lg,
-    marginBottom: Spacing.md,
-    overflow: 'hidden',
-    backgroundColor: Colors.surface,
-    borderWidth: 1,
-    borderColor: Colors.line,
-    borderRadius: Radius.card,
-  },
-  detailContent: {padding: Spacing.xl, paddingVertical: Spacing.lg},
 });

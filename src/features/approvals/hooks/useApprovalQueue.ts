@@ -10,6 +10,7 @@ interface ApprovalQueueState extends QueueReviewProps {
   rows: LoadingRows<QueueItem>;
   /** The item with `selectedId`, or else the oldest. */
   selected: QueueItem | undefined;
+  selectedIndex: number;
 }
 
 /**
@@ -49,6 +50,7 @@ export function useApprovalQueue(
   return {
     rows: {...rows, data: rows.data && items},
     selected,
+    selectedIndex,
     nextId: next?.id,
     onDecided: handleDecided,
   };

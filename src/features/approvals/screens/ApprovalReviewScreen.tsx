@@ -1,6 +1,12 @@
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
-import {BlankState, Screen, useGo, WhenLoaded} from '../../../shared';
+import {
+  BlankState,
+  ReviewPane,
+  Screen,
+  useGo,
+  WhenLoaded,
+} from '../../../shared';
 import {useApprovalQueue} from '../hooks/useApprovalQueue';
 import {parseQueue, QUEUE_DEFINITIONS} from '../queueDefinitions';
 
@@ -20,24 +26,29 @@ function QueueReview({
 
   return (
     // The key resets the scroll position and the form state for each record.
-    <Screen key={selected?.id} title={t(`approvals.queue.${queue}`)}>
-      <WhenLoaded source={rows}>
-        {() =>
-          selected ? (
-            definition.renderReview(selected, {
-              nextId,
-              onDecided: nextId ? onDecided : go.back,
-            })
-          ) : (
-            <BlankState
-              icon="checkmark-done-outline"
-              tone="green"
-              title={t('approvals.none')}
-              action={{label: t('common.done'), onPress: go.back}}
-            />
-          )
-        }
-      </WhenLoaded>
+    <Screen
+      key={selected?.id}
+      title={t(`approvals.queue.${queue}`)}
+      layout="pane">
+      {selected ? (
+        definition.renderReview(selected, {
+          nextId,
+          onDecided: nextId ? onDecided : go.back,
+        })
+      ) : (
+        <ReviewPane>
+          <WhenLoaded source={rows}>
+            {() => (
+              <BlankState
+                icon="checkmark-done-outline"
+                tone="green"
+                title={t('approvals.none')}
+                action={{label: t('common.done'), onPress: go.back}}
+              />
+            )}
+          </WhenLoaded>
+        </ReviewPane>
+      )}
     </Screen>
   );
 }

@@ -7,13 +7,13 @@ import {approvalsApi} from '../../../services/api/endpoints/approvals.api';
 import {
   AppText,
   ChipChoice,
-  ChipStrip,
   Column,
   HAS_SHORTCUTS,
   Row,
   Screen,
   useGo,
   useIsWide,
+  useShortcuts,
 } from '../../../shared';
 import {Spacing} from '../../../theme';
 import {QueueView} from '../components/QueueView';
@@ -35,6 +35,14 @@ export function ApprovalsScreen(
     `${t(`approvals.queue.${name}`)} ${counts?.[name] ?? ''}`;
   const openQueue = (name: ApprovalQueue): void =>
     go.setParams({queue: name, id: undefined});
+  useShortcuts(
+    Object.fromEntries(
+      APPROVAL_QUEUES.map((name, index) => [
+        `Digit${index + 1}`,
+        () => openQueue(name),
+      ]),
+    ),
+  );
 
   return (
     <Screen
@@ -44,17 +52,15 @@ export function ApprovalsScreen(
       header={isWide ? <></> : undefined}>
       <Row style={styles.queues}>
         <Column grow>
-          <ChipStrip>
-            <ChipChoice
-              label={t('nav.Approvals')}
-              value={queue}
-              options={APPROVAL_QUEUES.map(value => ({
-                value,
-                label: formatQueue(value),
-              }))}
-              onChange={openQueue}
-            />
-          </ChipStrip>
+          <ChipChoice
+            label={t('nav.Approvals')}
+            value={queue}
+            options={APPROVAL_QUEUES.map(value => ({
+              value,
+              label: formatQueue(value),
+            }))}
+            onChange={openQueue}
+          />
         </Column>
         {isWide && HAS_SHORTCUTS && (
           <AppText size="sm" soft>

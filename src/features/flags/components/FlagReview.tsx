@@ -6,9 +6,9 @@ import {
   Button,
   CallButton,
   Callout,
-  Column,
   DecisionBar,
   dotted,
+  ReviewPane,
   Row,
   SectionTitle,
   showToast,
@@ -37,7 +37,14 @@ export function FlagReview({flag, onDecided}: FlagReviewProps): ReactElement {
   }
 
   return (
-    <Column gap="md">
+    <ReviewPane
+      footer={
+        <DecisionBar
+          remarkLabel={t('flags.note')}
+          approveLabel={t('flags.clear')}
+          onApprove={clearFlag}
+        />
+      }>
       <SectionTitle title={dotted(t(`sync.kind.${flag.recordKind}`), serial)} />
       <Callout
         tone="amber"
@@ -78,12 +85,6 @@ export function FlagReview({flag, onDecided}: FlagReviewProps): ReactElement {
       <WhenLoaded source={lookup}>
         {pump => <PumpDetails pump={pump} />}
       </WhenLoaded>
-      <DecisionBar
-        key={id}
-        remarkLabel={t('flags.note')}
-        approveLabel={t('flags.clear')}
-        onApprove={clearFlag}
-      />
-    </Column>
+    </ReviewPane>
   );
 }

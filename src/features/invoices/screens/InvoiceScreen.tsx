@@ -1,10 +1,17 @@
-import {can, canEditInvoice, dayInIndia, type Invoice} from '@pumpsetu/domain';
+import {
+  can,
+  canEditInvoice,
+  dayInIndia,
+  type Invoice,
+  type Role,
+} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {invoicesApi} from '../../../services/api/endpoints/invoices.api';
 import {useProfile} from '../../../services/session';
 import {
+  Button,
   dotted,
   Icon,
   Screen,
@@ -50,18 +57,44 @@ function InvoiceContent({invoice}: InvoiceContentProps): ReactElement {
   );
 }
 
+function ReviewButton({invoice}: InvoiceContentProps): ReactElement {
+  const {t} = useWording();
+  const go = useGo();
+  return (
+    <Button
+      label={t('complaints.reviewInvoice')}
+      onPress={() =>
+        go.to('ApprovalReview', {
+          queue: 'invoices',
+          id: invoice.complaintId,
+          q: invoice.complaintNumber,
+        })
+      }
+    />
+  );
+}
+
+function renderFooter(role: Role, invoice: Invoice): ReactElement | null {
+  if (can(role, 'repair') && canEditInvoice(invoice)) {
+    return <InvoiceActions invoice={invoice} />;
+  }
+  if (can(role, 'approve') && invoice.status === 'pending_ho') {
+    return <ReviewButton invoice={invoice} />;
+  }
+  return null;
+}
+
 export function InvoiceScreen({id}: ScreenParams['Invoice']): ReactElement {
   const {t} = useWording();
   const {role} = useProfile();
   const source = useRecord(invoicesApi.get, {params: {id}});
   const invoice = source.data;
-  const isEditable = invoice && can(role, 'repair') && canEditInvoice(invoice);
   return (
     <Screen
       title={t(
         invoice?.seller.gstin ? 'invoices.taxInvoice' : 'invoices.invoice',
       )}
-      footer={isEditable && <InvoiceActions invoice={invoice} />}>
+      footer={invoice && renderFooter(role, invoice)}>
       <WhenLoaded source={source}>
         {loaded => <InvoiceContent invoice={loaded} />}
       </WhenLoaded>

@@ -11,6 +11,7 @@ import {
   dotted,
   Fact,
   Panel,
+  ReviewPane,
   SectionTitle,
   showToast,
   SummaryCard,
@@ -47,7 +48,15 @@ export function RedemptionReview({
   }
 
   return (
-    <Column gap="md">
+    <ReviewPane
+      footer={
+        <DecisionBar
+          approveLabel={t('rewards.settle')}
+          rejectLabel={t('rewards.decline')}
+          onApprove={settleRequest}
+          onReject={declineRequest}
+        />
+      }>
       <Column>
         <SectionTitle
           title={t('rewards.reviewTitle', {
@@ -100,13 +109,6 @@ export function RedemptionReview({
           </>
         )}
       </WhenLoaded>
-      <DecisionBar
-        key={id}
-        approveLabel={t('rewards.settle')}
-        rejectLabel={t('rewards.decline')}
-        onApprove={settleRequest}
-        onReject={declineRequest}
-      />
-    </Column>
+    </ReviewPane>
   );
 }

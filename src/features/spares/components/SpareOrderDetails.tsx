@@ -1,5 +1,5 @@
 import type {SpareOrder} from '@pumpsetu/domain';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {
@@ -23,13 +23,10 @@ import {SpareOrderLines} from './SpareOrderLines';
 
 interface SpareOrderDetailsProps {
   order: SpareOrder;
-  /** Actions, rendered above the timeline. */
-  children?: ReactNode;
 }
 
 export function SpareOrderDetails({
   order,
-  children,
 }: SpareOrderDetailsProps): ReactElement {
   const i18n = useWording();
   const {t} = i18n;
@@ -85,7 +82,6 @@ export function SpareOrderDetails({
           onPress={() => go.to('Complaint', {id: complaintId})}
         />
       ) : null}
-      {children}
       <Panel>
         <Timeline steps={buildTimelineSteps(order, i18n)} />
       </Panel>

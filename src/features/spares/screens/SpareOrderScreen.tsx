@@ -1,4 +1,4 @@
-import {can} from '@pumpsetu/domain';
+import {can, type SpareOrder} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {useRecord} from '../../../services/api';
@@ -6,8 +6,20 @@ import {sparesApi} from '../../../services/api/endpoints/spares.api';
 import {useProfile} from '../../../services/session';
 import {Screen, WhenLoaded} from '../../../shared';
 import {ReceiveButton} from '../components/ReceiveButton';
+import {SpareOrderDecision} from '../components/SpareOrderDecision';
 import {SpareOrderDetails} from '../components/SpareOrderDetails';
-import {SpareOrderReview} from '../components/SpareOrderReview';
+
+function renderFooter(
+  order: SpareOrder,
+  canApprove: boolean,
+): ReactElement | null {
+  const {status} = order;
+  if (canApprove) {
+    const isWaiting = status === 'submitted' || status === 'approved';
+    return isWaiting ? <SpareOrderDecision order={order} /> : null;
+  }
+  return status === 'dispatched' ? <ReceiveButton order={order} /> : null;
+}
 
 export function SpareOrderScreen({
   id,
@@ -19,20 +31,9 @@ export function SpareOrderScreen({
   return (
     <Screen
       title={t('spares.order')}
-      footer={
-        !canApprove &&
-        source.data?.status === 'dispatched' && (
-          <ReceiveButton order={source.data} />
-        )
-      }>
+      footer={source.data && renderFooter(source.data, canApprove)}>
       <WhenLoaded source={source}>
-        {order =>
-          canApprove ? (
-            <SpareOrderReview order={order} />
-          ) : (
-            <SpareOrderDetails order={order} />
-          )
-        }
+        {order => <SpareOrderDetails order={order} />}
       </WhenLoaded>
     </Screen>
   );

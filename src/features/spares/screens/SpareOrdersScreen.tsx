@@ -54,14 +54,15 @@ export function SpareOrdersScreen(
       flex: 4,
     },
     {
-      title: t('common.total'),
-      cell: order => formatRupees(order.total),
-      align: 'right',
-    },
-    {
       title: t('common.status'),
       cell: order => <SpareOrderBadge status={order.status} />,
       flex: 1.2,
+    },
+    {
+      title: t('common.total'),
+      cell: order => formatRupees(order.total),
+      align: 'right',
+      bold: true,
     },
   ];
 

@@ -5,15 +5,15 @@ import {
   useRef,
   useState,
   type ReactElement,
+  type ReactNode,
 } from 'react';
 import {
-  Platform,
   StyleSheet,
   type TextInput,
-  type ViewStyle,
+  type TextInputKeyPressEvent,
 } from 'react-native';
 import {useWording} from '../../../i18n';
-import {Colors, Spacing} from '../../../theme';
+import {Colors} from '../../../theme';
 import {useAction} from '../../hooks/useAction';
 import {useInputDelay} from '../../hooks/useInputDelay';
 import {useIsWide} from '../../hooks/useIsWide';
@@ -21,6 +21,7 @@ import {useShortcuts} from '../../hooks/useShortcuts';
 import {Column, Row} from '../layout/Flex';
 import {Button} from '../ui/Button';
 import {ErrorCallout} from '../ui/Callout';
+import {IconButton} from '../ui/IconButton';
 import {InputBox} from '../ui/InputBox';
 import {Labelled} from './Labelled';
 
@@ -40,6 +41,8 @@ interface DecisionBarProps {
   rejectLabel?: string;
   /** Null hides the remark field. */
   remarkLabel?: string | null;
+  /** A control or summary that precedes the remark field. */
+  children?: ReactNode;
 }
 
 /** The footer of a review pane. Set the record's id as `key` on it or on its pane. */
@@ -49,13 +52,15 @@ export function DecisionBar({
   approveLabel,
   rejectLabel,
   remarkLabel,
+  children,
 }: DecisionBarProps): ReactElement {
   const {t} = useWording();
   const isWide = useIsWide();
   const isInQueue = useContext(ApprovalQueueContext);
-  const isInputEnabled = useInputDelay();
+  const isPointerEnabled = useInputDelay();
   const inputRef = useRef<TextInput>(null);
   const [remark, setRemark] = useState('');
+  const [isRemarkExpanded, setIsRemarkExpanded] = useState(false);
   const [isRejecting, setIsRejecting] = useState(false);
   const [transientError, setTransientError] = useState<unknown>();
 
@@ -63,6 +68,7 @@ export function DecisionBar({
     setIsRejecting(isRejection);
     setTransientError(undefined);
     if (isRejection && !remark.trim()) {
+      setIsRemarkExpanded(true);
       inputRef.current?.focus();
       return;
     }
@@ -79,25 +85,33 @@ export function DecisionBar({
   });
   const handleApprove = (): Promise<void> => decision.run(false);
   const handleReject = onReject && ((): Promise<void> => decision.run(true));
-  useShortcuts(
-    isInQueue && isInputEnabled
-      ? {KeyA: handleApprove, KeyR: handleReject}
-      : {},
-  );
+  // Keys skip the input delay: `useShortcuts` already ignores key repeat.
+  useShortcuts(isInQueue ? {KeyA: handleApprove, KeyR: handleReject} : {});
+
+  function blurOnEscape({nativeEvent}: TextInputKeyPressEvent): void {
+    if (nativeEvent.key === 'Escape') {
+      setIsRejecting(false);
+      setTransientError(undefined);
+      inputRef.current?.blur();
+    }
+  }
 
   const label = remarkLabel ?? t('common.remark');
+  const hasRemark = remarkLabel !== null;
+  // On a phone the field starts collapsed, to leave the height to the record.
+  const isRemarkVisible = hasRemark && (isWide || isRemarkExpanded);
   const isRemarkMissing = isRejecting && !remark.trim();
-  const isDisabled = !isInputEnabled || decision.busy;
-  const isBesideList = isInQueue && isWide;
+  const isDisabled = !isPointerEnabled || decision.busy;
   return (
-    <Column gap="md" style={isBesideList && styles.sticky}>
+    <Column gap="sm">
       <ErrorCallout
         error={transientError}
         onRetry={isRejecting ? handleReject : handleApprove}
       />
-      <Column gap="md" style={isBesideList && styles.singleRow}>
-        {remarkLabel !== null && (
-          <Column grow={isBesideList}>
+      <Column gap={isWide ? 'md' : 'sm'} style={isWide && styles.row}>
+        {children}
+        {isRemarkVisible && (
+          <Column style={isWide && styles.remarkInRow}>
             <Labelled
               label={label}
               error={
@@ -106,8 +120,10 @@ export function DecisionBar({
               <InputBox
                 ref={inputRef}
                 aria-label={label}
+                autoFocus={isRemarkExpanded}
                 value={remark}
                 onChangeText={setRemark}
+                onKeyPress={blurOnEscape}
                 onSubmitEditing={isRejecting ? handleReject : undefined}
                 maxLength={MAX_REMARK_LENGTH}
                 placeholder={handleReject && t('approvals.neededToReject')}
@@ -116,7 +132,15 @@ export function DecisionBar({
             </Labelled>
           </Column>
         )}
-        <Row gap="md" style={styles.buttons}>
+        <Row wrap gap="md" style={styles.buttons}>
+          {hasRemark && !isRemarkVisible && (
+            <IconButton
+              icon="chatbubble-outline"
+              color={Colors.primary}
+              label={t('approvals.addRemark')}
+              onPress={() => setIsRemarkExpanded(true)}
+            />
+          )}
           {handleReject && (
             <Button
               kind="outline"
@@ -131,7 +155,7 @@ export function DecisionBar({
             grow={!isWide}
             label={
               approveLabel ??
-              t(isBesideList ? 'approvals.approveAndNext' : 'common.approve')
+              t(isInQueue ? 'approvals.approveAndNext' : 'common.approve')
             }
             busy={decision.busy && !isRejecting}
             disabled={isDisabled}
@@ -144,19 +168,12 @@ export function DecisionBar({
 }
 
 const styles = StyleSheet.create({
-  buttons: {justifyContent: 'flex-end', alignItems: 'stretch'},
-  singleRow: {
+  row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
   },
-  sticky: {
-    ...Platform.select({web: {position: 'sticky'} as unknown as ViewStyle}),
-    bottom: 0,
-    paddingTop: Spacing.sm,
-    paddingBottom: Spacing.md,
-    borderTopWidth: 1,
-    borderColor: Colors.line,
-    backgroundColor: Colors.surface,
-  },
+  remarkInRow: {flexGrow: 1, flexBasis: 200},
+  buttons: {justifyContent: 'flex-end', alignItems: 'stretch'},
 });

@@ -20,8 +20,8 @@ export interface ScreenProps {
   actions?: ReactNode;
   /** Stands in place of the usual header. */
   header?: ReactNode;
-  /** `list` leaves scrolling to its child; the others scroll, in a narrower column. */
-  layout?: 'list' | 'page' | 'reading' | 'form';
+  /** Sets the column's width. `list` and `pane` leave scrolling to their child. */
+  layout?: 'list' | 'pane' | 'page' | 'reading' | 'form';
   /** Fixed at the foot, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -29,6 +29,7 @@ export interface ScreenProps {
 
 const WIDTHS = {
   list: Size.content,
+  pane: Size.reading,
   page: Size.content,
   reading: Size.reading,
   form: Size.form,
@@ -71,7 +72,7 @@ export function Screen({
           <ScreenHeader title={title} actions={actions} columnStyle={column} />
         )}
         {notice}
-        {layout === 'list' ? (
+        {layout === 'list' || layout === 'pane' ? (
           <View style={[styles.fill, column]}>{children}</View>
         ) : (
           <ScrollView

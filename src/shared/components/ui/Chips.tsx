@@ -57,7 +57,7 @@ export function ChipStrip({children}: ChipStripProps): ReactElement {
   );
 }
 
-/** A filter with one chip for each choice. */
+/** A filter with one chip for each choice. Outside a ChipStrip, the chips wrap. */
 export function ChipChoice<Value>({
   label,
   options,
@@ -65,7 +65,10 @@ export function ChipChoice<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, styles.wrap]}>
       {options.map(option => (
         <Chip
           key={String(option.value)}
@@ -118,5 +121,6 @@ const styles = StyleSheet.create({
   },
   chosen: {backgroundColor: Colors.primary, borderColor: Colors.primary},
   strip: {flexGrow: 0, flexShrink: 0},
-  group: {flexDirection: 'row', gap: Spacing.sm},
+  group: {flexDirection: 'row', columnGap: Spacing.sm},
+  wrap: {flexWrap: 'wrap'},
 });

@@ -43,6 +43,8 @@ interface RecordListProps<Item> {
    * mounted, so `card`, `columns` and `onOpen` should have stable identities.
    */
   drawDistance?: number;
+  /** The row to scroll into view whenever this value changes. */
+  selectedIndex?: number;
 }
 
 /** The app's one list: endless, refreshable, with every state that a list can be in. */
@@ -57,6 +59,7 @@ export function RecordList<Item>({
   empty,
   filtered,
   drawDistance,
+  selectedIndex,
 }: RecordListProps<Item>): ReactElement {
   const {t} = useWording();
   const table = useIsWide() ? columns : undefined;
@@ -77,6 +80,18 @@ export function RecordList<Item>({
   useEffect(() => {
     listRef.current?.scrollToTop();
   }, [rows.filterKey]);
+
+  useEffect(() => {
+    const list = listRef.current;
+    if (!list || selectedIndex === undefined) {
+      return;
+    }
+    // The first and last visible rows may be partly clipped.
+    const {startIndex, endIndex} = list.computeVisibleIndices();
+    if (selectedIndex <= startIndex || selectedIndex >= endIndex) {
+      list.scrollToIndex({index: selectedIndex, viewPosition: 0.5});
+    }
+  }, [selectedIndex]);
 
   const renderItem = useCallback(
     ({item}: {item: Item}): ReactElement => {

@@ -2,27 +2,39 @@ import {SpareDispatch, type SpareOrder} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {sparesApi} from '../../../services/api/endpoints/spares.api';
-import {SubmitButton, TextField, useSchemaForm} from '../../../shared';
+import {dotted, FormSheet, TextField, useSchemaForm} from '../../../shared';
 
-interface DispatchFormProps {
-  orderId: string;
+interface DocketSheetProps {
+  order: SpareOrder;
   onDispatched(order: SpareOrder): void;
+  onClose(): void;
 }
 
-export function DispatchForm({
-  orderId,
+export function DocketSheet({
+  order,
   onDispatched,
-}: DispatchFormProps): ReactElement {
+  onClose,
+}: DocketSheetProps): ReactElement {
   const {t} = useWording();
   const form = useSchemaForm(SpareDispatch, {
     defaults: {docketNo: '', carrier: ''},
     async onSubmit(body) {
-      onDispatched(await sparesApi.dispatch({params: {id: orderId}, body}));
+      const dispatchedOrder = await sparesApi.dispatch({
+        params: {id: order.id},
+        body,
+      });
+      onClose();
+      onDispatched(dispatchedOrder);
     },
   });
   return (
-    <>
+    <FormSheet
+      form={form}
+      title={dotted(order.number, order.ssName)}
+      submitLabel={t('spares.dispatch')}
+      onClose={onClose}>
       <TextField
+        autoFocus
         form={form}
         name="docketNo"
         kind="code"
@@ -36,7 +48,6 @@ export function DispatchForm({
         optional
         submits
       />
-      <SubmitButton form={form} submitLabel={t('spares.dispatch')} />
-    </>
+    </FormSheet>
   );
 }

@@ -1,0 +1,9 @@
+import type {Invoice} from './invoices.contract';
+
+/** True if the invoice bills head office, but `buyer` has no GSTIN or no address. */
+export function lacksCompanyDetails({
+  payer,
+  buyer,
+}: Pick<Invoice, 'payer' | 'buyer'>): boolean {
+  return payer === 'ho' && (!buyer.gstin || !buyer.address);
+}
