@@ -4,8 +4,8 @@ export const authErrors = {
   invalid_login: {
     status: 401,
     en: 'Invalid login',
-    hi: 'लॉगिन गलत है',
-    gu: 'લૉગિન ખોટું છે',
+    hi: 'लॉगिन आईडी या पासवर्ड गलत है',
+    gu: 'લૉગિન આઈડી કે પાસવર્ડ ખોટો છે',
   },
   account_disabled: {
     status: 403,

@@ -24,9 +24,9 @@ export const help = {
     gu: 'પંપ રિપેર કરાવો',
   },
   'complainAboutOwnPump.steps': {
-    en: 'On Home, tap “$t(pumps.action.complaint)” under your pump.\nChoose what is wrong, then tap “$t(complaints.send)”.\nOpen “$t(nav.Complaints)” to follow the repair or call the service station.',
-    hi: 'होम पर अपने पंप के नीचे “$t(pumps.action.complaint)” दबाएँ।\nखराबी चुनें, फिर “$t(complaints.send)” दबाएँ।\nमरम्मत का हाल देखने या सर्विस स्टेशन को फ़ोन करने के लिए “$t(nav.Complaints)” खोलें।',
-    gu: 'હોમ પર તમારા પંપ નીચે “$t(pumps.action.complaint)” દબાવો.\nખામી પસંદ કરો, પછી “$t(complaints.send)” દબાવો.\nરિપેરિંગની સ્થિતિ જોવા કે સર્વિસ સ્ટેશનને ફોન કરવા “$t(nav.Complaints)” ખોલો.',
+    en: 'On Home, tap “$t(pumps.action.complaint)” under your pump.\nChoose what is wrong, then tap “$t(complaints.send)”.\nHome then shows the repair’s status under your pump. Tap it to see each step or call the service station.',
+    hi: 'होम पर अपने पंप के नीचे “$t(pumps.action.complaint)” दबाएँ।\nखराबी चुनें, फिर “$t(complaints.send)” दबाएँ।\nफिर होम पर पंप के नीचे मरम्मत की स्थिति दिखेगी। पूरा हाल देखने या सर्विस स्टेशन को फ़ोन करने के लिए उसे दबाएँ।',
+    gu: 'હોમ પર તમારા પંપ નીચે “$t(pumps.action.complaint)” દબાવો.\nખામી પસંદ કરો, પછી “$t(complaints.send)” દબાવો.\nપછી હોમ પર પંપ નીચે રિપેરિંગની સ્થિતિ દેખાશે. પૂરી વિગત જોવા કે સર્વિસ સ્ટેશનને ફોન કરવા તેને દબાવો.',
   },
 
   'recordSale.title': {
@@ -86,9 +86,9 @@ export const help = {
     gu: 'પોઇન્ટ વટાવો',
   },
   'redeemPoints.steps': {
-    en: 'Open “$t(nav.Rewards)” and tap “$t(rewards.redeem)”.\nEnter the points, then tap “$t(rewards.sendRequest)”.\nHead office’s answer arrives in “$t(nav.Inbox)”.',
-    hi: '“$t(nav.Rewards)” खोलें और “$t(rewards.redeem)” दबाएँ।\nपॉइंट लिखें, फिर “$t(rewards.sendRequest)” दबाएँ।\nहेड ऑफ़िस का जवाब “$t(nav.Inbox)” में आएगा।',
-    gu: '“$t(nav.Rewards)” ખોલો અને “$t(rewards.redeem)” દબાવો.\nપોઇન્ટ લખો, પછી “$t(rewards.sendRequest)” દબાવો.\nહેડ ઑફિસનો જવાબ “$t(nav.Inbox)” માં આવશે.',
+    en: 'Open “$t(nav.Rewards)” and tap “$t(rewards.redeem)”.\nEnter the points, then tap “$t(rewards.sendRequest)”.\nHead office’s answer appears under “$t(rewards.requests)”.',
+    hi: '“$t(nav.Rewards)” खोलें और “$t(rewards.redeem)” दबाएँ।\nपॉइंट लिखें, फिर “$t(rewards.sendRequest)” दबाएँ।\nहेड ऑफ़िस का जवाब “$t(rewards.requests)” में दिखेगा।',
+    gu: '“$t(nav.Rewards)” ખોલો અને “$t(rewards.redeem)” દબાવો.\nપોઇન્ટ લખો, પછી “$t(rewards.sendRequest)” દબાવો.\nહેડ ઑફિસનો જવાબ “$t(rewards.requests)” માં દેખાશે.',
   },
 
   'submitEstimate.title': {

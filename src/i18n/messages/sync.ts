@@ -21,6 +21,11 @@ export const sync = {
     hi: '{{count}} फ़ोटो',
     gu: '{{count}} ફોટા',
   },
+  alreadyQueued: {
+    en: 'You already filled in this form for this pump. It is saved on this device.',
+    hi: 'इस पंप का यह फ़ॉर्म आप पहले भर चुके हैं। वह इस डिवाइस पर सेव है।',
+    gu: 'આ પંપનું આ ફોર્મ તમે અગાઉ ભર્યું છે. તે આ ડિવાઇસમાં સાચવેલું છે.',
+  },
   blocked: {
     en: 'Waits until you correct or discard the earlier form for this pump.',
     hi: 'इस पंप का पिछला फ़ॉर्म सुधारने या हटाने के बाद भेजा जाएगा।',

@@ -89,6 +89,11 @@ export const OFFLINE_LISTS = [
       sale.customerMobile,
       sale.invoiceNo,
     ],
+    getFilterValues: ({reversedAt, registered}) => ({
+      subset: reversedAt
+        ? []
+        : ['not_reversed', registered ? 'registered' : 'unregistered'],
+    }),
   }),
   defineList({
     api: warrantyApi.list,

@@ -59,10 +59,12 @@ export function PumpChooser(): ReactElement {
           <SummaryCard
             icon="water-outline"
             tone="blue"
-            title={pump.model.name}
+            title={
+              isCustomer || !pump.holder ? pump.model.name : pump.holder.name
+            }
             subtitle={dotted(
               pump.serial,
-              !isCustomer && pump.holder?.name,
+              !isCustomer && pump.holder && pump.model.name,
               pump.warranty?.location,
             )}
             trailing={<Icon name="chevron-forward" color={Colors.textSoft} />}

@@ -4,6 +4,7 @@ import type {Path} from 'react-hook-form';
 import {useWording} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {
+  Callout,
   FormScreen,
   Screen,
   SummaryCard,
@@ -11,6 +12,7 @@ import {
   useGo,
   type SchemaForm,
 } from '../../../shared';
+import {usePendingItems} from '../../sync';
 import {usePump} from '../hooks/usePump';
 import {ClaimErrorCallout} from './ClaimErrorCallout';
 import {IneligiblePumpScreen} from './IneligiblePumpScreen';
@@ -48,6 +50,9 @@ export function ClaimFormScreen<Input extends {serial: string}>({
   const title = t(`pumps.action.${purpose}`);
   const errorCode = pump && findClaimError(profile, pump, purpose);
   const hasInput = form.dirty || form.busy || isEditingQueuedItem;
+  const isAlreadyQueued = usePendingItems([purpose]).some(
+    item => item.body.serial === serial,
+  );
   const openScanner = (): void => go.instead('ScanFor', {purpose});
 
   if (!hasInput && isUnknownSerialError(error)) {
@@ -79,6 +84,14 @@ export function ClaimFormScreen<Input extends {serial: string}>({
       )}
       {errorCode && !form.busy && (
         <ClaimErrorCallout code={errorCode} pump={pump} />
+      )}
+      {isAlreadyQueued && !isEditingQueuedItem && !form.busy && (
+        <Callout
+          tone="amber"
+          icon="time-outline"
+          message={t('sync.alreadyQueued')}
+          action={{label: t('nav.Sync'), onPress: () => go.to('Sync')}}
+        />
       )}
       {pump && <PumpCard pump={pump} />}
       {!pump && !isEditingQueuedItem && (

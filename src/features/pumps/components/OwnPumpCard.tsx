@@ -66,8 +66,10 @@ export function OwnPumpCard({
           {summary}
         </Tappable>
         {repairLink ?? (
-          <Row wrap spread gap="xs">
-            {cover && <CoverStatusBadge {...cover} />}
+          <Row wrap gap="xs">
+            <Row style={styles.cover}>
+              {cover && <CoverStatusBadge {...cover} />}
+            </Row>
             <Button kind="outline" {...complaintButton} />
           </Row>
         )}
@@ -93,6 +95,8 @@ export function OwnPumpCard({
 
 const styles = StyleSheet.create({
   summary: {minHeight: Size.touch, justifyContent: 'center'},
+  // On a narrow phone the badge's text wraps before the row does.
+  cover: {flexGrow: 1, flexShrink: 1, flexBasis: 96},
   column: {gap: Spacing.md},
   row: {flexDirection: 'row', alignItems: 'center', gap: Spacing.xxxl},
   fill: {flex: 1},

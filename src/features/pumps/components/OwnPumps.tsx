@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {useWording} from '../../../i18n';
 import {
   Button,
@@ -12,12 +13,15 @@ import {PendingCards} from '../../sync';
 import {useOwnPumps} from '../hooks/useOwnPumps';
 import {OwnPumpCard} from './OwnPumpCard';
 
-const MAX_CARD_COUNT = 3;
+// In a shorter window, a third card would push the tiles out of view.
+const MIN_HEIGHT_FOR_THREE_CARDS = 720;
 
 /** The customer's first pumps for Home, each with its complaint button or repair status. */
 export function OwnPumps(): ReactElement {
   const {t} = useWording();
   const go = useGo();
+  const {height} = useWindowDimensions();
+  const maxCardCount = height < MIN_HEIGHT_FOR_THREE_CARDS ? 2 : 3;
   const {pumps, findOpenComplaint, emptyState} = useOwnPumps();
 
   if (!pumps.data) {
@@ -40,7 +44,7 @@ export function OwnPumps(): ReactElement {
           {emptyState.action && <Button {...emptyState.action} />}
         </SummaryCard>
       )}
-      {pumps.data.slice(0, MAX_CARD_COUNT).map(pump => (
+      {pumps.data.slice(0, maxCardCount).map(pump => (
         <OwnPumpCard
           key={pump.serial}
           pump={pump}
@@ -48,7 +52,7 @@ export function OwnPumps(): ReactElement {
           isCompact={isCompact}
         />
       ))}
-      {pumps.data.length > MAX_CARD_COUNT && (
+      {pumps.data.length > maxCardCount && (
         <Button
           kind="plain"
           label={t('pumps.seeAll')}

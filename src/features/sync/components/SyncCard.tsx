@@ -5,8 +5,8 @@ import {
   AppText,
   askFirst,
   Button,
+  ButtonBar,
   dotted,
-  Row,
   useAction,
   useGo,
 } from '../../../shared';
@@ -65,27 +65,23 @@ export function SyncCard({item, isBlocked}: SyncCardProps): ReactElement {
           {t('sync.blocked')}
         </AppText>
       )}
-      <Row wrap spread>
-        <Button
-          kind="plain"
-          icon="trash-outline"
-          label={t('common.discard')}
-          onPress={discard.run}
+      {rejection && (
+        <ButtonBar
+          buttons={[
+            {label: t('common.retry'), onPress: retry.run},
+            {
+              label: t('common.edit'),
+              onPress: () => go.to(FORM_SCREENS[kind], {serial, queuedId: id}),
+            },
+          ]}
         />
-        {rejection && (
-          <Row wrap>
-            <Button
-              kind="outline"
-              label={t('common.retry')}
-              onPress={retry.run}
-            />
-            <Button
-              label={t('common.edit')}
-              onPress={() => go.to(FORM_SCREENS[kind], {serial, queuedId: id})}
-            />
-          </Row>
-        )}
-      </Row>
+      )}
+      <Button
+        kind="plain"
+        icon="trash-outline"
+        label={t('common.discard')}
+        onPress={discard.run}
+      />
     </QueuedCard>
   );
 }
