@@ -1,8 +1,8 @@
 import type {Role} from '@pumpsetu/domain';
+import argon2 from 'argon2';
 import {randomUUID} from 'node:crypto';
 import type {Db} from '../../server/src/db/database';
 import {onlyRow} from '../../server/src/db/queries';
-import {hashPassword} from '../../server/src/features/auth/passwords';
 import {branches} from '../../server/src/features/branches/branches.tables';
 import {
   models,
@@ -14,7 +14,12 @@ import {users} from '../../server/src/features/users/users.tables';
 import {caller, ok} from './caller';
 
 const password = randomUUID();
-const passwordHash = hashPassword(password);
+// Verification uses the cost stored in the hash, so a low cost keeps test sign-ins fast.
+const passwordHash = argon2.hash(password, {
+  memoryCost: 1024,
+  timeCost: 2,
+  parallelism: 1,
+});
 
 /** Makes the master data that a test starts from. Every call gives new records. */
 export function createWorld(url: string, db: Db) {
