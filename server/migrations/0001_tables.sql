@@ -375,6 +375,8 @@ CREATE TABLE "reward_schemes" (
 CREATE TABLE "sales" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"serial" text NOT NULL,
+	"model_id" uuid NOT NULL,
+	"mfg_date" date NOT NULL,
 	"seller_id" uuid NOT NULL,
 	"seller_role" text NOT NULL,
 	"mechanic_id" uuid,
@@ -526,9 +528,9 @@ CREATE INDEX "amc_contracts_by_seller" ON "amc_contracts" USING btree ("seller_i
 CREATE INDEX "amc_contracts_by_time" ON "amc_contracts" USING btree ("created_at","id","end_date");--> statement-breakpoint
 CREATE INDEX "amc_contracts_by_end" ON "amc_contracts" USING btree ("end_date");--> statement-breakpoint
 CREATE INDEX "amc_contracts_cancelled" ON "amc_contracts" USING btree ("created_at") WHERE cancelled_at is not null;--> statement-breakpoint
-CREATE INDEX "amc_contracts_search" ON "amc_contracts" USING gin ("serial" gin_trgm_ops,"customer_name" gin_trgm_ops,"customer_mobile" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "amc_contracts_search" ON "amc_contracts" USING gin ((' ' || lower(("serial") collate "C")) gin_trgm_ops,(' ' || lower(("customer_name") collate "C")) gin_trgm_ops,(' ' || lower(("customer_mobile") collate "C")) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "audit_entries_by_subject" ON "audit_entries" USING btree ("subject","position");--> statement-breakpoint
-CREATE INDEX "audit_entries_search" ON "audit_entries" USING gin ("label" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "audit_entries_search" ON "audit_entries" USING gin ((' ' || lower(("label") collate "C")) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "password_failures_by_age" ON "password_failures" USING btree ("last_failed_at");--> statement-breakpoint
 CREATE INDEX "reset_codes_by_age" ON "reset_codes" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -549,7 +551,7 @@ CREATE INDEX "complaints_by_manufacture" ON "complaints" USING btree ("mfg_date"
 CREATE INDEX "complaints_by_closing" ON "complaints" USING btree ("closed_at");--> statement-breakpoint
 CREATE INDEX "complaints_unfinished_by_station" ON "complaints" USING btree ("ss_id","due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "complaints_unfinished_by_status" ON "complaints" USING btree ("status","needs_revision","updated_at","number") WHERE due_at is not null;--> statement-breakpoint
-CREATE INDEX "complaints_search" ON "complaints" USING gin ("serial" gin_trgm_ops,"contact" gin_trgm_ops,"customer_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "complaints_search" ON "complaints" USING gin ((' ' || lower(("serial") collate "C")) gin_trgm_ops,(' ' || lower(("contact") collate "C")) gin_trgm_ops,(' ' || lower(("customer_name") collate "C")) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "flags_by_serial" ON "flags" USING btree ("serial");--> statement-breakpoint
 CREATE INDEX "flags_open_by_record" ON "flags" USING btree ("record_id") WHERE cleared_at is null;--> statement-breakpoint
 CREATE INDEX "flags_open" ON "flags" USING btree ("created_at") WHERE cleared_at is null;--> statement-breakpoint
@@ -561,7 +563,8 @@ CREATE INDEX "invoices_by_date" ON "invoices" USING btree ("dated_at");--> state
 CREATE INDEX "invoices_by_station" ON "invoices" USING btree ("ss_id","dated_at");--> statement-breakpoint
 CREATE INDEX "invoices_by_status" ON "invoices" USING btree ("status","dated_at");--> statement-breakpoint
 CREATE INDEX "invoices_by_branch" ON "invoices" USING btree ("branch_id","dated_at");--> statement-breakpoint
-CREATE INDEX "invoices_search" ON "invoices" USING gin ("number" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "invoices_payable" ON "invoices" USING btree ("ss_id","dated_at","id","total") WHERE status = 'approved' and payer = 'ho';--> statement-breakpoint
+CREATE INDEX "invoices_search" ON "invoices" USING gin ((' ' || lower(("number") collate "C")) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "job_lines_by_part" ON "job_lines" USING btree ("part_id");--> statement-breakpoint
 CREATE INDEX "news_posts_in_feed_order" ON "news_posts" USING btree ("pinned","published_at","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "payouts_one_per_contract" ON "payouts" USING btree ("amc_contract_id",(amount < 0));--> statement-breakpoint
@@ -576,28 +579,32 @@ CREATE INDEX "serials_by_status" ON "serials" USING btree ("status","serial");--
 CREATE INDEX "serials_by_model" ON "serials" USING btree ("model_id","serial");--> statement-breakpoint
 CREATE INDEX "serials_dispatched" ON "serials" USING btree ("serial") WHERE status = 'in_stock' and dealer_id is not null;--> statement-breakpoint
 CREATE INDEX "serials_sold" ON "serials" USING btree ("mfg_date","model_id","sale_date","sold_by") WHERE sale_date is not null and replacement_for is null;--> statement-breakpoint
-CREATE INDEX "serials_search" ON "serials" USING gin ("serial" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "serials_sold_by_others" ON "serials" USING btree ("dealer_id") WHERE sold_by <> dealer_id;--> statement-breakpoint
+CREATE INDEX "serials_search" ON "serials" USING gin ((' ' || lower(("serial") collate "C")) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "redemptions_in_order" ON "redemptions" USING btree ("position");--> statement-breakpoint
 CREATE INDEX "redemptions_by_user" ON "redemptions" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "redemptions_by_status" ON "redemptions" USING btree ("status","position");--> statement-breakpoint
 CREATE INDEX "reward_entries_by_user" ON "reward_entries" USING btree ("user_id","created_at","position","points");--> statement-breakpoint
 CREATE INDEX "reward_entries_by_time" ON "reward_entries" USING btree ("created_at","position");--> statement-breakpoint
+CREATE INDEX "reward_entries_redeemed" ON "reward_entries" USING btree ("created_at","position") WHERE cause = 'redemption';--> statement-breakpoint
+CREATE INDEX "reward_entries_by_user_scheme" ON "reward_entries" USING btree ("user_id","scheme_id") WHERE scheme_id is not null;--> statement-breakpoint
 CREATE INDEX "reward_entries_by_record" ON "reward_entries" USING btree ("ref_id");--> statement-breakpoint
 CREATE INDEX "reward_entries_by_scheme" ON "reward_entries" USING btree ("scheme_id","created_at","position") WHERE scheme_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "reward_rules_one_active" ON "reward_rules" USING btree ("event","role",lower(coalesce(model_category, ''))) WHERE active;--> statement-breakpoint
 CREATE UNIQUE INDEX "reward_schemes_one_per_name" ON "reward_schemes" USING btree (lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "sales_one_live_per_serial" ON "sales" USING btree ("serial") WHERE reversed_at is null;--> statement-breakpoint
 CREATE INDEX "sales_by_serial" ON "sales" USING btree ("serial");--> statement-breakpoint
-CREATE INDEX "sales_by_date" ON "sales" USING btree ("sale_date","created_at");--> statement-breakpoint
+CREATE INDEX "sales_by_date" ON "sales" USING btree ("sale_date","created_at","mfg_date");--> statement-breakpoint
+CREATE INDEX "sales_by_model" ON "sales" USING btree ("model_id","sale_date","mfg_date");--> statement-breakpoint
 CREATE INDEX "sales_by_seller" ON "sales" USING btree ("seller_id","sale_date");--> statement-breakpoint
 CREATE INDEX "sales_by_mechanic" ON "sales" USING btree ("mechanic_id","sale_date") WHERE mechanic_id is not null;--> statement-breakpoint
 CREATE INDEX "sales_by_buyer_mobile" ON "sales" USING btree ("customer_mobile");--> statement-breakpoint
-CREATE INDEX "sales_search" ON "sales" USING gin ("customer_name" gin_trgm_ops,"invoice_no" gin_trgm_ops,"serial" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "sales_search" ON "sales" USING gin ((' ' || lower(("customer_name") collate "C")) gin_trgm_ops,(' ' || lower(("invoice_no") collate "C")) gin_trgm_ops,(' ' || lower(("serial") collate "C")) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "spare_orders_by_station" ON "spare_orders" USING btree ("ss_id","number");--> statement-breakpoint
 CREATE INDEX "spare_orders_by_status" ON "spare_orders" USING btree ("status","number");--> statement-breakpoint
 CREATE INDEX "spare_orders_by_complaint" ON "spare_orders" USING btree ("complaint_id");--> statement-breakpoint
 CREATE INDEX "spare_orders_waiting" ON "spare_orders" USING btree ("number") WHERE spare_orders.status in ('submitted', 'approved');--> statement-breakpoint
-CREATE INDEX "spare_orders_search" ON "spare_orders" USING gin ("search_text" gin_trgm_ops,"docket_no" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "spare_orders_search" ON "spare_orders" USING gin ((' ' || lower(("search_text") collate "C")) gin_trgm_ops,(' ' || lower(("docket_no") collate "C")) gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "users_one_per_login" ON "users" USING btree ("login_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_one_customer_per_mobile" ON "users" USING btree ("mobile") WHERE role = 'customer';--> statement-breakpoint
 CREATE INDEX "users_by_mobile" ON "users" USING btree ("mobile");--> statement-breakpoint
@@ -605,11 +612,11 @@ CREATE INDEX "users_by_role" ON "users" USING btree ("role","name","id");--> sta
 CREATE INDEX "users_by_name" ON "users" USING btree ("name","id");--> statement-breakpoint
 CREATE INDEX "users_by_branch" ON "users" USING btree ("branch_id","name","id");--> statement-breakpoint
 CREATE INDEX "users_deactivated" ON "users" USING btree ("name","id") WHERE not active;--> statement-breakpoint
-CREATE INDEX "users_search" ON "users" USING gin ("name" gin_trgm_ops,"login_id" gin_trgm_ops,"mobile" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "users_search" ON "users" USING gin ((' ' || lower(("name") collate "C")) gin_trgm_ops,(' ' || lower(("login_id") collate "C")) gin_trgm_ops,(' ' || lower(("mobile") collate "C")) gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "warranties_one_live_per_serial" ON "warranties" USING btree ("serial") WHERE voided_at is null;--> statement-breakpoint
 CREATE INDEX "warranties_by_serial" ON "warranties" USING btree ("serial");--> statement-breakpoint
-CREATE INDEX "warranties_by_start" ON "warranties" USING btree ("start_date","created_at");--> statement-breakpoint
+CREATE INDEX "warranties_by_start" ON "warranties" USING btree ("start_date","created_at","end_date");--> statement-breakpoint
 CREATE INDEX "warranties_by_customer" ON "warranties" USING btree ("customer_id","created_at");--> statement-breakpoint
 CREATE INDEX "warranties_by_registrar" ON "warranties" USING btree ("registered_by","created_at");--> statement-breakpoint
 CREATE INDEX "warranties_void" ON "warranties" USING btree ("start_date","created_at") WHERE voided_at is not null;--> statement-breakpoint
-CREATE INDEX "warranties_search" ON "warranties" USING gin ("serial" gin_trgm_ops);
+CREATE INDEX "warranties_search" ON "warranties" USING gin ((' ' || lower(("serial") collate "C")) gin_trgm_ops);

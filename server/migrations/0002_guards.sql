@@ -1,6 +1,7 @@
 -- Rules that Drizzle's table definitions cannot express.
+-- The collation keeps lookups by serial off this index, which is slower than their B-tree.
 ALTER TABLE amc_contracts ADD CONSTRAINT amc_contracts_no_overlap
-  EXCLUDE USING gist (serial WITH =, daterange(start_date, end_date, '[]') WITH &&)
+  EXCLUDE USING gist (serial COLLATE "C" WITH =, daterange(start_date, end_date, '[]') WITH &&)
   WHERE (cancelled_at IS NULL);
 
 CREATE FUNCTION refuse_change() RETURNS trigger LANGUAGE plpgsql AS $$

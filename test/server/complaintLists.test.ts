@@ -1,5 +1,7 @@
+import {ComplaintRow} from '@pumpsetu/domain';
 import assert from 'node:assert/strict';
 import {after, beforeEach, test} from 'node:test';
+import * as v from 'valibot';
 import {ok} from '../support/caller';
 import {createComplaintAt, listIds} from '../support/complaints';
 import {START_TIME, startTestServer} from '../support/testServer';
@@ -95,6 +97,14 @@ test("a station's unfiltered list equals head office's list for that station", a
     await ok(staff.station.get('/complaints')),
     await ok(ho.get(`/complaints?ssId=${staff.station.id}`)),
   );
+});
+
+test('a list item holds exactly the row fields of its complaint', async () => {
+  const staff = await createStaff();
+  await createComplaintAt(server, 'inspected', staff);
+  const [item] = (await ok(staff.station.get('/complaints'))).items;
+  const complaint = await ok(staff.station.get(`/complaints/${item.id}`));
+  assert.deepEqual(item, v.parse(ComplaintRow, complaint));
 });
 
 for (const [status, dueAt] of [

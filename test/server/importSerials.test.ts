@@ -191,3 +191,18 @@ test('a sale that commits during an import is not rewound', async () => {
   });
   assert.equal((await findPump(serial)).status, 'sold');
 });
+
+test('an import of 1,000 rows updates the planner statistics', async () => {
+  await ok(
+    importRows(
+      ...Array.from(
+        {length: 1000},
+        (_, index) => `BULK${index},V6,2026-04-03,,`,
+      ),
+    ),
+  );
+  const {rows} = await db.execute(
+    sql`select reltuples from pg_class where relname = 'serials'`,
+  );
+  assert.equal(rows[0].reltuples, await db.$count(serials));
+});

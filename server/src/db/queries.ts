@@ -10,7 +10,6 @@ import {
   and,
   eq,
   gte,
-  ilike,
   lt,
   lte,
   or,
@@ -21,6 +20,7 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import pg from 'pg';
+import {matchText} from './textSearch';
 
 export interface Pageable<Row> {
   limit(count: number): {offset(count: number): PromiseLike<Row[]>};
@@ -53,11 +53,6 @@ export async function onlyRow<Row>(query: PromiseLike<Row[]>): Promise<Row> {
   return row;
 }
 
-/** A LIKE pattern in which `%` and `_` are plain text. */
-export function containing(text: string): string {
-  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-}
-
 /** Each word of a search is in one of the columns. */
 export function matchesWords(
   search: string,
@@ -65,9 +60,7 @@ export function matchesWords(
 ): SQL | undefined {
   const words = search.split(/\s+/).filter(Boolean);
   return and(
-    ...words.map(word =>
-      or(...columns.map(column => ilike(column, containing(word)))),
-    ),
+    ...words.map(word => or(...columns.map(column => matchText(column, word)))),
   );
 }
 

@@ -9,6 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {day, id, instant, percent, rupees} from '../../db/columns';
+import {defineSearchIndex} from '../../db/textSearch';
 import {serials} from '../pumps/pumps.tables';
 import {users} from '../users/users.tables';
 
@@ -56,11 +57,11 @@ export const amcContracts = pgTable(
     index('amc_contracts_cancelled')
       .on(table.createdAt)
       .where(sql`cancelled_at is not null`),
-    index('amc_contracts_search').using(
-      'gin',
-      table.serial.op('gin_trgm_ops'),
-      table.customerName.op('gin_trgm_ops'),
-      table.customerMobile.op('gin_trgm_ops'),
+    defineSearchIndex(
+      'amc_contracts_search',
+      table.serial,
+      table.customerName,
+      table.customerMobile,
     ),
   ],
 );

@@ -1,6 +1,7 @@
 import {AUDIT_SUBJECTS, type FieldChange} from '@pumpsetu/domain';
 import {boolean, index, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {instant, position} from '../../db/columns';
+import {defineSearchIndex} from '../../db/textSearch';
 import {users} from '../users/users.tables';
 
 export const auditEntries = pgTable(
@@ -18,6 +19,6 @@ export const auditEntries = pgTable(
   },
   table => [
     index('audit_entries_by_subject').on(table.subject, table.position),
-    index('audit_entries_search').using('gin', table.label.op('gin_trgm_ops')),
+    defineSearchIndex('audit_entries_search', table.label),
   ],
 );

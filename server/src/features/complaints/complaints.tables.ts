@@ -16,6 +16,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {day, id, instant, position} from '../../db/columns';
+import {defineSearchIndex} from '../../db/textSearch';
 import {branches} from '../branches/branches.tables';
 import {models} from '../catalog/catalog.tables';
 import {serials} from '../pumps/pumps.tables';
@@ -98,11 +99,11 @@ export const complaints = pgTable(
     index('complaints_unfinished_by_status')
       .on(table.status, table.needsRevision, table.updatedAt, table.number)
       .where(sql`due_at is not null`),
-    index('complaints_search').using(
-      'gin',
-      table.serial.op('gin_trgm_ops'),
-      table.contact.op('gin_trgm_ops'),
-      table.customerName.op('gin_trgm_ops'),
+    defineSearchIndex(
+      'complaints_search',
+      table.serial,
+      table.contact,
+      table.customerName,
     ),
   ],
 );

@@ -7,7 +7,7 @@ import {
   type ImportResult,
   type Language,
 } from '@pumpsetu/domain';
-import {sql} from 'drizzle-orm';
+import {sql, type SQL} from 'drizzle-orm';
 import type {Database, Db} from '../../db/database';
 import type {Context} from '../../http/context';
 import type {Upload} from '../../http/files';
@@ -28,6 +28,14 @@ interface ImportRequest extends ImportOptions {
 }
 
 const MAX_FILE_NAME_LENGTH = 120;
+const MIN_ROWS_TO_ANALYZE = 1000;
+
+const IMPORTED_TABLES: Record<ImportKind, SQL> = {
+  models: sql`models`,
+  parts: sql`parts, part_fits`,
+  serials: sql`serials, pump_events`,
+  users: sql`users`,
+};
 
 /** Serializes imports of one kind. Catalog imports also exclude catalog edits, which lock `catalog_state`. */
 async function lockImports(db: Db, kind: ImportKind): Promise<void> {
@@ -74,6 +82,10 @@ async function executeImport(
     savedCount += rowCount;
     onProgress({stage: 'saving', fraction: savedCount / (created + updated)});
   });
+  if (created + updated >= MIN_ROWS_TO_ANALYZE) {
+    // Until autovacuum runs, every connection would keep the plans made for the smaller table.
+    await db.execute(sql`analyze (skip_locked) ${IMPORTED_TABLES[kind]}`);
+  }
   await recordChange(context, {
     subject: 'import',
     label: file.name.replace(/\p{Cc}/gu, '').slice(0, MAX_FILE_NAME_LENGTH),

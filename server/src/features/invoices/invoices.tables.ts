@@ -17,6 +17,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {id, instant, rupees} from '../../db/columns';
+import {defineSearchIndex} from '../../db/textSearch';
 import {branches} from '../branches/branches.tables';
 import {complaints} from '../complaints/complaints.tables';
 import {jobCards} from '../jobs/jobs.tables';
@@ -86,7 +87,11 @@ export const invoices = pgTable(
     index('invoices_by_station').on(table.ssId, table.datedAt),
     index('invoices_by_status').on(table.status, table.datedAt),
     index('invoices_by_branch').on(table.branchId, table.datedAt),
-    index('invoices_search').using('gin', table.number.op('gin_trgm_ops')),
+    // Holds `id` and `total`, so that a station's statement is summed from the index alone.
+    index('invoices_payable')
+      .on(table.ssId, table.datedAt, table.id, table.total)
+      .where(sql`status = 'approved' and payer = 'ho'`),
+    defineSearchIndex('invoices_search', table.number),
   ],
 );
 

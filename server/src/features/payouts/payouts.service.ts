@@ -44,6 +44,7 @@ import {payouts} from './payouts.tables';
 
 const PARTNER_SEARCH_COLUMNS = [users.name, users.mobile];
 
+const isPartner = inArray(users.role, ['dealer', 'ss']);
 const isDue = eq(payouts.status, 'due');
 
 export function selectPayouts(
@@ -74,6 +75,8 @@ export function buildPayoutFilter(
     eqIfGiven(payouts.status, query.status) ?? ne(payouts.status, 'withdrawn'),
     eqIfGiven(users.branchId, query.branchId),
     duringDays(payouts.createdAt, query),
+    // Lets a search start from the partners instead of from every user.
+    query.q ? isPartner : undefined,
     matchesWords(query.q, PARTNER_SEARCH_COLUMNS),
   );
 }
@@ -133,7 +136,7 @@ export function listPartnerDues(
       .innerJoinLateral(due, sql`${due.ids} is not null`)
       .where(
         and(
-          inArray(users.role, ['dealer', 'ss']),
+          isPartner,
           eqIfGiven(users.branchId, query.branchId),
           matchesWords(query.q, PARTNER_SEARCH_COLUMNS),
         ),

@@ -1,10 +1,11 @@
 import {cleanCode, readMobile} from '@pumpsetu/domain';
-import {eq, like, type Column, type SQL} from 'drizzle-orm';
-import {containing, matchesWords} from '../../db/queries';
+import {eq, type Column, type SQL} from 'drizzle-orm';
+import {matchesWords} from '../../db/queries';
+import {matchText} from '../../db/textSearch';
 
 /** Matches `search`, normalised as a serial, against any substring of `serial`. */
 export function matchSerial(search: string, serial: Column): SQL {
-  return like(serial, containing(cleanCode(search)));
+  return matchText(serial, cleanCode(search));
 }
 
 /** Matches `mobile` if `search` is a complete number, and otherwise the words of `name`. */

@@ -7,6 +7,7 @@ import {
 import {sql} from 'drizzle-orm';
 import {index, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {day, instant, position} from '../../db/columns';
+import {defineSearchIndex} from '../../db/textSearch';
 import {models} from '../catalog/catalog.tables';
 import {users} from '../users/users.tables';
 
@@ -45,7 +46,10 @@ export const serials = pgTable(
     index('serials_sold')
       .on(table.mfgDate, table.modelId, table.saleDate, table.soldBy)
       .where(sql`sale_date is not null and replacement_for is null`),
-    index('serials_search').using('gin', table.serial.op('gin_trgm_ops')),
+    index('serials_sold_by_others')
+      .on(table.dealerId)
+      .where(sql`sold_by <> dealer_id`),
+    defineSearchIndex('serials_search', table.serial),
   ],
 );
 

@@ -1,6 +1,7 @@
 import {
   AppError,
   clearedPoints,
+  EARNING_ROLES,
   fieldError,
   formatCount,
   found,
@@ -10,7 +11,7 @@ import {
   type RedemptionInput,
   type RedemptionQuery,
 } from '@pumpsetu/domain';
-import {and, asc, desc, eq, getTableColumns} from 'drizzle-orm';
+import {and, asc, desc, eq, getTableColumns, inArray} from 'drizzle-orm';
 import {eqIfGiven, matchesWords, onlyRow, readPage} from '../../db/queries';
 import type {Context} from '../../http/context';
 import {ownScope} from '../../http/ownScope';
@@ -40,6 +41,8 @@ export function listRedemptions(
         and(
           eqIfGiven(redemptions.userId, ownScope(user, query.userId)),
           status === 'all' ? undefined : eq(redemptions.status, status),
+          // Lets a search start from the partners instead of from every user.
+          query.q ? inArray(users.role, EARNING_ROLES) : undefined,
           matchesWords(query.q, [users.name, users.mobile]),
         ),
       )

@@ -84,6 +84,12 @@ export const rewardEntries = pgTable(
       table.points,
     ),
     index('reward_entries_by_time').on(table.createdAt, table.position),
+    index('reward_entries_redeemed')
+      .on(table.createdAt, table.position)
+      .where(sql`cause = 'redemption'`),
+    index('reward_entries_by_user_scheme')
+      .on(table.userId, table.schemeId)
+      .where(sql`scheme_id is not null`),
     index('reward_entries_by_record').on(table.refId),
     index('reward_entries_by_scheme')
       .on(table.schemeId, table.createdAt, table.position)

@@ -1,4 +1,5 @@
 import {
+  daysOfMonth,
   maskMobile,
   maySeeDetails,
   readMobile,
@@ -13,7 +14,6 @@ import {
   desc,
   eq,
   getTableColumns,
-  ilike,
   isNull,
   ne,
   or,
@@ -24,20 +24,20 @@ import {alias} from 'drizzle-orm/pg-core';
 import type {Db} from '../../db/database';
 import {
   matchDayRange,
-  containing,
   eqIfGiven,
   matchAny,
   onlyRow,
   readPage,
   type ListSelection,
 } from '../../db/queries';
+import {matchText} from '../../db/textSearch';
 import type {Context} from '../../http/context';
 import {models} from '../catalog/catalog.tables';
 import {serials} from '../pumps/pumps.tables';
 import {matchPerson, matchSerial} from '../pumps/pumpSearch';
 import {users} from '../users/users.tables';
 import {sales} from './sales.tables';
-import {buildSoldPumpFilter, isPumpRegistered} from './soldPumps';
+import {isPumpRegistered} from './soldPumps';
 
 type SelectedSale = ListedSale & {sellingDealerId: string | null};
 
@@ -65,7 +65,7 @@ export function selectSales(
     })
     .from(sales)
     .innerJoin(serials, eq(serials.serial, sales.serial))
-    .innerJoin(models, eq(models.id, serials.modelId))
+    .innerJoin(models, eq(models.id, sales.modelId))
     .innerJoin(sellers, eq(sellers.id, sales.sellerId))
     .leftJoin(mechanics, eq(mechanics.id, sales.mechanicId))
     .where(where)
@@ -83,7 +83,9 @@ function buildAccessFilter({db, user}: Context): SQL | undefined {
   const soldByOthers = db
     .select({serial: serials.serial})
     .from(serials)
-    .where(and(eq(serials.dealerId, user.id), ne(serials.soldBy, user.id)));
+    .where(
+      and(eq(serials.dealerId, user.id), ne(serials.soldBy, serials.dealerId)),
+    );
   return or(
     eq(sales.sellerId, user.id),
     and(isNull(sales.reversedAt), matchAny(sales.serial, soldByOthers)),
@@ -100,16 +102,8 @@ function buildSearchFilter({user}: Context, search: string): SQL | undefined {
       matchPerson(search, sales.customerName, sales.customerMobile),
       isLimitedToOwnSales ? eq(sales.sellerId, user.id) : undefined,
     ),
-    ilike(sales.invoiceNo, containing(toLatinDigits(search))),
+    matchText(sales.invoiceNo, toLatinDigits(search)),
   );
-}
-
-function buildMfgMonthFilter(db: Db, mfgMonth: string): SQL {
-  const soldSerials = db
-    .select({serial: serials.serial})
-    .from(serials)
-    .where(buildSoldPumpFilter(db, {mfgMonth}));
-  return matchAny(sales.serial, soldSerials);
 }
 
 /** Builds the condition of `selectSales` for the user's access and every filter in `query`. */
@@ -122,10 +116,10 @@ export function buildSaleFilter(
     query.q ? buildSearchFilter(context, query.q) : undefined,
     matchDayRange(sales.saleDate, query),
     eqIfGiven(sales.sellerId, query.sellerId),
-    eqIfGiven(serials.modelId, query.modelId),
+    eqIfGiven(sales.modelId, query.modelId),
     eqIfGiven(sellers.branchId, query.branchId),
     query.mfgMonth
-      ? buildMfgMonthFilter(context.db, query.mfgMonth)
+      ? matchDayRange(sales.mfgDate, daysOfMonth(query.mfgMonth))
       : undefined,
     query.subset && SUBSET_FILTERS[query.subset],
   );

@@ -2,6 +2,7 @@ import {ROLES} from '@pumpsetu/domain';
 import {sql} from 'drizzle-orm';
 import {index, pgTable, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
 import {day, id, instant} from '../../db/columns';
+import {defineSearchIndex} from '../../db/textSearch';
 import {serials} from '../pumps/pumps.tables';
 import {users} from '../users/users.tables';
 
@@ -12,6 +13,9 @@ export const sales = pgTable(
     serial: text()
       .notNull()
       .references(() => serials.serial),
+    /** `modelId` and `mfgDate` are copied from the serial, so that the list's filters need no join. */
+    modelId: uuid().notNull(),
+    mfgDate: day().notNull(),
     sellerId: uuid()
       .notNull()
       .references(() => users.id),
@@ -30,17 +34,18 @@ export const sales = pgTable(
       .on(table.serial)
       .where(sql`reversed_at is null`),
     index('sales_by_serial').on(table.serial),
-    index('sales_by_date').on(table.saleDate, table.createdAt),
+    index('sales_by_date').on(table.saleDate, table.createdAt, table.mfgDate),
+    index('sales_by_model').on(table.modelId, table.saleDate, table.mfgDate),
     index('sales_by_seller').on(table.sellerId, table.saleDate),
     index('sales_by_mechanic')
       .on(table.mechanicId, table.saleDate)
       .where(sql`mechanic_id is not null`),
     index('sales_by_buyer_mobile').on(table.customerMobile),
-    index('sales_search').using(
-      'gin',
-      table.customerName.op('gin_trgm_ops'),
-      table.invoiceNo.op('gin_trgm_ops'),
-      table.serial.op('gin_trgm_ops'),
+    defineSearchIndex(
+      'sales_search',
+      table.customerName,
+      table.invoiceNo,
+      table.serial,
     ),
   ],
 );

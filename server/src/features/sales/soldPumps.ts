@@ -1,4 +1,4 @@
-import {daysOfMonth, EARNING_ROLES, type SaleQuery} from '@pumpsetu/domain';
+import {EARNING_ROLES, type SaleQuery} from '@pumpsetu/domain';
 import {and, eq, inArray, sql, type SQL} from 'drizzle-orm';
 import type {Db} from '../../db/database';
 import {matchDayRange} from '../../db/queries';
@@ -14,18 +14,12 @@ export const isPumpRegistered = sql`(${serials.status} = 'registered' or ${seria
  */
 export function buildSoldPumpFilter(
   db: Db,
-  {
-    from,
-    to,
-    branchId,
-    mfgMonth,
-  }: Pick<SaleQuery, 'from' | 'to' | 'branchId' | 'mfgMonth'>,
+  {from, to, branchId}: Pick<SaleQuery, 'from' | 'to' | 'branchId'>,
 ): SQL | undefined {
   return and(
     // A replacement inherits `saleDate` but has no sale of its own.
     sql`${serials.saleDate} is not null and ${serials.replacementFor} is null`,
     matchDayRange(serials.saleDate, {from, to}),
-    matchDayRange(serials.mfgDate, mfgMonth ? daysOfMonth(mfgMonth) : {}),
     branchId ? buildSellerBranchFilter(db, branchId) : undefined,
   );
 }

@@ -76,6 +76,8 @@ const insertSale = prepared('insert_sale', db => {
     .values({
       id: sql.placeholder('id'),
       serial: sql.placeholder('serial'),
+      modelId: sql.placeholder('modelId'),
+      mfgDate: sql.placeholder('mfgDate'),
       sellerId: sql.placeholder('sellerId'),
       sellerRole: sql.placeholder('sellerRole'),
       mechanicId: sql.placeholder('mechanicId'),
@@ -130,6 +132,8 @@ export async function storeSale(
   };
   await insertSale(db).execute({
     ...sale,
+    modelId: pump.modelId,
+    mfgDate: pump.mfgDate,
     leftFrom: getStockOrigin(pump),
     status: isUnsold(pump) ? 'sold' : pump.status,
     dealerId: seller.role === 'dealer' ? seller.id : pump.dealerId,

@@ -15,8 +15,8 @@ import {
   desc,
   eq,
   getTableColumns,
+  inArray,
   or,
-  sql,
   type SQL,
 } from 'drizzle-orm';
 import type {Db} from '../../db/database';
@@ -77,21 +77,28 @@ function toSpareOrder(row: SpareOrderRow): SpareOrder {
 }
 
 /** Matches the order, complaint or docket number, a part or, for head office, the station's name. */
-function buildSearchCondition({db, user}: Context, q: string): SQL | undefined {
+async function buildSearchCondition(
+  {db, user}: Context,
+  q: string,
+): Promise<SQL | undefined> {
   if (q === '') {
     return undefined;
   }
-  const stationIds = db
-    .select({id: users.id})
-    .from(users)
-    .where(and(eq(users.role, 'ss'), matchesWords(q, [users.name])));
+  // Read first, because the planner would overestimate a subquery and scan every order.
+  const stations =
+    user.role === 'ho'
+      ? await db
+          .select({id: users.id})
+          .from(users)
+          .where(and(eq(users.role, 'ss'), matchesWords(q, [users.name])))
+      : [];
   return or(
     eqIfGiven(spareOrders.number, parseSpareOrderNumber(q)),
     matchesWords(q, [spareOrders.searchText, spareOrders.docketNo]),
-    // Unlike `in (subquery)`, `= any(array)` can use an index inside an OR.
-    user.role === 'ho'
-      ? sql`${spareOrders.ssId} = any(array${stationIds})`
-      : undefined,
+    inArray(
+      spareOrders.ssId,
+      stations.map(station => station.id),
+    ),
   );
 }
 
@@ -104,7 +111,7 @@ export async function listSpareOrders(
     eqIfGiven(spareOrders.status, query.status),
     eqIfGiven(spareOrders.complaintId, query.complaintId),
     query.waiting ? spareOrderIsWaiting : undefined,
-    buildSearchCondition(context, query.q),
+    await buildSearchCondition(context, query.q),
   );
   const page = await readPage(
     selectSpareOrders(

@@ -6,6 +6,7 @@ import {
 import {sql} from 'drizzle-orm';
 import {index, integer, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {id, instant} from '../../db/columns';
+import {defineSearchIndex} from '../../db/textSearch';
 import {complaints} from '../complaints/complaints.tables';
 import {users} from '../users/users.tables';
 
@@ -39,10 +40,6 @@ export const spareOrders = pgTable(
     index('spare_orders_by_status').on(table.status, table.number),
     index('spare_orders_by_complaint').on(table.complaintId),
     index('spare_orders_waiting').on(table.number).where(spareOrderIsWaiting),
-    index('spare_orders_search').using(
-      'gin',
-      table.searchText.op('gin_trgm_ops'),
-      table.docketNo.op('gin_trgm_ops'),
-    ),
+    defineSearchIndex('spare_orders_search', table.searchText, table.docketNo),
   ],
 );

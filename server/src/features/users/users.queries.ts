@@ -37,6 +37,9 @@ export function listUsers(
   {db}: Context,
   query: UserQuery,
 ): Promise<Page<User>> {
+  // The matches of a name are adjacent in `users_by_name`, so an ordered scan would
+  // read most of the table before it reached them. Ordering by an expression prevents one.
+  const sortKey = query.q ? sql`${users.name} || ''` : users.name;
   return readPage(
     db
       .select(USER)
@@ -49,7 +52,7 @@ export function listUsers(
           matchesSearch(query.q),
         ),
       )
-      .orderBy(users.name, users.id),
+      .orderBy(sortKey, users.id),
     query,
   );
 }

@@ -10,6 +10,7 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import {id, instant} from '../../db/columns';
+import {defineSearchIndex} from '../../db/textSearch';
 import {branches} from '../branches/branches.tables';
 
 export const users = pgTable(
@@ -46,11 +47,6 @@ export const users = pgTable(
     index('users_deactivated')
       .on(table.name, table.id)
       .where(sql`not active`),
-    index('users_search').using(
-      'gin',
-      table.name.op('gin_trgm_ops'),
-      table.loginId.op('gin_trgm_ops'),
-      table.mobile.op('gin_trgm_ops'),
-    ),
+    defineSearchIndex('users_search', table.name, table.loginId, table.mobile),
   ],
 );

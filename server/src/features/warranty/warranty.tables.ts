@@ -8,6 +8,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {day, id, instant} from '../../db/columns';
+import {defineSearchIndex} from '../../db/textSearch';
 import {serials} from '../pumps/pumps.tables';
 import {users} from '../users/users.tables';
 
@@ -42,12 +43,16 @@ export const warranties = pgTable(
       .on(table.serial)
       .where(sql`voided_at is null`),
     index('warranties_by_serial').on(table.serial),
-    index('warranties_by_start').on(table.startDate, table.createdAt),
+    index('warranties_by_start').on(
+      table.startDate,
+      table.createdAt,
+      table.endDate,
+    ),
     index('warranties_by_customer').on(table.customerId, table.createdAt),
     index('warranties_by_registrar').on(table.registeredBy, table.createdAt),
     index('warranties_void')
       .on(table.startDate, table.createdAt)
       .where(sql`voided_at is not null`),
-    index('warranties_search').using('gin', table.serial.op('gin_trgm_ops')),
+    defineSearchIndex('warranties_search', table.serial),
   ],
 );
