@@ -1,5 +1,5 @@
 import {App} from './App';
-import {registerServiceWorker} from './src/app/registerServiceWorker';
+import {registerServiceWorker} from './src/app/registerServiceWorker.web';
 import {runInBrowser} from './src/app/runInBrowser';
 import {browserServices} from './src/services/device/browser';
 

@@ -47,6 +47,5 @@ export * from './features/settings';
 export * from './features/spares';
 export * from './features/statements';
 export * from './features/stock';
-export * from './features/sync';
 export * from './features/users';
 export * from './features/warranty';

@@ -15,7 +15,7 @@ const MOST_FITS = 20;
 
 /** The pump and the part that dev/README.md walks through. */
 export const DEMO_MODEL_CODE = 'V6-075-10';
-export const DEMO_PART_CODE = 'IMP-6014';
+const DEMO_PART_CODE = 'IMP-6014';
 
 /** Returns `count` random elements of `items`, in their original order. */
 function sampleItems<Item>(

@@ -5,7 +5,7 @@ import {Complaint, ComplaintRow, FAULT_CATEGORIES} from '../complaints';
 import {FLAG_REASONS} from '../flags';
 
 /** The queues whose records are complaints. */
-export const COMPLAINT_QUEUES = ['estimates', 'assign', 'invoices'] as const;
+const COMPLAINT_QUEUES = ['estimates', 'assign', 'invoices'] as const;
 export type ComplaintQueue = (typeof COMPLAINT_QUEUES)[number];
 
 export const APPROVAL_QUEUES = [

@@ -15,7 +15,7 @@ const PUMP_ACTIONS = [
 export type PumpAction = (typeof PUMP_ACTIONS)[number];
 
 /** A dealer may neither sell nor register a pump that waits in another dealer's stock. */
-export function isInOtherStock(
+function isInOtherStock(
   viewer: Pick<PumpViewer, 'id' | 'role'>,
   pump: Pick<Pump, 'status' | 'whereabouts' | 'dealerId'>,
 ): boolean {

@@ -3,7 +3,6 @@ export {OutboxProvider} from './components/OutboxProvider';
 export {PendingCards} from './components/PendingCards';
 export {useDraft, type Draft} from './hooks/useDraft';
 export {useIdempotencyKey} from './hooks/useIdempotencyKey';
-export {useOnline} from './hooks/useOnline';
 export {usePendingItems} from './hooks/usePendingItems';
 export {usePrefetch} from './hooks/usePrefetch';
 export {useQueuedForm} from './hooks/useQueuedForm';

@@ -9,7 +9,6 @@ export const common = {
   cancel: {en: 'Cancel', hi: 'रहने दें', gu: 'રહેવા દો'},
   done: {en: 'Done', hi: 'हो गया', gu: 'થઈ ગયું'},
   save: {en: 'Save', hi: 'सेव करें', gu: 'સાચવો'},
-  saved: {en: 'Saved', hi: 'सेव हो गया', gu: 'સાચવી લીધું'},
   add: {en: 'Add', hi: 'जोड़ें', gu: 'ઉમેરો'},
   edit: {en: 'Edit', hi: 'बदलें', gu: 'બદલો'},
   remove: {en: 'Remove', hi: 'हटाएँ', gu: 'કાઢી નાખો'},

@@ -27,7 +27,6 @@ export {sales} from './sales';
 export {scan} from './scan';
 export {settings} from './settings';
 export {spares} from './spares';
-export {spreadsheets} from './spreadsheets';
 export {statements} from './statements';
 export {stock} from './stock';
 export {sync} from './sync';

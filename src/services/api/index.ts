@@ -1,2 +1,2 @@
-export {usePages, type Pages} from './usePages';
+export {usePages} from './usePages';
 export {useRecord} from './useRecord';

@@ -1,5 +1,5 @@
 export {createOutbox, type Outbox} from './outbox.service';
-export type {QueuedBody, QueuedKind, SendResult} from './outbox.types';
+export type {QueuedKind} from './outbox.types';
 export {createQueuedForm, type QueuedForm} from './queuedForm';
 export {isBlocked, isSendable, type QueuedItem} from './queuedItem';
 export type {ItemResult} from './sendItem';

@@ -1,5 +1,5 @@
 // Small enough that processing one batch does not delay other requests.
-export const BATCH_SIZE = 2000;
+const BATCH_SIZE = 2000;
 
 export function splitIntoBatches<Item>(
   items: Item[],

@@ -1,3 +1,0 @@
-import type {Messages} from '../messageTypes';
-
-export const spreadsheets = {} as const satisfies Messages;
