@@ -1,3 +1,4 @@
+import {SETUP_STEPS} from '@pumpsetu/domain';
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {ok} from '../support/caller';
@@ -7,6 +8,7 @@ import {START_TIME, startTestServer} from '../support/testServer';
 const server = await startTestServer();
 after(server.stop);
 const ho = await server.user('ho');
+const initialSummary = await ok(ho.get('/home'));
 
 async function getFigures(user) {
   const {figures} = await ok(user.get('/home'));
@@ -93,4 +95,24 @@ test('service figures count jobs by their next actor and due time', async contex
     {toApprove, toAssign, overdueJobs},
     {toApprove: 1, toAssign: 1, overdueJobs: 1},
   );
+});
+
+async function isStepPending(step: string) {
+  return (await ok(ho.get('/home'))).pendingSetupSteps.includes(step);
+}
+
+test('every set-up step is pending on an empty database', () => {
+  assert.deepEqual(initialSummary.pendingSetupSteps, SETUP_STEPS);
+});
+
+test('the first record of a set-up step completes it', async () => {
+  await server.part();
+  assert.equal(await isStepPending('parts'), false);
+});
+
+test('the company step needs both a GSTIN and an address', async () => {
+  await ok(ho.patch('/admin/settings', {gstin: '27AAPFU0939F1ZV'}));
+  assert.equal(await isStepPending('company'), true);
+  await ok(ho.patch('/admin/settings', {address: 'Market Yard, Pune'}));
+  assert.equal(await isStepPending('company'), false);
 });

@@ -20,9 +20,24 @@ const HomeFigure = v.object({
 });
 export type HomeFigure = v.InferOutput<typeof HomeFigure>;
 
+/** What a new installation needs, in dependency order. */
+export const SETUP_STEPS = [
+  'company',
+  'dealers',
+  'stations',
+  'models',
+  'parts',
+  'serials',
+  'rewardRules',
+  'amcPlans',
+] as const;
+export type SetupStep = (typeof SETUP_STEPS)[number];
+
 const HomeSummary = v.object({
   figures: v.array(HomeFigure),
   unreadCount: v.number(),
+  /** Empty for every role except head office. */
+  pendingSetupSteps: v.array(v.picklist(SETUP_STEPS)),
 });
 export type HomeSummary = v.InferOutput<typeof HomeSummary>;
 

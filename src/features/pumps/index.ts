@@ -3,6 +3,7 @@ export {CustomerFields} from './components/CustomerFields';
 export {DispatchSheet} from './components/DispatchSheet';
 export {IneligiblePumpScreen} from './components/IneligiblePumpScreen';
 export {OwnPumps} from './components/OwnPumps';
+export {PumpBadge} from './components/PumpBadge';
 export {PumpCard} from './components/PumpCard';
 export {PumpDetails} from './components/PumpDetails';
 export {PumpList} from './components/PumpList';

@@ -15,6 +15,7 @@ import {getPointsBalance} from '../rewards/getPointsBalance';
 import {sales} from '../sales/sales.tables';
 import {sumUnpaidInvoices} from '../statements/statements.service';
 import {countStock} from '../stock/stock.service';
+import {listPendingSetupSteps} from './setupSteps';
 
 async function listDealerFigures(context: Context): Promise<HomeFigure[]> {
   const {db, user} = context;
@@ -98,9 +99,10 @@ const FIGURE_QUERIES: Record<
 };
 
 export async function getHomeSummary(context: Context): Promise<HomeSummary> {
-  const [figures, unreadCount] = await Promise.all([
+  const [figures, unreadCount, pendingSetupSteps] = await Promise.all([
     FIGURE_QUERIES[context.user.role](context),
     countUnreadNotices(context),
+    context.user.role === 'ho' ? listPendingSetupSteps(context.db) : [],
   ]);
-  return {figures, unreadCount};
+  return {figures, unreadCount, pendingSetupSteps};
 }

@@ -1,14 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useWording} from '../../../i18n';
-import {
-  Column,
-  MenuRow,
-  Screen,
-  SectionTitle,
-  useIsWide,
-} from '../../../shared';
-import {Spacing} from '../../../theme';
+import {Column, MenuRow, Screen, SectionTitle} from '../../../shared';
+import {CardGrid} from '../components/CardGrid';
 
 const SECTIONS = [
   {name: 'people', rows: ['Users', 'Branches']},
@@ -30,27 +23,18 @@ const SECTIONS = [
 
 export function AdminMenuScreen(): ReactElement {
   const {t} = useWording();
-  const wide = useIsWide();
   return (
     <Screen title={t('nav.Admin')} layout="page">
       {SECTIONS.map(({name, rows}) => (
         <Column key={name} gap="sm">
           <SectionTitle title={t(`home.menu.${name}`)} />
-          <View style={styles.rows}>
+          <CardGrid columnCount={4}>
             {rows.map(row => (
-              <View key={row} style={[styles.slot, wide && styles.quarter]}>
-                <MenuRow to={row} />
-              </View>
+              <MenuRow key={row} to={row} />
             ))}
-          </View>
+          </CardGrid>
         </Column>
       ))}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  rows: {flexDirection: 'row', flexWrap: 'wrap', margin: -Spacing.xs},
-  slot: {width: '100%', padding: Spacing.xs},
-  quarter: {width: '25%'},
-});

@@ -4,6 +4,7 @@ import {useProfile} from '../../../services/session';
 import {Callout, Screen, useGo} from '../../../shared';
 import {NewsFeed} from '../../news';
 import {OwnPumps} from '../../pumps';
+import {HeadOfficeHome} from '../components/HeadOfficeHome';
 import {HomeHeader} from '../components/HomeHeader';
 import {TileGrid} from '../components/TileGrid';
 
@@ -26,8 +27,14 @@ export function HomeScreen(): ReactElement {
         />
       )}
       {profile.role === 'customer' && <OwnPumps />}
-      <TileGrid />
-      <NewsFeed />
+      {profile.role === 'ho' ? (
+        <HeadOfficeHome />
+      ) : (
+        <>
+          <TileGrid />
+          <NewsFeed />
+        </>
+      )}
     </Screen>
   );
 }
