@@ -164,3 +164,11 @@ test('a station cannot record a payment', async () => {
     'not_allowed',
   );
 });
+
+test('the station totals include what is still owed for the previous month', async () => {
+  server.setTime('2026-12-31T23:00:00+05:30');
+  await ok(payInvoices([await createInvoice(1000)]));
+  await createInvoice(300);
+  const {previousMonth} = await ok(ho.get('/statements/2027-01/stations'));
+  assert.deepEqual(previousMonth, {month: '2026-12', owed: 300});
+});

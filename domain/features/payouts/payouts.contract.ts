@@ -8,7 +8,7 @@ import * as field from '../../input/field';
 export const PAYOUT_STATUSES = ['due', 'paid', 'withdrawn'] as const;
 export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
 
-const MAX_BULK_PAYMENT_IDS = 5000;
+export const MAX_BULK_PAYMENT_IDS = 5000;
 
 export const Payout = v.object({
   id: v.string(),

@@ -13,12 +13,21 @@ const totalsEntries = {
   owed: v.number(),
 };
 
+const MonthOwed = v.object({month: v.string(), owed: v.number()});
+
 export const StationTotals = v.object({
   ...totalsEntries,
   branchName: v.string(),
   invoiceCount: v.number(),
 });
 export type StationTotals = v.InferOutput<typeof StationTotals>;
+
+const StationTotalsPage = v.object({
+  ...pageOf(StationTotals).entries,
+  /** What all stations are still owed for the month before the requested one. */
+  previousMonth: MonthOwed,
+});
+export type StationTotalsPage = v.InferOutput<typeof StationTotalsPage>;
 
 export const StatementLine = v.object({
   invoiceId: v.string(),
@@ -36,7 +45,7 @@ export const Statement = v.object({
   ...totalsEntries,
   unpaidIds: v.array(v.string()),
   /** The station's other months that have unpaid invoices, newest first. */
-  otherUnpaidMonths: v.array(v.object({month: v.string(), owed: v.number()})),
+  otherUnpaidMonths: v.array(MonthOwed),
 });
 export type Statement = v.InferOutput<typeof Statement>;
 
@@ -71,7 +80,7 @@ export const statementEndpoints = {
     access: 'administer',
     params: MonthParams,
     query: v.object(searchQuery),
-    response: pageOf(StationTotals),
+    response: StationTotalsPage,
   },
   pay: {
     method: 'POST',

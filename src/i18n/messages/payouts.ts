@@ -95,4 +95,10 @@ export const payouts = {
     hi: '{{amount}} का भुगतान दर्ज हो गया',
     gu: '{{amount}} ની ચુકવણી નોંધાઈ ગઈ',
   },
+  selectAllPages: {en: 'Select all', hi: 'सभी चुनें', gu: 'બધા પસંદ કરો'},
+  tooManySelected: {
+    en: 'One payment holds up to {{limit}} payouts. Select fewer.',
+    hi: 'एक भुगतान में {{limit}} तक कमीशन आते हैं। कम चुनें।',
+    gu: 'એક ચુકવણીમાં {{limit}} સુધી કમિશન આવે. ઓછાં પસંદ કરો.',
+  },
 } as const satisfies Messages;

@@ -9,7 +9,11 @@ export const statements = {
     hi: 'स्टेशन या शाखा',
     gu: 'સ્ટેશન કે શાખા',
   },
-  owed: {en: 'Head office owes', hi: 'हेड ऑफ़िस पर बाकी', gu: 'હેડ ઑફિસ પાસે બાકી'},
+  owed: {
+    en: 'Head office owes in all',
+    hi: 'हेड ऑफ़िस पर कुल बाकी',
+    gu: 'હેડ ઑફિસ પાસે કુલ બાકી',
+  },
   billed: {en: 'Billed', hi: 'बिल की रकम', gu: 'બિલની રકમ'},
   billedAndPaid: {
     en: '{{billed}} billed · {{paid}} paid',
@@ -17,9 +21,9 @@ export const statements = {
     gu: '{{billed}} નાં બિલ · {{paid}} ચૂકવ્યા',
   },
   otherUnpaidMonths: {
-    en: 'Also due from other months',
-    hi: 'दूसरे महीनों का भी बाकी',
-    gu: 'બીજા મહિનાનું પણ બાકી',
+    en: 'Due from other months',
+    hi: 'दूसरे महीनों का बाकी',
+    gu: 'બીજા મહિનાનું બાકી',
   },
   invoice: {en: 'Invoice', hi: 'बिल', gu: 'બિલ'},
   invoiceCount_one: {
@@ -42,4 +46,15 @@ export const statements = {
     hi: 'जिस बिल का भुगतान हेड ऑफ़िस करता है, वह मंज़ूर होने पर यहाँ दिखेगा।',
     gu: 'જે બિલ હેડ ઑફિસ ચૂકવે છે તે મંજૂર થયા પછી અહીં દેખાશે.',
   },
+  dueForMonth: {
+    en: '{{amount}} due for this month',
+    hi: 'इस महीने के {{amount}} बाकी',
+    gu: 'આ મહિનાના {{amount}} બાકી',
+  },
+  stillDue: {
+    en: '{{amount}} is still due for {{month}}.',
+    hi: '{{month}} के {{amount}} अभी बाकी हैं।',
+    gu: '{{month}} ના {{amount}} હજી બાકી છે.',
+  },
+  showMonth: {en: 'Show that month', hi: 'वह महीना देखें', gu: 'તે મહિનો જુઓ'},
 } as const satisfies Messages;

@@ -26,6 +26,8 @@ export interface Pages<E extends Endpoint> extends LoadingRows<ItemOf<E>> {
   firstPage: ReplyOf<E> | undefined;
   /** The rows are still those of the last search or filter. */
   outdated: boolean;
+  /** Fetches the remaining pages and returns the items of all pages. */
+  loadAllItems(): Promise<ItemOf<E>[]>;
 }
 
 function getFallbackPages<E extends Endpoint>(
@@ -87,6 +89,13 @@ export function usePages<E extends Endpoint>(
       if (query.hasNextPage && !query.isFetchingNextPage) {
         query.fetchNextPage();
       }
+    },
+    async loadAllItems() {
+      let result = query;
+      while (result.hasNextPage) {
+        result = await query.fetchNextPage({throwOnError: true});
+      }
+      return result.data?.pages.flatMap(page => page.items) ?? [];
     },
   };
 }

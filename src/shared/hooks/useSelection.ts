@@ -8,6 +8,7 @@ export interface Selection<Item> {
   selectableCount: number;
   isSelected(item: Item): boolean;
   toggleItem(item: Item): void;
+  selectItems(items: Item[]): void;
   selectAll(): void;
   clearSelection(): void;
 }
@@ -18,13 +19,15 @@ export function useSelection<Item>(
   getKey: (item: Item) => string,
 ): Selection<Item> {
   const [keys, setKeys] = useState<string[]>([]);
-  const isSelected = (item: Item): boolean => keys.includes(getKey(item));
+  const keySet = new Set(keys);
+  const isSelected = (item: Item): boolean => keySet.has(getKey(item));
   return {
     selectedItems: selectableItems.filter(isSelected),
     selectedKeys: keys,
     selectableCount: selectableItems.length,
     isSelected,
     toggleItem: item => setKeys(current => xor(current, [getKey(item)])),
+    selectItems: items => setKeys(items.map(getKey)),
     selectAll: () => setKeys(selectableItems.map(getKey)),
     clearSelection: () => setKeys([]),
   };

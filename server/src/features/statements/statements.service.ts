@@ -1,9 +1,11 @@
 import {
+  addMonths,
   AppError,
   daysOfMonth,
   formatRupees,
   found,
   sumRupees,
+  toMonth,
   type BulkPayment,
   type Page,
   type PageRequest,
@@ -13,6 +15,7 @@ import {
   type StatementLine,
   type StatementQuery,
   type StationTotals,
+  type StationTotalsPage,
 } from '@pumpsetu/domain';
 import {
   and,
@@ -86,20 +89,24 @@ function selectPayableLines(
     .orderBy(desc(invoices.datedAt), desc(invoices.sequence));
 }
 
-/** The total of the unpaid invoices of station `ssId`, over all months. */
-export async function sumUnpaidInvoices(db: Db, ssId: string): Promise<Rupees> {
+async function sumOwed(db: Db, filter: SQL | undefined): Promise<Rupees> {
   const {owed} = await onlyRow(
     db
       .select(TOTAL_COLUMNS)
       .from(invoices)
       .leftJoin(invoicePayments, paymentJoin)
-      .where(and(isPayable, eq(invoices.ssId, ssId))),
+      .where(and(isPayable, filter)),
   );
   return owed;
 }
 
-export function listStationTotals(
-  {db}: Context,
+/** The total of the unpaid invoices of station `ssId`, over all months. */
+export function sumUnpaidInvoices(db: Db, ssId: string): Promise<Rupees> {
+  return sumOwed(db, eq(invoices.ssId, ssId));
+}
+
+function readStationTotals(
+  db: Db,
   month: string,
   query: PageRequest & {q: string},
 ): Promise<Page<StationTotals>> {
@@ -139,6 +146,19 @@ export function listStationTotals(
       .orderBy(users.name, users.id),
     query,
   );
+}
+
+export async function listStationTotals(
+  {db}: Context,
+  month: string,
+  query: PageRequest & {q: string},
+): Promise<StationTotalsPage> {
+  const previousMonth = toMonth(addMonths(daysOfMonth(month).from, -1));
+  const [page, owed] = await Promise.all([
+    readStationTotals(db, month, query),
+    sumOwed(db, duringDays(invoices.datedAt, daysOfMonth(previousMonth))),
+  ]);
+  return {...page, previousMonth: {month: previousMonth, owed}};
 }
 
 export async function readStatement(

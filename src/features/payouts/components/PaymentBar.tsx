@@ -1,5 +1,7 @@
 import {
+  formatCount,
   formatRupees,
+  MAX_BULK_PAYMENT_IDS,
   sumRupees,
   type BulkPayment,
   type PaidPayouts,
@@ -9,7 +11,14 @@ import {uniqBy} from 'lodash-es';
 import {useState, type ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {payoutsApi} from '../../../services/api/endpoints/payouts.api';
-import {AppText, Button, Column, dotted, Row} from '../../../shared';
+import {
+  AppText,
+  Button,
+  Column,
+  dotted,
+  FieldMessage,
+  Row,
+} from '../../../shared';
 import {BankPaymentSheet} from './BankPaymentSheet';
 
 interface PaymentBarProps {
@@ -36,6 +45,7 @@ export function PaymentBar({
       : t('payouts.partnerCount', {count: partners.length});
   const countText = t('payouts.payoutCount', {count: payoutIds.length});
   const isEmpty = payoutIds.length === 0;
+  const exceedsLimit = payoutIds.length > MAX_BULK_PAYMENT_IDS;
 
   async function payPayouts(body: BulkPayment): Promise<PaidPayouts> {
     const result = await payoutsApi.pay({body});
@@ -44,29 +54,38 @@ export function PaymentBar({
   }
 
   return (
-    <Row wrap spread>
-      <Column>
-        <AppText size="lg" bold>
-          {formatRupees(amount)}
-        </AppText>
-        <AppText size="sm" soft>
-          {isEmpty ? t('payouts.noneSelected') : countText}
-        </AppText>
-      </Column>
-      <Button
-        label={t('payouts.markPaid')}
-        disabled={isEmpty}
-        onPress={() => setSheetOpen(true)}
-      />
-      {isSheetOpen && (
-        <BankPaymentSheet
-          ids={payoutIds}
-          amount={amount}
-          description={dotted(payeeText, countText)}
-          onPay={payPayouts}
-          onClose={() => setSheetOpen(false)}
+    <>
+      {exceedsLimit && (
+        <FieldMessage
+          error={t('payouts.tooManySelected', {
+            limit: formatCount(MAX_BULK_PAYMENT_IDS),
+          })}
         />
       )}
-    </Row>
+      <Row wrap spread>
+        <Column>
+          <AppText size="lg" bold>
+            {formatRupees(amount)}
+          </AppText>
+          <AppText size="sm" soft>
+            {isEmpty ? t('payouts.noneSelected') : countText}
+          </AppText>
+        </Column>
+        <Button
+          label={t('payouts.markPaid')}
+          disabled={isEmpty || exceedsLimit}
+          onPress={() => setSheetOpen(true)}
+        />
+        {isSheetOpen && (
+          <BankPaymentSheet
+            ids={payoutIds}
+            amount={amount}
+            description={dotted(payeeText, countText)}
+            onPay={payPayouts}
+            onClose={() => setSheetOpen(false)}
+          />
+        )}
+      </Row>
+    </>
   );
 }

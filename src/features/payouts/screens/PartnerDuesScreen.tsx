@@ -77,7 +77,11 @@ export function PartnerDuesScreen({
             name="payouts"
             request={{query: {...query, status: 'due'}}}
           />
-          <SelectAllButton selection={selection} />
+          <SelectAllButton
+            selection={selection}
+            hasMore={dues.hasMore}
+            loadAllItems={dues.loadAllItems}
+          />
         </>
       }
       footer={

@@ -95,7 +95,13 @@ export function PayoutLinesScreen({
       actions={
         <>
           <ExportButton name="payouts" request={{query}} />
-          {canPay && <SelectAllButton selection={selection} />}
+          {canPay && (
+            <SelectAllButton
+              selection={selection}
+              hasMore={lines.hasMore}
+              loadAllItems={lines.loadAllItems}
+            />
+          )}
         </>
       }
       footer={

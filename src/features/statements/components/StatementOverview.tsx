@@ -1,8 +1,6 @@
-import {can, formatRupees, type Statement} from '@pumpsetu/domain';
-import {useState, type ReactElement} from 'react';
+import {formatRupees, sumRupees, type Statement} from '@pumpsetu/domain';
+import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
-import {statementsApi} from '../../../services/api/endpoints/statements.api';
-import {useProfile} from '../../../services/session';
 import {
   AppText,
   Chip,
@@ -12,68 +10,41 @@ import {
   HeroCard,
   useGo,
 } from '../../../shared';
-import {BankPaymentSheet} from '../../payouts';
 
 interface StatementOverviewProps {
   statement: Statement;
 }
 
-/** The month's totals, head office's payment button, and links to other unpaid months. */
+/** The amount owed over all months, with links to the other unpaid months. */
 export function StatementOverview({
-  statement,
+  statement: {owed, otherUnpaidMonths},
 }: StatementOverviewProps): ReactElement {
   const {t, monthText} = useWording();
   const go = useGo();
-  const [isSheetOpen, setSheetOpen] = useState(false);
-  const {unpaidIds, otherUnpaidMonths} = statement;
-  const canPay = can(useProfile().role, 'administer') && unpaidIds.length > 0;
+  const totalOwed = sumRupees([
+    owed,
+    ...otherUnpaidMonths.map(row => row.owed),
+  ]);
 
   return (
     <>
-      <HeroCard
-        label={t('statements.owed')}
-        value={formatRupees(statement.owed)}
-        caption={t('statements.billedAndPaid', {
-          billed: formatRupees(statement.billed),
-          paid: formatRupees(statement.paid),
-        })}
-        action={
-          canPay
-            ? {
-                label: t('payouts.recordPayment'),
-                onPress: () => setSheetOpen(true),
-              }
-            : undefined
-        }
-      />
+      <HeroCard label={t('statements.owed')} value={formatRupees(totalOwed)} />
       {otherUnpaidMonths.length > 0 && (
         <Column>
           <AppText size="sm" soft>
             {t('statements.otherUnpaidMonths')}
           </AppText>
           <ChipStrip>
-            {otherUnpaidMonths.map(({month, owed}) => (
+            {otherUnpaidMonths.map(row => (
               <Chip
-                key={month}
+                key={row.month}
                 chosen={false}
-                label={dotted(monthText(month), formatRupees(owed))}
-                onPress={() => go.setParams({month})}
+                label={dotted(monthText(row.month), formatRupees(row.owed))}
+                onPress={() => go.setParams({month: row.month})}
               />
             ))}
           </ChipStrip>
         </Column>
-      )}
-      {isSheetOpen && (
-        <BankPaymentSheet
-          ids={unpaidIds}
-          amount={statement.owed}
-          description={dotted(
-            statement.ssName,
-            t('statements.invoiceCount', {count: unpaidIds.length}),
-          )}
-          onPay={body => statementsApi.pay({body})}
-          onClose={() => setSheetOpen(false)}
-        />
       )}
     </>
   );

@@ -13,6 +13,7 @@ import {
   useGo,
 } from '../../../shared';
 import {MonthStepper} from '../components/MonthStepper';
+import {MonthTotals} from '../components/MonthTotals';
 import {PaymentStatus} from '../components/PaymentStatus';
 import {StatementOverview} from '../components/StatementOverview';
 
@@ -51,9 +52,14 @@ export function StationStatementScreen({
         rows={outdated ? {...lines, data: undefined} : lines}
         keyOf={line => line.invoiceId}
         onOpen={line => go.to('Invoice', {id: line.invoiceId})}
-        controls={<MonthStepper month={month} />}
         header={
-          statement && !outdated && <StatementOverview statement={statement} />
+          <>
+            {statement && <StatementOverview statement={statement} />}
+            <MonthStepper month={month} />
+            {statement && !outdated && statement.billed > 0 && (
+              <MonthTotals statement={statement} />
+            )}
+          </>
         }
         card={(line, open) => (
           <SummaryCard

@@ -5,6 +5,7 @@ import {usePages} from '../../../services/api';
 import {statementsApi} from '../../../services/api/endpoints/statements.api';
 import {
   AppText,
+  Callout,
   dotted,
   RecordList,
   Screen,
@@ -23,13 +24,14 @@ interface StationTotalsScreenProps {
 export function StationTotalsScreen({
   month,
 }: StationTotalsScreenProps): ReactElement {
-  const {t} = useWording();
+  const {t, monthText} = useWording();
   const go = useGo();
   const search = useSearch();
   const stations = usePages(statementsApi.stations, {
     params: {month},
     query: {q: search.q},
   });
+  const previousMonth = stations.firstPage?.previousMonth;
 
   return (
     <Screen title={t('nav.Statements')} layout="list">
@@ -45,6 +47,23 @@ export function StationTotalsScreen({
             />
             <MonthStepper month={month} />
           </>
+        }
+        header={
+          previousMonth &&
+          previousMonth.owed > 0 && (
+            <Callout
+              tone="amber"
+              icon="time-outline"
+              message={t('statements.stillDue', {
+                amount: formatRupees(previousMonth.owed),
+                month: monthText(previousMonth.month),
+              })}
+              action={{
+                label: t('statements.showMonth'),
+                onPress: () => go.setParams({month: previousMonth.month}),
+              }}
+            />
+          )
         }
         card={(station, open) => (
           <SummaryCard
