@@ -1,1 +1,2 @@
+export {OpenImportButton} from './components/OpenImportButton';
 export {importsScreens} from './imports.screens';

@@ -12,6 +12,7 @@ import {
   useSearch,
   type BlankStateProps,
 } from '../../../shared';
+import {OpenImportButton} from '../../imports';
 import {parseRatingFilter} from '../catalog.utils';
 import {ModelChip} from '../components/ModelChip';
 import {ModelList} from '../components/ModelList';
@@ -40,7 +41,7 @@ export function CatalogScreen(params: ScreenParams['Catalog']): ReactElement {
     title: t(`catalog.none.${tab}`),
     hint: t('catalog.noneHint'),
     action: canImport
-      ? {label: t('nav.Imports'), onPress: () => go.to('Imports')}
+      ? {label: t('nav.Imports'), onPress: () => go.to('Imports', {kind: tab})}
       : undefined,
   };
   const controls = (
@@ -70,12 +71,15 @@ export function CatalogScreen(params: ScreenParams['Catalog']): ReactElement {
       title={t('nav.Catalog')}
       layout="list"
       actions={
-        <Segments
-          label={t('nav.Catalog')}
-          options={TABS.map(value => ({value, label: t(`catalog.${value}`)}))}
-          value={tab}
-          onChange={value => go.setParams({tab: value})}
-        />
+        <>
+          {canImport && <OpenImportButton kind={tab} />}
+          <Segments
+            label={t('nav.Catalog')}
+            options={TABS.map(value => ({value, label: t(`catalog.${value}`)}))}
+            value={tab}
+            onChange={value => go.setParams({tab: value})}
+          />
+        </>
       }>
       <List
         filter={filter}

@@ -1,8 +1,17 @@
 import {can, canTransition, type Complaint} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {useWording} from '../../../i18n';
 import {useProfile} from '../../../services/session';
-import {Icon, Panel, Row, SummaryCard, Timeline, useGo} from '../../../shared';
+import {
+  Column,
+  Icon,
+  Panel,
+  Row,
+  SummaryCard,
+  Timeline,
+  useGo,
+} from '../../../shared';
 import {Colors} from '../../../theme';
 import {InvoicePdfButton} from '../../documents';
 import {InvoiceCard} from '../../invoices';
@@ -19,10 +28,13 @@ import {RatingPanel} from './RatingPanel';
 
 interface ComplaintDetailsProps {
   complaint: Complaint;
+  /** Puts the estimate, invoice and timeline in a second column. */
+  hasTwoColumns: boolean;
 }
 
 export function ComplaintDetails({
   complaint,
+  hasTwoColumns,
 }: ComplaintDetailsProps): ReactElement {
   const wording = useWording();
   const {t} = wording;
@@ -40,43 +52,49 @@ export function ComplaintDetails({
     isStaff || (status !== 'draft' && status !== 'rejected');
 
   return (
-    <>
-      <Row wrap gap="xs">
-        <ComplaintBadge complaint={complaint} />
-        <OverdueBadge complaint={complaint} />
-      </Row>
-      <ProgressCallout complaint={complaint} />
-      {complaint.status === 'closed' && <RatingPanel complaint={complaint} />}
-      {role !== 'customer' && <CustomerCard complaint={complaint} />}
-      {role !== 'ss' && <StationCard complaint={complaint} />}
-      {!isStaff && timeline}
-      <SummaryCard
-        icon={FAULT_ICONS[category]}
-        tone="red"
-        title={t(`complaints.category.${category}`)}
-        subtitle={complaint.description}>
-        <PhotoStrip urls={complaint.photoUrls} />
-      </SummaryCard>
-      <SummaryCard
-        icon="water-outline"
-        tone="blue"
-        title={complaint.modelName}
-        subtitle={serial}
-        trailing={<Icon name="chevron-forward" color={Colors.textSoft} />}
-        onPress={() => go.to('Pump', {serial})}
-      />
-      {invoice && isShown(invoice) && (
-        <InvoiceCard
-          invoice={invoice}
-          subtitle={t(`jobs.paidBy.${invoice.payer}`)}
+    <Column gap="md" style={hasTwoColumns && styles.columns}>
+      <Column gap="md" grow={hasTwoColumns}>
+        <Row wrap gap="xs">
+          <ComplaintBadge complaint={complaint} />
+          <OverdueBadge complaint={complaint} />
+        </Row>
+        <ProgressCallout complaint={complaint} />
+        {complaint.status === 'closed' && <RatingPanel complaint={complaint} />}
+        {role !== 'customer' && <CustomerCard complaint={complaint} />}
+        {role !== 'ss' && <StationCard complaint={complaint} />}
+        {!isStaff && timeline}
+        <SummaryCard
+          icon={FAULT_ICONS[category]}
+          tone="red"
+          title={t(`complaints.category.${category}`)}
+          subtitle={complaint.description}>
+          <PhotoStrip urls={complaint.photoUrls} />
+        </SummaryCard>
+        <SummaryCard
+          icon="water-outline"
+          tone="blue"
+          title={complaint.modelName}
+          subtitle={serial}
+          trailing={<Icon name="chevron-forward" color={Colors.textSoft} />}
+          onPress={() => go.to('Pump', {serial})}
         />
-      )}
-      {invoice && <InvoicePdfButton invoice={invoice} />}
-      {jobCard && isShown(jobCard) && <EstimatePanel jobCard={jobCard} />}
-      {isStaff && timeline}
-      {canTransition(complaint, 'cancel') && (
-        <CancelButton complaint={complaint} />
-      )}
-    </>
+      </Column>
+      <Column gap="md" grow={hasTwoColumns}>
+        {invoice && isShown(invoice) && (
+          <InvoiceCard
+            invoice={invoice}
+            subtitle={t(`jobs.paidBy.${invoice.payer}`)}
+          />
+        )}
+        {invoice && <InvoicePdfButton invoice={invoice} />}
+        {jobCard && isShown(jobCard) && <EstimatePanel jobCard={jobCard} />}
+        {isStaff && timeline}
+        {canTransition(complaint, 'cancel') && (
+          <CancelButton complaint={complaint} />
+        )}
+      </Column>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({columns: {flexDirection: 'row'}});

@@ -1,4 +1,5 @@
 import {
+  can,
   canTransition,
   getNextActor,
   type Complaint,
@@ -9,7 +10,7 @@ import {useWording} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
 import {useProfile} from '../../../services/session';
-import {Screen, WhenLoaded} from '../../../shared';
+import {Screen, useIsWide, WhenLoaded} from '../../../shared';
 import {ComplaintDetails} from '../components/ComplaintDetails';
 import {HeadOfficeActions} from '../components/HeadOfficeActions';
 import {StationActions} from '../components/StationActions';
@@ -36,6 +37,7 @@ export function ComplaintScreen({id}: ScreenParams['Complaint']): ReactElement {
   const {role} = useProfile();
   const source = useRecord(complaintsApi.get, {params: {id}});
   const complaint = source.data;
+  const hasTwoColumns = useIsWide() && can(role, 'readJobInternals');
   return (
     <Screen
       title={
@@ -43,9 +45,12 @@ export function ComplaintScreen({id}: ScreenParams['Complaint']): ReactElement {
           ? t('complaints.title', {number: complaint.number})
           : t('complaints.complaint')
       }
+      layout={hasTwoColumns ? 'page' : 'reading'}
       footer={complaint && renderFooter(role, complaint)}>
       <WhenLoaded source={source}>
-        {loaded => <ComplaintDetails complaint={loaded} />}
+        {loaded => (
+          <ComplaintDetails complaint={loaded} hasTwoColumns={hasTwoColumns} />
+        )}
       </WhenLoaded>
     </Screen>
   );

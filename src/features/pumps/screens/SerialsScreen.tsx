@@ -19,6 +19,7 @@ import {
 import {modelLookup} from '../../catalog';
 import {useOpenLabels} from '../../documents';
 import {ExportButton} from '../../exports';
+import {OpenImportButton} from '../../imports';
 import {userLookup} from '../../users';
 import {DispatchSheet} from '../components/DispatchSheet';
 import {PumpList} from '../components/PumpList';
@@ -77,6 +78,7 @@ export function SerialsScreen({
       layout="list"
       actions={
         <>
+          <OpenImportButton kind="serials" />
           <ExportButton name="serials" request={{query}} />
           {isSelecting && (
             <Button
@@ -130,7 +132,10 @@ export function SerialsScreen({
           icon: 'barcode-outline',
           title: t('pumps.noSerials'),
           hint: t('pumps.noSerialsHint'),
-          action: {label: t('nav.Imports'), onPress: () => go.to('Imports')},
+          action: {
+            label: t('nav.Imports'),
+            onPress: () => go.to('Imports', {kind: 'serials'}),
+          },
         }}
       />
       {isDispatchOpen && (

@@ -20,6 +20,7 @@ import {ActivationButton} from '../components/ActivationButton';
 import {CredentialsSheet} from '../components/CredentialsSheet';
 import {IssuedCredentials} from '../components/IssuedCredentials';
 import {UserBadge} from '../components/UserBadge';
+import {UserRecordLinks} from '../components/UserRecordLinks';
 import {ROLE_ICONS} from '../users.utils';
 
 interface UserFactsProps {
@@ -89,6 +90,7 @@ export function UserScreen({id}: ScreenParams['User']): ReactElement {
         {user => (
           <>
             <UserFacts user={user} />
+            <UserRecordLinks user={user} />
             {user.active && (
               <Button
                 kind="outline"
@@ -99,14 +101,6 @@ export function UserScreen({id}: ScreenParams['User']): ReactElement {
                 onPress={() => setIsSheetOpen(true)}
               />
             )}
-            <Button
-              kind="outline"
-              icon="time-outline"
-              label={t('nav.ChangeLog')}
-              onPress={() =>
-                go.to('ChangeLog', {subject: 'user', q: user.name})
-              }
-            />
             <ActivationButton user={user} />
             {isSheetOpen && (
               <CredentialsSheet

@@ -16,6 +16,7 @@ import {
   useGo,
   useSearch,
 } from '../../../shared';
+import {OpenImportButton} from '../../imports';
 import {UserBadge} from '../components/UserBadge';
 import {parseRole, ROLE_ICONS} from '../users.utils';
 
@@ -37,7 +38,12 @@ export function UsersScreen(params: ScreenParams['Users']): ReactElement {
     <Screen
       title={t('nav.Users')}
       layout="list"
-      actions={<Button kind="plain" icon="add" {...addAction} />}>
+      actions={
+        <>
+          <OpenImportButton kind="users" />
+          <Button kind="plain" icon="add" {...addAction} />
+        </>
+      }>
       <RecordList
         rows={users}
         keyOf={user => user.id}

@@ -14,9 +14,11 @@ import {SummaryCard} from './Summary';
 interface MenuRowProps {
   to: Destination;
   subtitle?: string;
+  /** Overrides the default, which opens `to` without params. */
+  onPress?(): void;
 }
 
-export function MenuRow({to, subtitle}: MenuRowProps): ReactElement {
+export function MenuRow({to, subtitle, onPress}: MenuRowProps): ReactElement {
   const {t} = useWording();
   const go = useGo();
   return (
@@ -26,7 +28,7 @@ export function MenuRow({to, subtitle}: MenuRowProps): ReactElement {
       icon={outlineIcon(to)}
       tone={DESTINATIONS[to].tone}
       trailing={<Icon name="chevron-forward" color={Colors.textSoft} />}
-      onPress={() => openDestination(go, to)}
+      onPress={onPress ?? (() => openDestination(go, to))}
     />
   );
 }
