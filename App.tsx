@@ -6,6 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {CrashGuard} from './src/app/providers/CrashGuard';
+import {LanguageProvider} from './src/app/providers/LanguageProvider';
 import {useStartUp} from './src/app/providers/useStartUp';
 import {SessionGate} from './src/app/SessionGate';
 import {queryClient} from './src/services/api/queryClient';
@@ -21,12 +22,14 @@ export function App({services}: AppProps): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar barStyle="dark-content" />
-      <CrashGuard>
-        <QueryClientProvider client={queryClient}>
-          <SessionGate />
-        </QueryClientProvider>
-        <Overlays />
-      </CrashGuard>
+      <LanguageProvider>
+        <CrashGuard>
+          <QueryClientProvider client={queryClient}>
+            <SessionGate />
+          </QueryClientProvider>
+          <Overlays />
+        </CrashGuard>
+      </LanguageProvider>
     </SafeAreaProvider>
   );
 }

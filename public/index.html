@@ -22,6 +22,9 @@
       #root {
         display: flex;
       }
+      input {
+        text-overflow: ellipsis;
+      }
     </style>
   </head>
   <body>

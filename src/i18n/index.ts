@@ -14,8 +14,8 @@ import {
 } from '@pumpsetu/domain';
 import i18next from 'i18next';
 import {mapValues} from 'lodash-es';
-import {useMemo} from 'react';
-import {initReactI18next, useTranslation} from 'react-i18next';
+import {createContext, useContext} from 'react';
+import {initReactI18next} from 'react-i18next';
 import * as v from 'valibot';
 import type {Translate} from './keys';
 import * as messages from './messages';
@@ -52,7 +52,7 @@ function formatProblem(problem: Problem, language: Language): string {
     : message;
 }
 
-export interface Wording {
+export interface Translator {
   t: Translate;
   language: Language;
   dayText(day: Day): string;
@@ -62,24 +62,25 @@ export interface Wording {
   errorText(error: unknown): string;
 }
 
-/** Everything that follows the chosen language. */
-export function useWording(): Wording {
-  const {t, i18n} = useTranslation();
-  const language = i18n.language as Language;
-  return useMemo(
-    () => ({
-      t: t as unknown as Translate,
-      language,
-      dayText: day => formatDay(day, language),
-      monthText: month => formatMonth(month, language),
-      timeText: instant => formatInstant(instant, language),
-      problemText: problem => formatProblem(problem, language),
-      errorText: error =>
-        formatProblem(
-          error instanceof AppError ? error : {code: 'app_fault'},
-          language,
-        ),
-    }),
-    [t, language],
-  );
+export function createTranslator(language: Language): Translator {
+  return {
+    t: i18next.getFixedT(language) as unknown as Translate,
+    language,
+    dayText: day => formatDay(day, language),
+    monthText: month => formatMonth(month, language),
+    timeText: instant => formatInstant(instant, language),
+    problemText: problem => formatProblem(problem, language),
+    errorText: error =>
+      formatProblem(
+        error instanceof AppError ? error : {code: 'app_fault'},
+        language,
+      ),
+  };
+}
+
+export const TranslatorContext = createContext(createTranslator('en'));
+
+/** Returns `t` and the formatters of the current language. */
+export function useWording(): Translator {
+  return useContext(TranslatorContext);
 }

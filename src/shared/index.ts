@@ -55,6 +55,7 @@ export * from './components/ui/Toast';
 export * from './components/ui/WhenLoaded';
 export * from './hooks/useAction';
 export * from './hooks/useDrawDistance';
+export * from './hooks/useHasLargeText';
 export * from './hooks/useInputDelay';
 export * from './hooks/useIsWide';
 export * from './hooks/useKeyboardHeight';

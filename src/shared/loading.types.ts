@@ -3,7 +3,7 @@ export interface Loading<Data> {
   data: Data | undefined;
   /** Why the last try failed. Older data may still be there. */
   error: Error | null;
-  /** When the data was fetched, in milliseconds. */
+  /** When `data` was fetched, in epoch milliseconds. It is 0 unless `error` is set. */
   updatedAt: number;
   reload(): Promise<unknown>;
 }

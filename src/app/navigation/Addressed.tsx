@@ -7,7 +7,7 @@ import {
 import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {Platform} from 'react-native';
 import {useWording} from '../../i18n';
-import {dotted, setPageLanguage} from '../../shared';
+import {setPageLanguage} from '../../shared';
 import {Colors} from '../../theme';
 
 const THEME = {
@@ -27,10 +27,9 @@ interface AddressedProps {
   children: ReactNode;
 }
 
-/** Holds a navigator and, in a browser, keeps the address, title and language in step with it. */
+/** Holds a navigator and, in a browser, synchronizes the URL and the page's language. */
 export function Addressed({addresses, children}: AddressedProps): ReactElement {
-  const {t, language} = useWording();
-  const appName = t('common.appName');
+  const {language} = useWording();
 
   useEffect(() => setPageLanguage(language), [language]);
 
@@ -42,10 +41,7 @@ export function Addressed({addresses, children}: AddressedProps): ReactElement {
         prefixes: [],
         config: {...addresses, path: 'app'},
       }}
-      documentTitle={{
-        formatter: options =>
-          dotted(options?.title !== appName && options?.title, appName),
-      }}>
+      documentTitle={{enabled: false}}>
       {children}
     </NavigationContainer>
   );

@@ -11,7 +11,14 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {Platform} from 'react-native';
 import {useProfile} from '../../services/session';
-import {Column, openTab, TabNames, TABS_SCREEN, useIsWide} from '../../shared';
+import {
+  Column,
+  IsTabContext,
+  openTab,
+  TabNames,
+  TABS_SCREEN,
+  useIsWide,
+} from '../../shared';
 import {Addressed} from './Addressed';
 import {BottomBar} from './BottomBar';
 import {DETACHES_TABS, hideWhenCovered, STACK_OPTIONS} from './covered';
@@ -72,17 +79,19 @@ const renderFrame = (props: FrameProps): ReactElement => <Frame {...props} />;
 function RoleTabs(): ReactElement {
   const {inTabs} = screensFor(useProfile().role);
   return (
-    <Tabs.Navigator
-      initialRouteName="Home"
-      backBehavior={TAB_BACK_BEHAVIOR}
-      detachInactiveScreens={DETACHES_TABS}
-      tabBar={renderPhoneBar}
-      screenLayout={hideWhenCovered}
-      screenOptions={{headerShown: false}}>
-      {inTabs.map(({name, component}) => (
-        <Tabs.Screen key={name} name={name} component={component} />
-      ))}
-    </Tabs.Navigator>
+    <IsTabContext value>
+      <Tabs.Navigator
+        initialRouteName="Home"
+        backBehavior={TAB_BACK_BEHAVIOR}
+        detachInactiveScreens={DETACHES_TABS}
+        tabBar={renderPhoneBar}
+        screenLayout={hideWhenCovered}
+        screenOptions={{headerShown: false}}>
+        {inTabs.map(({name, component}) => (
+          <Tabs.Screen key={name} name={name} component={component} />
+        ))}
+      </Tabs.Navigator>
+    </IsTabContext>
   );
 }
 

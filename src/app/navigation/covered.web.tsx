@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {NativeStackNavigationOptions} from '@react-navigation/native-stack';
-import type {CSSProperties, ReactElement} from 'react';
+import {useEffect, useRef, type CSSProperties, type ReactElement} from 'react';
 
 // Under `display: none` a list measures no height, mounts every row and loses
 // its place. So a covered screen keeps its layout and is only made invisible.
@@ -22,8 +22,29 @@ interface CoverableProps {
   children: ReactElement;
 }
 
+/** Hides a covered screen. If a key press left the screen, Back refocuses that key press's target. */
 function Coverable({children}: CoverableProps): ReactElement {
-  return <div style={useIsFocused() ? SHOWN : HIDDEN}>{children}</div>;
+  const isFocused = useIsFocused();
+  const keyTargetRef = useRef<HTMLElement>(null);
+
+  useEffect(() => {
+    if (isFocused && document.activeElement === document.body) {
+      keyTargetRef.current?.focus({preventScroll: true});
+    }
+  }, [isFocused]);
+
+  return (
+    <div
+      style={isFocused ? SHOWN : HIDDEN}
+      onKeyDownCapture={event => {
+        keyTargetRef.current = event.target as HTMLElement;
+      }}
+      onPointerDownCapture={() => {
+        keyTargetRef.current = null;
+      }}>
+      {children}
+    </div>
+  );
 }
 
 export function hideWhenCovered({children}: CoverableProps): ReactElement {

@@ -9,7 +9,7 @@ import {
   type RewardEvent,
   type Role,
 } from '@pumpsetu/domain';
-import type {Wording} from '../../i18n';
+import type {Translator} from '../../i18n';
 import {dotted} from '../../shared';
 import {AUDIT_FIELDS, isAuditField, type ValueType} from './auditFields';
 
@@ -23,7 +23,7 @@ export interface ChangeRow {
 function formatValue(
   value: string | null,
   type: ValueType,
-  {t, dayText, timeText}: Wording,
+  {t, dayText, timeText}: Translator,
 ): string | null {
   if (!value) {
     return null;
@@ -71,7 +71,7 @@ function listChangedKeys(
     .filter(row => row.before !== row.after);
 }
 
-function toChangeRows(change: FieldChange, i18n: Wording): ChangeRow[] {
+function toChangeRows(change: FieldChange, i18n: Translator): ChangeRow[] {
   const {t} = i18n;
   const {field, from, to} = change;
   // A newer server can log a field that this app version does not know.
@@ -102,14 +102,14 @@ function toChangeRows(change: FieldChange, i18n: Wording): ChangeRow[] {
 
 export function listChangeRows(
   {changes}: AuditEntry,
-  i18n: Wording,
+  i18n: Translator,
 ): ChangeRow[] {
   return changes.flatMap(change => toChangeRows(change, i18n));
 }
 
 export function formatEntryTitle(
   {subject, label}: AuditEntry,
-  i18n: Wording,
+  i18n: Translator,
 ): string {
   if (subject !== 'reward_rule') {
     return label || i18n.t(`audit.subject.${subject}`);

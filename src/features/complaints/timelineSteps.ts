@@ -3,7 +3,7 @@ import {
   type Complaint,
   type ComplaintEvent,
 } from '@pumpsetu/domain';
-import type {Translate, Wording} from '../../i18n';
+import type {Translate, Translator} from '../../i18n';
 import {dotted, type TimelineStep} from '../../shared';
 
 /** An estimate decision appends two events: the decision, then the resulting status. */
@@ -32,7 +32,7 @@ function getEventState(
 }
 
 export function buildTimelineSteps(
-  {t, timeText}: Wording,
+  {t, timeText}: Translator,
   complaint: Complaint,
 ): TimelineStep[] {
   const {timeline} = complaint;

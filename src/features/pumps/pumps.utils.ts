@@ -3,11 +3,11 @@ import {
   type ComplaintStatus,
   type CoverPeriod,
 } from '@pumpsetu/domain';
-import type {Translate, Wording} from '../../i18n';
+import type {Translate, Translator} from '../../i18n';
 
 /** Describes `period` as future, running or ended, relative to the current day. */
 export function formatCoverPeriod(
-  {t, dayText}: Wording,
+  {t, dayText}: Translator,
   {startDate, endDate}: CoverPeriod,
 ): string {
   const today = dayInIndia(new Date());

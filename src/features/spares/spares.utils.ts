@@ -8,7 +8,7 @@ import {
   type SpareOrder,
   type SpareOrderLine,
 } from '@pumpsetu/domain';
-import type {Translate, Wording} from '../../i18n';
+import type {Translate, Translator} from '../../i18n';
 import {dotted, type TimelineStep} from '../../shared';
 
 export function toSpareOrderLine({
@@ -57,7 +57,7 @@ export function formatLinesSummary(
 
 export function buildTimelineSteps(
   order: SpareOrder,
-  {t, timeText}: Wording,
+  {t, timeText}: Translator,
 ): TimelineStep[] {
   const pastSteps = order.timeline.map(
     ({status, at, byName}): TimelineStep => ({

@@ -1,5 +1,4 @@
 import type {Endpoint, Page, ReplyOf} from '@pumpsetu/domain';
-import {useIsFocused} from '@react-navigation/native';
 import {
   hashKey,
   keepPreviousData,
@@ -19,6 +18,7 @@ import {
   type ItemOf,
   type ListRequest,
 } from './responseCache';
+import {useEnabledOnFocus} from './useEnabledOnFocus';
 import {toLoading} from './useRecord';
 
 export interface Pages<E extends Endpoint> extends LoadingRows<ItemOf<E>> {
@@ -50,8 +50,9 @@ export function usePages<E extends Endpoint>(
   request: ListRequest<E>,
   {enabled = true}: {enabled?: boolean} = {},
 ): Pages<E> {
+  const queryKey = ['pages', api.endpoint.path, request];
   const query = useInfiniteQuery({
-    queryKey: ['pages', api.endpoint.path, request],
+    queryKey,
     queryFn: async ({pageParam}) =>
       (await fetchAndCache(api, toPageRequest(request, pageParam))) as Page<
         ItemOf<E>
@@ -59,12 +60,12 @@ export function usePages<E extends Endpoint>(
     initialPageParam: 1,
     getNextPageParam: last => (last.hasMore ? last.page + 1 : undefined),
     placeholderData: keepPreviousData,
-    enabled,
-    subscribed: useIsFocused(),
+    enabled: useEnabledOnFocus(queryKey, enabled),
   });
+  const hasResponse = query.data !== undefined && !query.isPlaceholderData;
   // Cached pages are used until the first response, and whenever a fetch fails.
   const cached =
-    query.dataUpdatedAt && !query.error
+    hasResponse && !query.error
       ? []
       : getFallbackPages(api, request, query.isError);
   const pages =

@@ -4,13 +4,13 @@ import {
   type ReplyOf,
   type RequestOf,
 } from '@pumpsetu/domain';
-import {useIsFocused} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {Loading} from '../../shared';
 import {findCachedRecord} from '../offline/localQueries';
 import type {ApiCall} from './client';
 import {fetchAndCache} from './responseCache';
 import type {Call} from './transport';
+import {useEnabledOnFocus} from './useEnabledOnFocus';
 
 /** `data` stays visible after a transient error, but not after a permanent one. */
 export function toLoading<Data>(
@@ -18,13 +18,14 @@ export function toLoading<Data>(
     refetch(): Promise<unknown>;
   },
   data: Data | undefined,
-  updatedAt = query.dataUpdatedAt,
+  cachedAt?: number,
 ): Loading<Data> {
   const {error} = query;
   return {
     data: error && !isTransientError(error) ? undefined : data,
     error,
-    updatedAt,
+    // Reading `dataUpdatedAt` subscribes to it, and it changes on every refetch.
+    updatedAt: error ? (cachedAt ?? query.dataUpdatedAt) : 0,
     reload: () => query.refetch(),
   };
 }
@@ -43,18 +44,20 @@ export function useRecord<E extends Endpoint>(
   request: RequestOf<E> | null,
   {once}: RecordOptions = {},
 ): Loading<ReplyOf<E>> {
-  const focused = useIsFocused();
+  const queryKey = [once ? 'once' : 'record', api.endpoint.path, request];
+  const isEnabled = useEnabledOnFocus(queryKey, request !== null);
   const query = useQuery({
-    queryKey: [once ? 'once' : 'record', api.endpoint.path, request],
+    queryKey,
     queryFn: () =>
       once
         ? api(request as Call<E>)
         : fetchAndCache(api, request as RequestOf<E>),
-    enabled: request !== null,
-    ...(once ? {gcTime: 0, staleTime: 'static'} : {subscribed: focused}),
+    ...(once
+      ? {enabled: request !== null, gcTime: 0, staleTime: 'static'}
+      : {enabled: isEnabled}),
   });
   // The cache is used until the first response, and whenever a fetch fails.
-  const shouldUseCache = !once && (!query.dataUpdatedAt || query.error);
+  const shouldUseCache = !once && (query.data === undefined || query.error);
   const cached =
     request && shouldUseCache ? findCachedRecord(api, request) : undefined;
   return toLoading(query, cached?.data ?? query.data, cached?.updatedAt);

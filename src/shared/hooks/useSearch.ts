@@ -1,28 +1,25 @@
 import {debounce} from 'lodash-es';
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {SEARCH_DELAY_MS} from '../../config';
 
 export interface Search {
-  typed: string;
-  setTyped(typed: string): void;
-  /** The trimmed value of `typed`, debounced by `SEARCH_DELAY_MS`. */
+  getText(): string;
+  setText(text: string): void;
+  /** The trimmed text, debounced by `SEARCH_DELAY_MS`. */
   q: string;
 }
 
-export function useSearch(initial = ''): Search {
-  const [inputText, setInputText] = useState(initial);
-  const [q, setQ] = useState(initial);
+/** Re-renders its caller when `q` changes, not on every keystroke. */
+export function useSearch(initialText = ''): Search {
+  const textRef = useRef(initialText);
+  const [q, setQ] = useState(initialText);
   const debouncedSetQ = useMemo(() => debounce(setQ, SEARCH_DELAY_MS), []);
   useEffect(() => debouncedSetQ.cancel, [debouncedSetQ]);
 
-  // The debounce starts in the handler, so that render time does not extend it.
-  const setTyped = useCallback(
-    (text: string) => {
-      setInputText(text);
-      debouncedSetQ(text.trim());
-    },
-    [debouncedSetQ],
-  );
+  function setText(text: string): void {
+    textRef.current = text;
+    debouncedSetQ(text.trim());
+  }
 
-  return {typed: inputText, setTyped, q};
+  return {getText: () => textRef.current, setText, q};
 }

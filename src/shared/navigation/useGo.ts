@@ -1,11 +1,14 @@
 import {
   CommonActions,
   StackActions,
+  useFocusEffect,
   useNavigation,
-  useRoute,
   type NavigationAction,
 } from '@react-navigation/native';
-import {createContext, useContext, useEffect, useMemo} from 'react';
+import {createContext, useCallback, useContext, useMemo} from 'react';
+import {useWording} from '../../i18n';
+import {setPageTitle} from '../utils/browserPage';
+import {dotted} from '../utils/text.utils';
 import type {NoParams, ScreenName} from './screens';
 
 export const TABS_SCREEN = 'Tabs';
@@ -36,8 +39,11 @@ export function openTab(name: string, params?: object): NavigationAction {
   return StackActions.popTo(TABS_SCREEN, {screen: name, params});
 }
 
+// Not derived from `useRoute`, whose callers all re-render when `openTab` changes the parent route.
+export const IsTabContext = createContext(false);
+
 export function useIsTab(): boolean {
-  return useContext(TabNames).all.includes(useRoute().name);
+  return useContext(IsTabContext);
 }
 
 /** Opens any screen by name, whether or not it is one of this user's tabs. */
@@ -72,8 +78,9 @@ export function useGo(): Go {
   }, [navigation, tabs, onTab]);
 }
 
-/** Names the browser's tab and history entry. */
+/** Sets the browser's page title while the screen is focused. */
 export function useScreenTitle(title: string): void {
-  const navigation = useNavigation();
-  useEffect(() => navigation.setOptions({title}), [navigation, title]);
+  const appName = useWording().t('common.appName');
+  const pageTitle = dotted(title !== appName && title, appName);
+  useFocusEffect(useCallback(() => setPageTitle(pageTitle), [pageTitle]));
 }

@@ -2,6 +2,8 @@
 
 export function setPageLanguage(_language: string): void {}
 
+export function setPageTitle(_title: string): void {}
+
 export function reloadPageAtHome(): void {}
 
 export function addPageUnloadPrompt(): () => void {

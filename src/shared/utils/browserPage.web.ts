@@ -2,6 +2,10 @@ export function setPageLanguage(language: string): void {
   document.documentElement.lang = language;
 }
 
+export function setPageTitle(title: string): void {
+  document.title = title;
+}
+
 export function reloadPageAtHome(): void {
   window.location.assign('/app/');
 }

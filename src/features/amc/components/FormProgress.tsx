@@ -36,6 +36,7 @@ export function FormProgress({currentStep}: FormProgressProps): ReactElement {
           <AppText
             size="xs"
             align="center"
+            maxFontSizeMultiplier={1.2}
             bold={index === currentIndex}
             soft={index !== currentIndex}>
             {t(`amc.step.${step}`)}

@@ -102,6 +102,7 @@ export function AmcContractScreen({
   const source = useRecord(amcApi.get, {params: {id}});
   return (
     <Screen
+      refreshable
       title={t('amc.contract')}
       layout="form"
       actions={source.data && <ContractBadge status={source.data.status} />}>

@@ -8,7 +8,7 @@ import {
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording, type Wording} from '../../../i18n';
+import {useWording, type Translator} from '../../../i18n';
 import {
   AppText,
   Callout,
@@ -24,7 +24,7 @@ import {formatHeadline} from '../../complaints';
 import {CoverBadge} from '../../jobs';
 
 function formatWarning(
-  {t, dayText}: Wording,
+  {t, dayText}: Translator,
   warning: EstimateWarning,
 ): string {
   switch (warning.kind) {

@@ -1,7 +1,7 @@
 import type {Catalog} from '@pumpsetu/domain';
-import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
+import {useEnabledOnFocus} from '../../../services/api/useEnabledOnFocus';
 import {
   catalogRefresh,
   openDeviceCatalog,
@@ -20,7 +20,10 @@ export function useCatalog(): CatalogOnDevice {
   useEffect(() => {
     openDeviceCatalog();
   }, []);
-  const {refetch} = useQuery({...catalogRefresh, subscribed: useIsFocused()});
+  const {refetch} = useQuery({
+    ...catalogRefresh,
+    enabled: useEnabledOnFocus(catalogRefresh.queryKey),
+  });
   return {
     catalog,
     reload: () => refetch({cancelRefetch: false, throwOnError: true}),

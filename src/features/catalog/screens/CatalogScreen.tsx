@@ -1,5 +1,5 @@
 import {can, MIN_SEARCH_LENGTH} from '@pumpsetu/domain';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {
@@ -27,6 +27,7 @@ export function CatalogScreen(params: ScreenParams['Catalog']): ReactElement {
   const go = useGo();
   const canImport = can(useProfile().role, 'administer');
   const search = useSearch();
+  const [searchText, setSearchText] = useState('');
   const tab = params.tab === 'parts' ? 'parts' : 'models';
   const modelId = tab === 'parts' ? params.modelId : undefined;
   const ratingFilter = parseRatingFilter(params);
@@ -34,7 +35,7 @@ export function CatalogScreen(params: ScreenParams['Catalog']): ReactElement {
     search.q !== '' && search.q.length < MIN_SEARCH_LENGTH;
   const filter = {...ratingFilter, modelId, q: isQueryTooShort ? '' : search.q};
   const List = tab === 'parts' ? PartList : ModelList;
-  useSearchWarmup(tab, search.typed);
+  useSearchWarmup(tab, searchText);
 
   const empty: BlankStateProps = {
     icon: 'book-outline',
@@ -46,7 +47,11 @@ export function CatalogScreen(params: ScreenParams['Catalog']): ReactElement {
   };
   const controls = (
     <>
-      <SearchBox search={search} placeholder={t(`catalog.search.${tab}`)} />
+      <SearchBox
+        search={search}
+        onChangeText={setSearchText}
+        placeholder={t(`catalog.search.${tab}`)}
+      />
       {isQueryTooShort && (
         <AppText size="xs" soft>
           {t('catalog.typeMore', {minLength: MIN_SEARCH_LENGTH})}
@@ -83,7 +88,7 @@ export function CatalogScreen(params: ScreenParams['Catalog']): ReactElement {
       }>
       <List
         filter={filter}
-        searchText={search.typed}
+        searchText={searchText}
         controls={controls}
         filtered={Object.values(filter).some(Boolean)}
         empty={empty}

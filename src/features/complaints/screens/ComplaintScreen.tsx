@@ -40,6 +40,7 @@ export function ComplaintScreen({id}: ScreenParams['Complaint']): ReactElement {
   const hasTwoColumns = useIsWide() && can(role, 'readJobInternals');
   return (
     <Screen
+      refreshable
       title={
         complaint
           ? t('complaints.title', {number: complaint.number})

@@ -15,7 +15,7 @@ export function HelpScreen(): ReactElement {
   const branch = contacts?.branch ?? profile.branch;
 
   return (
-    <Screen title={t('nav.Help')}>
+    <Screen refreshable title={t('nav.Help')}>
       <SectionTitle title={t('help.contacts')} />
       <ContactCard
         icon="storefront-outline"

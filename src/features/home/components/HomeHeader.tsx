@@ -12,11 +12,17 @@ import {
   Column,
   dotted,
   Row,
+  useHasLargeText,
   useIsWide,
 } from '../../../shared';
 import {Colors, Radius, Size, Spacing} from '../../../theme';
 import {InboxBell} from '../../inbox';
 import {FigureStrip} from './FigureStrip';
+
+/** Calls `useIsFocused` on its own, so that navigation does not re-render the header. */
+function LightStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar barStyle="light-content" /> : null;
+}
 
 export function HomeHeader(): ReactElement {
   const {t} = useWording();
@@ -24,14 +30,14 @@ export function HomeHeader(): ReactElement {
   const summary = useRecord(homeApi.getSummary, {}).data;
   const {top} = useSafeAreaInsets();
   const wide = useIsWide();
-  const underStatusBar = useIsFocused() && !wide;
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={[styles.header, !wide && {paddingTop: top}]}>
-      {underStatusBar && <StatusBar barStyle="light-content" />}
+      {!wide && <LightStatusBar />}
       <View style={[styles.content, wide && styles.onDesktop]}>
         <Row gap="md">
-          {!wide && (
+          {!wide && !hasLargeText && (
             <View style={styles.mark}>
               <BrandMark size={28} />
             </View>
@@ -42,6 +48,7 @@ export function HomeHeader(): ReactElement {
               size="xl"
               bold
               color={Colors.onPrimary}
+              maxFontSizeMultiplier={1.4}
               numberOfLines={2}>
               {name}
             </AppText>

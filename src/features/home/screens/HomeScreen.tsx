@@ -14,7 +14,11 @@ export function HomeScreen(): ReactElement {
   const profile = useProfile();
 
   return (
-    <Screen title={t('nav.Home')} layout="page" header={<HomeHeader />}>
+    <Screen
+      refreshable
+      title={t('nav.Home')}
+      layout="page"
+      header={<HomeHeader />}>
       {profile.passwordIssued && (
         <Callout
           tone="amber"

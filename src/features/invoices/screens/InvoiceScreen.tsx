@@ -91,6 +91,7 @@ export function InvoiceScreen({id}: ScreenParams['Invoice']): ReactElement {
   const invoice = source.data;
   return (
     <Screen
+      refreshable
       title={t(
         invoice?.seller.gstin ? 'invoices.taxInvoice' : 'invoices.invoice',
       )}

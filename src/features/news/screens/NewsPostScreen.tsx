@@ -16,6 +16,7 @@ export function NewsPostScreen({id}: ScreenParams['NewsPost']): ReactElement {
 
   return (
     <Screen
+      refreshable
       title={t('nav.News')}
       actions={
         canEdit &&

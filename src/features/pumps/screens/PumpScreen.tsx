@@ -42,6 +42,7 @@ export function PumpScreen({serial}: ScreenParams['Pump']): ReactElement {
   ));
   return (
     <Screen
+      refreshable
       title={t('pumps.title')}
       layout="page"
       actions={

@@ -42,8 +42,7 @@ export function ReportView({
     useReport(name, query);
   const {dimensions, figures, isTimeSeries} = REPORTS[name];
   const isSearchable =
-    search.typed !== '' ||
-    (!isTimeSeries && sortedRows.length > MAX_RANKED_BARS);
+    search.q !== '' || (!isTimeSeries && sortedRows.length > MAX_RANKED_BARS);
 
   const columns: TableColumn<ReportRow>[] = [
     {

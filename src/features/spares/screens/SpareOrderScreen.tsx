@@ -30,6 +30,7 @@ export function SpareOrderScreen({
 
   return (
     <Screen
+      refreshable
       title={t('spares.order')}
       footer={source.data && renderFooter(source.data, canApprove)}>
       <WhenLoaded source={source}>

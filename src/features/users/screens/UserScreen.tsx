@@ -74,6 +74,7 @@ export function UserScreen({id}: ScreenParams['User']): ReactElement {
   }
   return (
     <Screen
+      refreshable
       title={t('users.user')}
       layout="form"
       actions={

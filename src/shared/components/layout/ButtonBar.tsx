@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useIsWide} from '../../hooks/useIsWide';
 import {Button, type ButtonProps} from '../ui/Button';
 import {Row} from './Flex';
@@ -12,8 +13,9 @@ interface ButtonBarProps {
 /** Footer buttons that fill a phone's width and align right on a desktop. */
 export function ButtonBar({buttons}: ButtonBarProps): ReactElement {
   const isWide = useIsWide();
+  const hasLargeText = useHasLargeText();
   return (
-    <Row gap="md" wrap={isWide} style={styles.bar}>
+    <Row gap="md" wrap={isWide || hasLargeText} style={styles.bar}>
       {buttons.map((button, index) => (
         <Button
           key={index}

@@ -1,3 +1,4 @@
+import {mapValues} from 'lodash-es';
 import type {ReactElement} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {Spacing} from '../../../theme';
@@ -11,7 +12,7 @@ export function Column({gap, grow, style, ...rest}: ColumnProps): ReactElement {
   return (
     <View
       {...rest}
-      style={[gap && {gap: Spacing[gap]}, grow && styles.grow, style]}
+      style={[gap && gapStyles[gap], grow && styles.grow, style]}
     />
   );
 }
@@ -37,6 +38,8 @@ export function Row({
     />
   );
 }
+
+const gapStyles = StyleSheet.create(mapValues(Spacing, gap => ({gap})));
 
 const styles = StyleSheet.create({
   grow: {flex: 1},

@@ -9,6 +9,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Colors, Size, Spacing} from '../../../theme';
 import {useIsWide} from '../../hooks/useIsWide';
 import {useIsTab, useScreenTitle} from '../../navigation/useGo';
+import {QueryRefreshControl} from './QueryRefreshControl';
 import {ScreenHeader} from './ScreenHeader';
 
 /** What the app shows under every screen's header, such as the connection. */
@@ -24,6 +25,8 @@ export interface ScreenProps {
   layout?: 'list' | 'pane' | 'page' | 'reading' | 'form';
   /** Fixed at the foot, above the keyboard. */
   footer?: ReactNode;
+  /** Enables pull to refresh. In the `list` layout, RecordList provides it instead. */
+  refreshable?: boolean;
   children: ReactNode;
 }
 
@@ -41,6 +44,7 @@ export function Screen({
   header,
   layout = 'reading',
   footer,
+  refreshable,
   children,
 }: ScreenProps): ReactElement {
   const notice = useContext(ScreenNotice);
@@ -78,6 +82,7 @@ export function Screen({
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
+            refreshControl={refreshable ? <QueryRefreshControl /> : undefined}
             contentContainerStyle={column}>
             <View style={styles.body}>{children}</View>
           </ScrollView>

@@ -4,6 +4,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useWording} from '../../../i18n';
 import {Colors, Spacing} from '../../../theme';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useIsWide} from '../../hooks/useIsWide';
 import {TabNames, useGo} from '../../navigation/useGo';
 import {AppText} from '../ui/AppText';
@@ -24,6 +25,7 @@ export function ScreenHeader({
   const {t} = useWording();
   const go = useGo();
   const wide = useIsWide();
+  const hasLargeText = useHasLargeText();
   const {top} = useSafeAreaInsets();
   const inBar = useContext(TabNames).inBar.includes(useRoute().name);
 
@@ -31,7 +33,13 @@ export function ScreenHeader({
     <View style={wide ? styles.onDesktop : [styles.onPhone, {paddingTop: top}]}>
       <View style={columnStyle}>
         <View style={styles.line}>
-          <Row gap="xs" style={[styles.title, !inBar && styles.withBack]}>
+          <Row
+            gap="xs"
+            style={[
+              styles.title,
+              hasLargeText && styles.largeTitle,
+              !inBar && styles.withBack,
+            ]}>
             {!inBar && (
               <IconButton
                 icon="arrow-back"
@@ -77,6 +85,7 @@ const styles = StyleSheet.create({
     paddingVertical: Spacing.xs,
   },
   title: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  largeTitle: {flexBasis: 'auto'},
   withBack: {marginLeft: -Spacing.md},
   shrink: {flexShrink: 1},
 });

@@ -1,6 +1,7 @@
 import {scriptRuns} from '@pumpsetu/domain';
+import {mapValues} from 'lodash-es';
 import {Children, type ReactElement, type ReactNode} from 'react';
-import {Text, type TextProps} from 'react-native';
+import {Platform, StyleSheet, Text, type TextProps} from 'react-native';
 import {
   Colors,
   fontFamily,
@@ -42,18 +43,39 @@ export function AppText({
   children,
   ...rest
 }: AppTextProps): ReactElement {
-  const look = {
-    fontFamily: fontFamily('latin', bold),
-    fontSize: FontSize[size],
-    lineHeight: Math.round(FontSize[size] * LINE_HEIGHT),
-    color: color ?? (soft ? Colors.textSoft : Colors.text),
-    textAlign: align,
-  };
   return (
-    <Text {...rest} style={[look, style]}>
+    <Text
+      {...rest}
+      style={[
+        styles.text,
+        sizeStyles[size],
+        bold ? styles.bold : styles.regular,
+        soft && styles.soft,
+        color ? {color} : null,
+        align && styles[align],
+        style,
+      ]}>
       {PICKS_FONT_BY_LETTER
         ? children
         : Children.map(children, child => inOwnFonts(child, bold))}
     </Text>
   );
 }
+
+const sizeStyles = StyleSheet.create(
+  mapValues(FontSize, fontSize => ({
+    fontSize,
+    lineHeight: Math.round(fontSize * LINE_HEIGHT),
+  })),
+);
+
+const styles = StyleSheet.create({
+  // Without `maxWidth`, a browser does not wrap text inside a wrapping row.
+  text: {...Platform.select({web: {maxWidth: '100%'}}), color: Colors.text},
+  regular: {fontFamily: fontFamily('latin')},
+  bold: {fontFamily: fontFamily('latin', true)},
+  soft: {color: Colors.textSoft},
+  left: {textAlign: 'left'},
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+});

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {Colors, Radius, Size, Spacing} from '../../../theme';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Tappable} from './Tappable';
@@ -12,7 +13,7 @@ export interface ButtonProps {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
-  /** Shares a row's width with its neighbours. */
+  /** Takes an equal share of its row; with large text, a whole line of a wrapping row. */
   grow?: boolean;
 }
 
@@ -25,6 +26,7 @@ export function Button({
   disabled,
   grow,
 }: ButtonProps): ReactElement {
+  const growStyle = useHasLargeText() ? styles.fullWidth : styles.grow;
   const color = kind === 'primary' ? Colors.onPrimary : Colors.primary;
   return (
     <Tappable
@@ -32,7 +34,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      style={[styles.button, styles[kind], grow && styles.grow]}>
+      style={[styles.button, styles[kind], grow && growStyle]}>
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
@@ -70,5 +72,6 @@ const styles = StyleSheet.create({
     gap: Spacing.xs,
   },
   grow: {flex: 1},
+  fullWidth: {width: '100%', flexShrink: 1},
   label: {flexShrink: 1},
 });

@@ -1,11 +1,26 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {Dimensions, ScrollView, StyleSheet, View} from 'react-native';
 import {Colors, Radius, Size, Spacing} from '../../../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {OptionSheet} from './OptionSheet';
 import type {ChoiceProps} from './Segments';
 import {Tappable} from './Tappable';
+
+/** Keeps the end of the previous chip in view, as a hint that the strip scrolls. */
+const SCROLL_MARGIN = 64;
+
+/** Scrolls the enclosing ChipStrip until `chip` is in view. */
+const ScrollToChipContext = createContext<((chip: View) => void) | null>(null);
 
 interface ChipProps {
   label: string;
@@ -23,13 +38,22 @@ export function Chip({
   icon,
 }: ChipProps): ReactElement {
   const color = chosen ? Colors.onPrimary : Colors.text;
+  const scrollToChip = useContext(ScrollToChipContext);
+  const chipRef = useRef<View>(null);
+  const isSelectedOption = chosen && role === 'radio';
+  useEffect(() => {
+    if (isSelectedOption && chipRef.current) {
+      scrollToChip?.(chipRef.current);
+    }
+  }, [isSelectedOption, scrollToChip]);
+
   return (
     <Tappable
       role={role}
       aria-checked={role === 'button' ? undefined : chosen}
       onPress={onPress}
       style={styles.target}>
-      <View style={[styles.chip, chosen && styles.chosen]}>
+      <View ref={chipRef} style={[styles.chip, chosen && styles.chosen]}>
         <AppText size="sm" bold={chosen} color={color}>
           {label}
         </AppText>
@@ -45,14 +69,32 @@ interface ChipStripProps {
 
 /** One line of filters, which scrolls sideways when it must. */
 export function ChipStrip({children}: ChipStripProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const scrollToChip = useCallback((chip: View) => {
+    if (contentRef.current) {
+      chip.measureLayout(contentRef.current, (x, _y, width) => {
+        const fitsUnscrolled =
+          x + width + SCROLL_MARGIN < Dimensions.get('window').width;
+        scrollRef.current?.scrollTo({
+          x: fitsUnscrolled ? 0 : x - SCROLL_MARGIN,
+        });
+      });
+    }
+  }, []);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.group}>
-      {children}
+      style={styles.strip}>
+      <View ref={contentRef} collapsable={false} style={styles.group}>
+        <ScrollToChipContext value={scrollToChip}>
+          {children}
+        </ScrollToChipContext>
+      </View>
     </ScrollView>
   );
 }

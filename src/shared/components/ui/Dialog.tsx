@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {create} from 'zustand';
 import {useWording} from '../../../i18n';
 import {Colors, Radius, Shadow, Spacing, type Tone} from '../../../theme';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {Row} from '../layout/Flex';
 import {AppText} from './AppText';
 import {Button} from './Button';
@@ -42,6 +43,7 @@ export function askFirst(question: Question): Promise<boolean> {
 
 export function DialogHost(): ReactElement | null {
   const {t} = useWording();
+  const hasLargeText = useHasLargeText();
   const {open} = useQuestion();
   if (!open) {
     return null;
@@ -64,7 +66,7 @@ export function DialogHost(): ReactElement | null {
           <AppText soft align="center">
             {open.message}
           </AppText>
-          <Row gap="md" style={styles.buttons}>
+          <Row gap="md" wrap={hasLargeText} style={styles.buttons}>
             <Button grow label={open.yes} onPress={() => answer(true)} />
             <Button
               grow

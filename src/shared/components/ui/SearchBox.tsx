@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {Colors} from '../../../theme';
 import type {Search} from '../../hooks/useSearch';
@@ -11,29 +11,43 @@ interface SearchBoxProps {
   /** What can be searched for. */
   placeholder: string;
   autoFocus?: boolean;
+  /** Called on every keystroke, before the debounce. */
+  onChangeText?(text: string): void;
 }
 
-export function SearchBox({search, ...rest}: SearchBoxProps): ReactElement {
+export function SearchBox({
+  search,
+  onChangeText,
+  ...rest
+}: SearchBoxProps): ReactElement {
   const {t} = useWording();
+  const [text, setText] = useState(search.getText);
+
+  function handleChangeText(newText: string): void {
+    setText(newText);
+    search.setText(newText);
+    onChangeText?.(newText);
+  }
+
   return (
     <InputBox
       {...rest}
       role="searchbox"
       aria-label={t('common.search')}
-      value={search.typed}
-      onChangeText={search.setTyped}
+      value={text}
+      onChangeText={handleChangeText}
       maxLength={100}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
       before={<Icon name="search-outline" color={Colors.textSoft} />}
       after={
-        search.typed !== '' && (
+        text !== '' && (
           <IconButton
             icon="close-circle"
             label={t('common.clearSearch')}
             color={Colors.textSoft}
-            onPress={() => search.setTyped('')}
+            onPress={() => handleChangeText('')}
           />
         )
       }

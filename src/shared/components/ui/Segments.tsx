@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Colors, Radius, Size, Spacing} from '../../../theme';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {AppText} from './AppText';
 import {Tappable} from './Tappable';
 
@@ -24,8 +25,12 @@ export function Segments<Value>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, hasLargeText && styles.wrapping]}>
       {options.map(option => {
         const chosen = option.value === value;
         return (
@@ -52,6 +57,7 @@ const styles = StyleSheet.create({
     backgroundColor: Colors.line,
     borderRadius: Radius.round,
   },
+  wrapping: {flexWrap: 'wrap', borderRadius: Size.touch / 2},
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Spacing, type Tone} from '../../../theme';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {Row} from '../layout/Flex';
 import {AppText} from './AppText';
 import {TintedIcon, type IconName} from './Icon';
@@ -23,11 +24,12 @@ export function Summary({
   tone,
   trailing,
 }: SummaryProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap="md">
-      {icon && <TintedIcon name={icon} tone={tone} />}
+      {icon && !hasLargeText && <TintedIcon name={icon} tone={tone} />}
       <View style={styles.body}>
-        <View style={styles.words}>
+        <View style={[styles.text, hasLargeText && styles.largeText]}>
           <AppText bold>{title}</AppText>
           {subtitle ? (
             <AppText size="sm" soft>
@@ -71,6 +73,7 @@ const styles = StyleSheet.create({
     columnGap: Spacing.sm,
     rowGap: Spacing.xs,
   },
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  text: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  largeText: {flexBasis: 200},
   trailing: {maxWidth: '100%', alignItems: 'flex-end', gap: Spacing.xs},
 });
