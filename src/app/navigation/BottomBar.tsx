@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useWording} from '../../i18n';
@@ -12,7 +12,7 @@ export interface BarProps {
   onOpen(tab: TabName): void;
 }
 
-export function BottomBar({tabs, current, onOpen}: BarProps): ReactElement {
+function BottomBarView({tabs, current, onOpen}: BarProps): ReactElement {
   const {t} = useWording();
   const {bottom} = useSafeAreaInsets();
   return (
@@ -52,6 +52,8 @@ export function BottomBar({tabs, current, onOpen}: BarProps): ReactElement {
     </View>
   );
 }
+
+export const BottomBar = memo(BottomBarView);
 
 const styles = StyleSheet.create({
   bar: {

@@ -8,7 +8,7 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {useCallback, useMemo, type ReactElement, type ReactNode} from 'react';
 import {Platform} from 'react-native';
 import {useProfile} from '../../services/session';
 import {
@@ -57,13 +57,17 @@ function Frame({state, navigation, children}: FrameProps): ReactElement {
   const current =
     (state.routes[0] && getFocusedRouteNameFromRoute(state.routes[0])) ??
     'Home';
+  const handleOpen = useCallback(
+    (tab: string) => navigation.dispatch(openTab(tab)),
+    [navigation],
+  );
   return (
     <Column grow>
       {useIsWide() && (
         <TopBar
           tabs={tabsInBar(role, true)}
           current={current}
-          onOpen={tab => navigation.dispatch(openTab(tab))}
+          onOpen={handleOpen}
         />
       )}
       {children}

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useWording} from '../../i18n';
@@ -15,7 +15,7 @@ import type {BarProps} from './BottomBar';
 
 const ROOM_FOR_ICONS = 1150;
 
-export function TopBar({tabs, current, onOpen}: BarProps): ReactElement {
+function TopBarView({tabs, current, onOpen}: BarProps): ReactElement {
   const {t} = useWording();
   const {top} = useSafeAreaInsets();
   const withIcons = useWindowDimensions().width >= ROOM_FOR_ICONS;
@@ -53,6 +53,8 @@ export function TopBar({tabs, current, onOpen}: BarProps): ReactElement {
     </View>
   );
 }
+
+export const TopBar = memo(TopBarView);
 
 const styles = StyleSheet.create({
   bar: {

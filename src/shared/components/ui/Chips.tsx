@@ -148,6 +148,7 @@ const styles = StyleSheet.create({
     minHeight: Size.touch,
     minWidth: Size.touch,
     justifyContent: 'center',
+    borderRadius: Radius.round,
   },
   chip: {
     minHeight: 34,

@@ -12,6 +12,7 @@ import {Spacing} from '../../../theme';
 import {useAction} from '../../hooks/useAction';
 import {useIsWide} from '../../hooks/useIsWide';
 import type {LoadingRows} from '../../loading.types';
+import {VISUAL_TAB_ORDER_PROPS} from '../../utils/tabOrder';
 import {BlankState, type BlankStateProps} from './BlankState';
 import {TableHead, TableRow, type TableColumn} from './Table';
 import {NotLoaded, Placeholder, StaleNotice} from './WhenLoaded';
@@ -106,7 +107,7 @@ export function RecordList<Item>({
   );
 
   return (
-    <View style={styles.list}>
+    <View {...VISUAL_TAB_ORDER_PROPS} style={styles.list}>
       {controls ? <View style={styles.controls}>{controls}</View> : null}
       <FlashList
         ref={listRef}

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
@@ -34,8 +35,11 @@ export function Sheet({
   const {t} = useWording();
   const wide = useIsWide();
   const {bottom} = useSafeAreaInsets();
+  // A browser's Back can leave a tab while its sheet is still mounted.
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
