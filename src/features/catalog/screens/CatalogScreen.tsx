@@ -1,5 +1,5 @@
 import {can, MIN_SEARCH_LENGTH} from '@pumpsetu/domain';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {
@@ -10,6 +10,7 @@ import {
   Segments,
   useGo,
   useSearch,
+  useSearchText,
   type BlankStateProps,
 } from '../../../shared';
 import {OpenImportButton} from '../../imports';
@@ -27,7 +28,7 @@ export function CatalogScreen(params: ScreenParams['Catalog']): ReactElement {
   const go = useGo();
   const canImport = can(useProfile().role, 'administer');
   const search = useSearch();
-  const [searchText, setSearchText] = useState('');
+  const searchText = useSearchText(search);
   const tab = params.tab === 'parts' ? 'parts' : 'models';
   const modelId = tab === 'parts' ? params.modelId : undefined;
   const ratingFilter = parseRatingFilter(params);
@@ -47,11 +48,7 @@ export function CatalogScreen(params: ScreenParams['Catalog']): ReactElement {
   };
   const controls = (
     <>
-      <SearchBox
-        search={search}
-        onChangeText={setSearchText}
-        placeholder={t(`catalog.search.${tab}`)}
-      />
+      <SearchBox search={search} placeholder={t(`catalog.search.${tab}`)} />
       {isQueryTooShort && (
         <AppText size="xs" soft>
           {t('catalog.typeMore', {minLength: MIN_SEARCH_LENGTH})}

@@ -58,7 +58,7 @@ export function ComplaintsScreen(
   const hasPendingItems = usePendingItems(QUEUED_KINDS).length > 0;
 
   // This tab stays mounted, and an earlier search would hide records of a report's link.
-  const {setTyped: setSearchText} = search;
+  const {setText: setSearchText} = search;
   useEffect(
     () => setSearchText(''),
     [

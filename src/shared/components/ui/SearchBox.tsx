@@ -1,7 +1,7 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {Colors} from '../../../theme';
-import type {Search} from '../../hooks/useSearch';
+import {useSearchText, type Search} from '../../hooks/useSearch';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {InputBox} from './InputBox';
@@ -11,31 +11,18 @@ interface SearchBoxProps {
   /** What can be searched for. */
   placeholder: string;
   autoFocus?: boolean;
-  /** Called on every keystroke, before the debounce. */
-  onChangeText?(text: string): void;
 }
 
-export function SearchBox({
-  search,
-  onChangeText,
-  ...rest
-}: SearchBoxProps): ReactElement {
+export function SearchBox({search, ...rest}: SearchBoxProps): ReactElement {
   const {t} = useWording();
-  const [text, setText] = useState(search.getText);
-
-  function handleChangeText(newText: string): void {
-    setText(newText);
-    search.setText(newText);
-    onChangeText?.(newText);
-  }
-
+  const text = useSearchText(search);
   return (
     <InputBox
       {...rest}
       role="searchbox"
       aria-label={t('common.search')}
       value={text}
-      onChangeText={handleChangeText}
+      onChangeText={search.setText}
       maxLength={100}
       autoCapitalize="none"
       autoCorrect={false}
@@ -47,7 +34,7 @@ export function SearchBox({
             icon="close-circle"
             label={t('common.clearSearch')}
             color={Colors.textSoft}
-            onPress={() => handleChangeText('')}
+            onPress={() => search.setText('')}
           />
         )
       }
