@@ -537,7 +537,7 @@ CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statem
 CREATE UNIQUE INDEX "branches_one_per_name" ON "branches" USING btree (lower("name"));--> statement-breakpoint
 CREATE INDEX "part_fits_by_model" ON "part_fits" USING btree ("model_id");--> statement-breakpoint
 CREATE INDEX "complaint_events_by_complaint" ON "complaint_events" USING btree ("complaint_id","position");--> statement-breakpoint
-CREATE INDEX "complaints_by_time" ON "complaints" USING btree ("created_at","number");--> statement-breakpoint
+CREATE INDEX "complaints_by_time" ON "complaints" USING btree ("created_at","number","mfg_date","due_at");--> statement-breakpoint
 CREATE INDEX "complaints_by_station" ON "complaints" USING btree ("ss_id","created_at","number");--> statement-breakpoint
 CREATE INDEX "complaints_by_status" ON "complaints" USING btree ("status","created_at");--> statement-breakpoint
 CREATE INDEX "complaints_by_branch" ON "complaints" USING btree ("branch_id","created_at");--> statement-breakpoint

@@ -77,7 +77,13 @@ export const complaints = pgTable(
     ),
   },
   table => [
-    index('complaints_by_time').on(table.createdAt, table.number),
+    // The last two columns let the list skip non-matching rows inside the index.
+    index('complaints_by_time').on(
+      table.createdAt,
+      table.number,
+      table.mfgDate,
+      table.dueAt,
+    ),
     index('complaints_by_station').on(
       table.ssId,
       table.createdAt,
