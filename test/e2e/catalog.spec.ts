@@ -1,6 +1,7 @@
 import type {Locator} from '@playwright/test';
 import {addDemoCatalog} from '../../dev/server/demo/catalog';
 import {createImage} from '../support/images';
+import {confirmDialog, pickFiles} from './support/actions';
 import {waitForCachedCatalog} from './support/catalog';
 import {
   button,
@@ -96,11 +97,7 @@ test("head office edits a model's specs and picture", async ({page, world}) => {
   const model = await world.model({specs: {Head: '90 m'}});
   await signIn(page, await world.user('ho'), `models/${model.id}`);
   await button(page, 'Edit').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await button(page, 'Add photo').click();
-  await (
-    await fileChooser
-  ).setFiles({
+  await pickFiles(page, 'Add photo', {
     name: 'pump.png',
     mimeType: 'image/png',
     buffer: await createImage().png().toBuffer(),
@@ -140,9 +137,6 @@ test('head office retires a part', async ({page, world}) => {
   const part = await world.part();
   await signIn(page, await world.user('ho'), `parts/${part.id}`);
   await button(page, 'Retire part').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', {name: 'Retire part'})
-    .click();
+  await confirmDialog(page, 'Retire part');
   await expect(text(page, 'This part is retired')).toBeVisible();
 });

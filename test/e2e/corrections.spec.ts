@@ -6,6 +6,7 @@ import {
   createTestSale,
   createTestWarranty,
 } from '../support/pumpRecords';
+import {confirmDialog} from './support/actions';
 import {
   button,
   DESKTOP,
@@ -32,7 +33,7 @@ async function fillCorrection(
 
 async function confirmCorrection(page: Page, title: string) {
   await button(page, title).click();
-  await page.getByRole('dialog').getByRole('button', {name: title}).click();
+  await confirmDialog(page, title);
 }
 
 function getLastHistoryEntry(page: Page) {

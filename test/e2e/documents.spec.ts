@@ -1,16 +1,9 @@
-import type {Page} from '@playwright/test';
-import {readFile} from 'node:fs/promises';
 import {createComplaintAt} from '../support/complaints';
 import {cropLabel, extractText, rasterizeFirstPage} from '../support/pdf';
 import {createRegisteredPump} from '../support/pumpRecords';
+import {downloadFile} from './support/actions';
 import {test} from './support/fakeCamera';
 import {button, expect, field, signIn, tab, text} from './support/fixtures';
-
-async function downloadFile(page: Page, buttonName: string) {
-  const downloadEvent = page.waitForEvent('download');
-  await button(page, buttonName).click();
-  return readFile(await (await downloadEvent).path());
-}
 
 test('a customer downloads the invoice of a closed complaint', async ({
   page,

@@ -1,26 +1,7 @@
-import type {Page} from '@playwright/test';
-import {readFile} from 'node:fs/promises';
 import {ok} from '../support/caller';
-import {buildTestWorkbook, readTestWorkbook} from '../support/imports';
+import {buildTestWorkbook} from '../support/imports';
+import {chooseFile, downloadWorkbook} from './support/actions';
 import {button, DESKTOP, expect, signIn, test, text} from './support/fixtures';
-
-async function chooseFile(page: Page, name: string, content: Buffer | string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose file').click();
-  await (
-    await fileChooser
-  ).setFiles({
-    name,
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(content),
-  });
-}
-
-async function downloadWorkbook(page: Page, buttonName: string) {
-  const download = page.waitForEvent('download');
-  await button(page, buttonName).click();
-  return readTestWorkbook(await readFile(await (await download).path()));
-}
 
 test('head office imports a messy workbook, then its corrected refused rows', async ({
   page,

@@ -1,4 +1,5 @@
 import {ok} from '../support/caller';
+import {confirmDialog} from './support/actions';
 import {
   button,
   expect,
@@ -69,10 +70,7 @@ test('head office previews, publishes, edits, pins and withdraws a post', async 
   await button(page, 'Pin to the top').click();
   await expect(button(page, 'Unpin')).toBeVisible();
   await button(page, 'Withdraw').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', {name: 'Withdraw'})
-    .click();
+  await confirmDialog(page, 'Withdraw');
   await expect(button(page, 'Publish again')).toBeVisible();
 
   await button(page, 'Back').click();

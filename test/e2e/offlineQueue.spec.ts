@@ -6,6 +6,7 @@ import {
   listPoints,
   listSerials,
 } from '../support/pumpRecords';
+import {pickFiles, submitSerial} from './support/actions';
 import {
   button,
   expect,
@@ -33,8 +34,7 @@ test('acceptance 11: an offline sale is pending, survives a reload, and earns it
   await disconnectNetwork(page);
 
   await tile(page, 'Sale').click();
-  await field(page, 'Serial number').fill(serial);
-  await button(page, 'Find pump').click();
+  await submitSerial(page, serial);
   await field(page, 'Customer mobile').fill('9876504321');
   await field(page, 'Customer name').fill('Sample Customer');
   await field(page, 'Invoice number').fill('AM/1042');
@@ -76,9 +76,7 @@ test('an offline complaint with two photos survives a reload and is sent once by
 
   await page.goto(`/app/complaints/new?serial=${serial}`);
   await page.getByRole('radio', {name: 'No water'}).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await button(page, 'Add photo').click();
-  await (await fileChooser).setFiles(photos);
+  await pickFiles(page, 'Add photo', ...photos);
   await expect(button(page, 'Remove photo 2')).toBeVisible();
   await button(page, 'Send complaint').click();
   await expect(text(page, 'Pending sync')).toBeVisible();

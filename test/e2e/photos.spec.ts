@@ -1,5 +1,5 @@
-import type {Page} from '@playwright/test';
 import sharp from 'sharp';
+import {addPhoto, submitSerial} from './support/actions';
 import {button, expect, field, signIn, test, text} from './support/fixtures';
 
 /** A noisy 12-megapixel JPEG, stored landscape with a portrait EXIF orientation. */
@@ -14,14 +14,6 @@ function createCameraPhoto(): Promise<Buffer> {
     .toBuffer();
 }
 
-async function addPhoto(page: Page, buffer: Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await button(page, 'Add photo').click();
-  await (
-    await fileChooser
-  ).setFiles({name: 'bill.jpg', mimeType: 'image/jpeg', buffer});
-}
-
 test('a photo over the 5 MB upload limit is compressed, stored and shown upright', async ({
   page,
   world,
@@ -30,8 +22,7 @@ test('a photo over the 5 MB upload limit is compressed, stored and shown upright
   expect(photo.length).toBeGreaterThan(5 * 2 ** 20);
   const {serial} = await world.pump();
   await signIn(page, await world.user('customer'), 'scan/warranty');
-  await field(page, 'Serial number').fill(serial);
-  await button(page, 'Find pump').click();
+  await submitSerial(page, serial);
   await field(page, 'Install location').fill('Gondal');
 
   await addPhoto(page, photo);

@@ -1,7 +1,7 @@
 import {addMonths, dayInIndia} from '@pumpsetu/domain';
 import type {Page} from '@playwright/test';
 import {createImage} from '../support/images';
-import {addPhoto, confirmDialog} from './support/actions';
+import {addPhoto, confirmDialog, submitSerial} from './support/actions';
 import {
   buildLogin,
   createUserOnScreen,
@@ -45,11 +45,6 @@ const test = base.extend<{}, {installationUrl: string}>({
 
 // These tests follow one pump through the screens alone, so they share a database and run in order.
 test.describe.configure({mode: 'serial'});
-
-async function enterSerial(page: Page, serial: string) {
-  await field(page, 'Serial number').fill(serial);
-  await button(page, 'Find pump').click();
-}
 
 async function openComplaint(page: Page, tileName: string) {
   await tile(page, tileName).click();
@@ -101,7 +96,7 @@ test('acceptance setup: head office adds the other users, the catalog, a serial 
 test('acceptance 2: an unknown serial is not recognised', async ({page}) => {
   await signIn(page, customer);
   await tab(page, 'Scan').click();
-  await enterSerial(page, 'NOSUCHPUMP');
+  await submitSerial(page, 'NOSUCHPUMP');
   await expect(text(page, 'Serial not recognised')).toBeVisible();
 });
 
@@ -110,7 +105,7 @@ test('acceptance 3: a sale marks the serial sold and earns 10 points', async ({
 }) => {
   await signIn(page, dealer);
   await tile(page, 'Sale').click();
-  await enterSerial(page, SERIAL);
+  await submitSerial(page, SERIAL);
   await field(page, 'Customer mobile').fill(customer.mobile);
   await field(page, 'Customer name').fill(customer.name);
   await field(page, 'Sale date').fill(FIRST_OF_MARCH);
@@ -130,7 +125,7 @@ test('acceptance 4: a warranty from 1 March runs to the next 1 March, and regist
 }) => {
   await signIn(page, customer);
   await tile(page, 'Warranty').click();
-  await enterSerial(page, SERIAL);
+  await submitSerial(page, SERIAL);
   await field(page, 'Purchase date').fill(FIRST_OF_MARCH);
   await field(page, 'Install location').fill('Survey 42, Gondal');
   await button(page, 'Save warranty').click();
@@ -140,7 +135,7 @@ test('acceptance 4: a warranty from 1 March runs to the next 1 March, and regist
 
   await page.goto('/app/');
   await tile(page, 'Warranty').click();
-  await enterSerial(page, SERIAL);
+  await submitSerial(page, SERIAL);
   await expect(text(page, 'Already registered')).toBeVisible();
 });
 

@@ -4,6 +4,7 @@ import {createComplaintAt} from '../support/complaints';
 import {createImage} from '../support/images';
 import {createTestWarranty} from '../support/pumpRecords';
 import type {World} from '../support/world';
+import {addPhoto, confirmDialog} from './support/actions';
 import {
   button,
   expect,
@@ -20,13 +21,6 @@ async function createUsers(world: World) {
     station: await world.user('ss'),
     raiser: await world.user('customer'),
   };
-}
-
-function confirmDialog(page: Page, name: string) {
-  return page
-    .getByRole('dialog')
-    .getByRole('button', {name, exact: true})
-    .click();
 }
 
 async function rejectFirstRecord(page: Page, remark: string) {
@@ -101,15 +95,7 @@ test('an unsaved job card survives a reload, photo included', async ({
   await button(page, /^Impeller/).click();
   await button(page, 'Remove Item').click();
   await button(page, 'One more').click();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add photo').click();
-  await (
-    await chooser
-  ).setFiles({
-    name: 'impeller.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await createImage().jpeg().toBuffer(),
-  });
+  await addPhoto(page, await createImage().jpeg().toBuffer());
   await expect(button(page, 'Photo 1 of 1').locator('img')).toBeAttached();
 
   await page.reload();

@@ -1,8 +1,6 @@
-import type {Page} from '@playwright/test';
-import {readFile} from 'node:fs/promises';
 import {createTestComplaint} from '../support/complaints';
-import {readTestWorkbook} from '../support/imports';
 import {createTestSale, SALE_DATE} from '../support/pumpRecords';
+import {downloadWorkbook} from './support/actions';
 import {
   button,
   DESKTOP,
@@ -14,12 +12,6 @@ import {
   text,
   tile,
 } from './support/fixtures';
-
-async function downloadExport(page: Page) {
-  const download = page.waitForEvent('download');
-  await button(page, 'Export').click();
-  return readTestWorkbook(await readFile(await (await download).path()));
-}
 
 test('head office opens a report, follows a figure to its records and exports them', async ({
   page,
@@ -47,7 +39,7 @@ test('head office opens a report, follows a figure to its records and exports th
 
   await expect(text(page, /^002$/)).toBeVisible();
   await expect(text(page, /^00[13]$/)).toBeHidden();
-  const rows = await downloadExport(page);
+  const rows = await downloadWorkbook(page, 'Export');
   expect(rows.map(row => row[1])).toEqual(['Serial number', '002']);
 });
 
@@ -64,7 +56,7 @@ test('a report keeps its filters after Back, and exports with them', async ({
   await page.goBack();
 
   await expect(button(page, 'All time')).toBeVisible();
-  const rows = await downloadExport(page);
+  const rows = await downloadWorkbook(page, 'Export');
   expect(rows.map(row => row[0])).toEqual(['Model', 'V6 Borewell 7.5']);
 });
 

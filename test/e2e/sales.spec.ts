@@ -7,6 +7,7 @@ import {
   getPump,
   SALE_DATE,
 } from '../support/pumpRecords';
+import {addPhoto, submitSerial} from './support/actions';
 import {
   button,
   expect,
@@ -27,8 +28,7 @@ test('a dealer records a sale with its warranty and mechanic', async ({
   await signIn(page, dealer);
 
   await tile(page, 'Sale').click();
-  await field(page, 'Serial number').fill(serial);
-  await button(page, 'Find pump').click();
+  await submitSerial(page, serial);
   await field(page, 'Customer mobile').fill('+91 90000 00012');
   await field(page, 'Customer name').fill('Sample Customer');
   await field(page, 'Invoice number').fill('AM/1042');
@@ -69,15 +69,7 @@ test("a dealer registers a sold pump from the sale's details, with a bill photo"
 
   await field(page, 'Install location').fill('Survey 42, Gondal');
   await expect(field(page, 'Customer mobile')).toHaveValue(sale.customerMobile);
-  const fileChooser = page.waitForEvent('filechooser');
-  await button(page, 'Add photo').click();
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'bill.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await createImage().jpeg().toBuffer(),
-  });
+  await addPhoto(page, await createImage().jpeg().toBuffer());
   await expect(button(page, 'Photo 1 of 1')).toBeVisible();
   await button(page, 'Save warranty').click();
 

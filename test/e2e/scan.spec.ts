@@ -1,22 +1,9 @@
-import type {Page} from '@playwright/test';
 import {createQrImage} from '../support/images';
+import {submitSerial} from './support/actions';
 import {test} from './support/fakeCamera';
-import {
-  button,
-  expect,
-  field,
-  signIn,
-  tab,
-  text,
-  tile,
-} from './support/fixtures';
+import {expect, field, signIn, tab, text, tile} from './support/fixtures';
 
 const AIM_HINT = 'Point at the QR code on the pump or its box';
-
-async function submitSerial(page: Page, serial: string) {
-  await field(page, 'Serial number').fill(serial);
-  await button(page, 'Find pump').click();
-}
 
 test('a QR code in front of the camera opens that pump', async ({
   page,

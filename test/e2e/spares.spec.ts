@@ -1,5 +1,6 @@
 import {ok} from '../support/caller';
 import {createComplaintAt} from '../support/complaints';
+import {confirmDialog} from './support/actions';
 import {
   button,
   expect,
@@ -52,10 +53,7 @@ test('a spare order is submitted, approved, dispatched and received', async ({
     .click();
   await expect(text(page, 'LR-4471')).toBeVisible();
   await button(page, 'Mark received').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', {name: 'Mark received'})
-    .click();
+  await confirmDialog(page, 'Mark received');
   await expect(text(page, 'Order SO-1001 received')).toBeVisible();
   await page.goto('/app/spare-orders?status=received');
   await expect(button(page, /SO-1001.*Received/)).toBeVisible();

@@ -1,6 +1,6 @@
-import type {Page} from '@playwright/test';
 import {caller, ok, refused} from '../support/caller';
 import {createTestWarranty} from '../support/pumpRecords';
+import {confirmDialog} from './support/actions';
 import {
   button,
   DESKTOP,
@@ -10,9 +10,6 @@ import {
   test,
   text,
 } from './support/fixtures';
-
-const getDialogButton = (page: Page, name: string) =>
-  page.getByRole('dialog').getByRole('button', {name, exact: true});
 
 test('a mechanic created with a generated password signs in attached to their dealer', async ({
   page,
@@ -56,14 +53,14 @@ test('head office deactivates, reactivates and resets a login', async ({
   await text(page, dealer.name).click();
 
   await button(page, 'Deactivate').click();
-  await getDialogButton(page, 'Deactivate').click();
+  await confirmDialog(page, 'Deactivate');
   await expect(text(page, 'Account deactivated')).toBeVisible();
   await refused(signInAsDealer(dealer.password), 403, 'account_disabled');
 
   await button(page, 'Reactivate').click();
   await button(page, 'Reset password').click();
   await field(page, 'Password').fill('second password');
-  await getDialogButton(page, 'Save').click();
+  await confirmDialog(page, 'Save');
   await expect(text(page, 'It will not be shown again')).toBeVisible();
   await ok(signInAsDealer('second password'));
 });
@@ -82,7 +79,7 @@ test('a customer entered by a dealer sees their pump after getting a login', asy
   await text(page, 'No login').click();
   await button(page, 'Issue login').click();
   await field(page, 'Password').fill('first password');
-  await getDialogButton(page, 'Save').click();
+  await confirmDialog(page, 'Save');
   await button(page, 'Done').click();
 
   const {accessToken} = await ok(

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, beforeEach, test} from 'node:test';
 import {ok, refused} from '../support/caller';
-import {createTestComplaint} from '../support/complaints';
+import {createTestComplaint, listIds} from '../support/complaints';
 import {
   buildContractInput,
   countConcurrentOutcomes,
@@ -82,10 +82,8 @@ test('an inactive plan cannot be sold', async () => {
 
 test('only head office lists inactive plans', async () => {
   const {id} = await createTestAmcPlan(ho, {active: false});
-  const listPlanIds = async (user: TestUser) =>
-    (await ok(user.get('/amc-plans'))).items.map(item => item.id);
-  assert.ok((await listPlanIds(ho)).includes(id));
-  assert.ok(!(await listPlanIds(dealer)).includes(id));
+  assert.ok((await listIds(ho, '/amc-plans')).includes(id));
+  assert.ok(!(await listIds(dealer, '/amc-plans')).includes(id));
 });
 
 test('an unknown serial is refused', async () => {

@@ -1,7 +1,7 @@
-import {eq} from 'drizzle-orm';
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {setTimeout as sleep} from 'node:timers/promises';
+import {findUserByLoginId} from '../../server/src/features/auth/auth.service';
 import {users} from '../../server/src/features/users/users.tables';
 import {ok, refused} from '../support/caller';
 import {
@@ -27,14 +27,6 @@ const buildDealerRows = (rowCount: number) =>
     {length: rowCount},
     (_, index) => `bulk${index},Sample Dealer,9000000099,dealer,Rajkot`,
   );
-
-async function findUser(loginId: string) {
-  const [user] = await db
-    .select()
-    .from(users)
-    .where(eq(users.loginId, loginId));
-  return user;
-}
 
 async function listRowErrors(...rows: string[]) {
   const {details} = await refused(importRows(...rows), 422, 'import_refused');
@@ -101,11 +93,11 @@ test('an update retains the password and the omitted columns', async () => {
     email: 'shop@example.com',
     branchId: branch.id,
   });
-  const stored = await findUser(loginId);
+  const stored = await findUserByLoginId(db, loginId);
   await ok(
     importRows(`${loginId},Deesa Rewinding,${stored.mobile},dealer,Rajkot`),
   );
-  assert.deepEqual(await findUser(loginId), {
+  assert.deepEqual(await findUserByLoginId(db, loginId), {
     ...stored,
     name: 'Deesa Rewinding',
   });
@@ -137,7 +129,7 @@ test('a customer without a login gets one and remains the same user', async () =
     })
     .returning();
   await ok(importRows('farm5,Sample Customer,9000000005,customer,Rajkot'));
-  assert.equal((await findUser('farm5')).id, id);
+  assert.equal((await findUserByLoginId(db, 'farm5')).id, id);
 });
 
 test("another customer's mobile refuses the row", async () => {
@@ -185,5 +177,5 @@ test('an import rolls back when its client disconnects', async () => {
   await assert.rejects(response);
   await waitForStage(undefined);
 
-  assert.equal(await findUser('bulk0'), undefined);
+  assert.equal(await findUserByLoginId(db, 'bulk0'), undefined);
 });

@@ -1,12 +1,12 @@
 import {map} from 'lodash-es';
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
-import {after, test, type TestContext} from 'node:test';
+import {after, test} from 'node:test';
 import {FAULTS} from '../stand-ins/network';
 import {createQueuedForm} from '../support/appModules';
 import {ok} from '../support/caller';
 import {buildComplaintInput} from '../support/complaints';
-import {startHeadlessApp} from '../support/headlessApp';
+import {startDealerApp} from '../support/dealerApp';
 import {
   buildSaleInput,
   createTestRewardRules,
@@ -23,30 +23,8 @@ await createTestRewardRules(await server.user('ho'));
 
 const FUTURE_DATE = {saleDate: '2099-01-01'};
 
-async function startDealerApp(context: TestContext) {
-  const dealer = await server.user('dealer');
-  const app = await startHeadlessApp(context, server.url, dealer);
-  const createSerial = async () =>
-    (await server.pump({dealerId: dealer.id})).serial;
-  const serial = await createSerial();
-
-  async function assertSoldOnce() {
-    assert.deepEqual(await listSerials(dealer, '/sales'), [serial]);
-    assert.deepEqual(await listPoints(dealer), [TEST_POINTS.dealerSale]);
-    assert.deepEqual(app.listQueuedItems(), []);
-  }
-  return {
-    app,
-    dealer,
-    serial,
-    sale: buildSaleInput(serial),
-    createSerial,
-    assertSoldOnce,
-  };
-}
-
 test('an online form returns the receipt and leaves the queue empty', async context => {
-  const {app, sale, assertSoldOnce} = await startDealerApp(context);
+  const {app, sale, assertSoldOnce} = await startDealerApp(context, server);
   const result: any = await app.submitForm('sale', sale);
 
   assert.equal(result.response.points, TEST_POINTS.dealerSale);
@@ -54,7 +32,7 @@ test('an online form returns the receipt and leaves the queue empty', async cont
 });
 
 test("an online form throws the server's error and leaves the queue empty", async context => {
-  const {app, dealer, serial, sale} = await startDealerApp(context);
+  const {app, dealer, serial, sale} = await startDealerApp(context, server);
   await createTestSale(dealer, serial);
 
   await assert.rejects(app.submitForm('sale', sale), {
@@ -64,8 +42,10 @@ test("an online form throws the server's error and leaves the queue empty", asyn
 });
 
 test('a response lost after the commit yields one sale', async context => {
-  const {app, dealer, serial, sale, assertSoldOnce} =
-    await startDealerApp(context);
+  const {app, dealer, serial, sale, assertSoldOnce} = await startDealerApp(
+    context,
+    server,
+  );
   app.network.injectFaults('POST /sales', FAULTS.lostResponse);
   assert.deepEqual(await app.submitForm('sale', sale), {sent: false});
   assert.deepEqual(await listSerials(dealer, '/sales'), [serial]);
@@ -75,7 +55,7 @@ test('a response lost after the commit yields one sale', async context => {
 });
 
 test('one key sent twice concurrently yields one sale and equal responses', async context => {
-  const {dealer, sale, assertSoldOnce} = await startDealerApp(context);
+  const {dealer, sale, assertSoldOnce} = await startDealerApp(context, server);
   const headers = {'idempotency-key': randomUUID()};
   const [first, second] = await Promise.all([
     ok(dealer.post('/sales', sale, headers)),
@@ -87,7 +67,7 @@ test('one key sent twice concurrently yields one sale and equal responses', asyn
 });
 
 test('a form submitted twice offline queues one item', async context => {
-  const {app, sale} = await startDealerApp(context);
+  const {app, sale} = await startDealerApp(context, server);
   app.network.setOnline(false);
   const form = createQueuedForm(app.getOutbox(), 'sale');
   await Promise.all([form.send(sale), form.send(sale)]);
@@ -97,7 +77,7 @@ test('a form submitted twice offline queues one item', async context => {
 
 for (const faultName of ['captivePortal', 'timeout', 429, 500] as const) {
   test(`fault ${faultName} leaves the item pending until a retry succeeds`, async context => {
-    const {app, sale, assertSoldOnce} = await startDealerApp(context);
+    const {app, sale, assertSoldOnce} = await startDealerApp(context, server);
     app.network.injectFaults('POST /sales', FAULTS[faultName]);
     await app.submitForm('sale', sale);
     assert.deepEqual(map(app.listQueuedItems(), 'rejection'), [undefined]);
@@ -108,7 +88,7 @@ for (const faultName of ['captivePortal', 'timeout', 429, 500] as const) {
 }
 
 test('the backoff timer retries without another trigger', async context => {
-  const {app, dealer, serial, sale} = await startDealerApp(context);
+  const {app, dealer, serial, sale} = await startDealerApp(context, server);
   app.network.injectFaults('POST /sales', FAULTS.timeout);
   const retry = app.network.deferResponse('POST /sales');
   await app.submitForm('sale', sale);
@@ -119,7 +99,7 @@ test('the backoff timer retries without another trigger', async context => {
 });
 
 test('when the first of three items is rejected, the other two are sent in order', async context => {
-  const {app, dealer, createSerial} = await startDealerApp(context);
+  const {app, dealer, createSerial} = await startDealerApp(context, server);
   const serials = ['UNKNOWN1', await createSerial(), await createSerial()];
   app.network.setOnline(false);
   for (const serial of serials) {
@@ -138,7 +118,7 @@ test('when the first of three items is rejected, the other two are sent in order
 });
 
 test('a rejected item blocks a later item with its serial until it is discarded', async context => {
-  const {app, dealer, serial, sale} = await startDealerApp(context);
+  const {app, dealer, serial, sale} = await startDealerApp(context, server);
   app.network.setOnline(false);
   await app.submitForm('sale', {...sale, ...FUTURE_DATE});
   await app.submitForm('complaint', buildComplaintInput(serial));
@@ -151,7 +131,7 @@ test('a rejected item blocks a later item with its serial until it is discarded'
 });
 
 test('editing a rejected item sends it under a new idempotency key', async context => {
-  const {app, sale, assertSoldOnce} = await startDealerApp(context);
+  const {app, sale, assertSoldOnce} = await startDealerApp(context, server);
   app.network.setOnline(false);
   await app.submitForm('sale', {...sale, ...FUTURE_DATE});
   await app.restoreConnection();
@@ -167,7 +147,7 @@ test('editing a rejected item sends it under a new idempotency key', async conte
 });
 
 test('with full storage the form throws storage_failed and sends nothing', async context => {
-  const {app, sale} = await startDealerApp(context);
+  const {app, sale} = await startDealerApp(context, server);
   app.disk.isFull = true;
 
   await assert.rejects(app.submitForm('sale', sale), {code: 'storage_failed'});
@@ -176,7 +156,7 @@ test('with full storage the form throws storage_failed and sends nothing', async
 });
 
 test('an item queued before storage filled up is still sent once', async context => {
-  const {app, sale, assertSoldOnce} = await startDealerApp(context);
+  const {app, sale, assertSoldOnce} = await startDealerApp(context, server);
   app.network.setOnline(false);
   await app.submitForm('sale', sale);
   app.disk.isFull = true;

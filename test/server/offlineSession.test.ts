@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {after, test, type TestContext} from 'node:test';
+import {after, test} from 'node:test';
 import {FAULTS} from '../stand-ins/network';
 import {
   changeProfileLanguage,
@@ -7,17 +7,10 @@ import {
   getCachedResponse,
   salesApi,
   signOut,
-  syncProfile,
 } from '../support/appModules';
 import {ok, refused} from '../support/caller';
-import {startHeadlessApp} from '../support/headlessApp';
-import {
-  buildSaleInput,
-  createTestRewardRules,
-  listPoints,
-  listSerials,
-  TEST_POINTS,
-} from '../support/pumpRecords';
+import {startDealerApp} from '../support/dealerApp';
+import {createTestRewardRules} from '../support/pumpRecords';
 import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
@@ -27,27 +20,9 @@ await createTestRewardRules(await server.user('ho'));
 const HOUR_MS = 3_600_000;
 const SALES_REQUEST = {query: {}};
 
-async function startDealerApp(context: TestContext) {
-  const dealer = await server.user('dealer');
-  const {serial} = await server.pump({dealerId: dealer.id});
-  const app = await startHeadlessApp(context, server.url, dealer);
-  // Waits for the profile request that follows sign-in.
-  await syncProfile();
-
-  async function assertSoldOnce() {
-    assert.deepEqual(await listSerials(dealer, '/sales'), [serial]);
-    assert.deepEqual(await listPoints(dealer), [TEST_POINTS.dealerSale]);
-    assert.deepEqual(app.listQueuedItems(), []);
-  }
-  const submitSale = () => app.submitForm('sale', buildSaleInput(serial));
-  const countRefreshes = () =>
-    app.network.listRequests('POST /auth/refresh').length;
-  return {app, dealer, submitSale, assertSoldOnce, countRefreshes};
-}
-
 test('an access token that expired offline is refreshed before the sale is sent', async context => {
   const {app, submitSale, assertSoldOnce, countRefreshes} =
-    await startDealerApp(context);
+    await startDealerApp(context, server);
   app.network.setOnline(false);
   await submitSale();
   context.mock.timers.enable({apis: ['Date'], now: Date.now() + HOUR_MS});
@@ -61,7 +36,7 @@ test('an access token that expired offline is refreshed before the sale is sent'
 for (const faultName of ['lostResponse', 'captivePortal', 429, 500] as const) {
   test(`fault ${faultName} on the refresh keeps the session, and the sale is sent once`, async context => {
     const {app, submitSale, assertSoldOnce, countRefreshes} =
-      await startDealerApp(context);
+      await startDealerApp(context, server);
     app.network.injectFaults('POST /sales', FAULTS[401]);
     app.network.injectFaults('POST /auth/refresh', FAULTS[faultName]);
     await submitSale();
@@ -74,7 +49,7 @@ for (const faultName of ['lostResponse', 'captivePortal', 429, 500] as const) {
 
 test('five concurrent 401 responses cause one refresh', async context => {
   const {app, submitSale, assertSoldOnce, countRefreshes} =
-    await startDealerApp(context);
+    await startDealerApp(context, server);
   context.mock.timers.enable({apis: ['Date'], now: Date.now() + HOUR_MS});
   const reads = Array.from({length: 4}, () => salesApi.list(SALES_REQUEST));
   await Promise.all([submitSale(), ...reads]);
@@ -86,8 +61,10 @@ test('five concurrent 401 responses cause one refresh', async context => {
 });
 
 test('a rejected refresh signs out and keeps the queue for the next sign-in', async context => {
-  const {app, dealer, submitSale, assertSoldOnce} =
-    await startDealerApp(context);
+  const {app, dealer, submitSale, assertSoldOnce} = await startDealerApp(
+    context,
+    server,
+  );
   await ok(dealer.post('/auth/logout', {refreshToken: app.disk.refreshToken}));
   await submitSale();
   assert.equal(app.getUserId(), undefined);
@@ -98,8 +75,10 @@ test('a rejected refresh signs out and keeps the queue for the next sign-in', as
 });
 
 test("another user who signs in mid-send receives nothing of the first user's sale", async context => {
-  const {app, dealer, submitSale, assertSoldOnce} =
-    await startDealerApp(context);
+  const {app, dealer, submitSale, assertSoldOnce} = await startDealerApp(
+    context,
+    server,
+  );
   const deferred = app.network.deferResponse('POST /sales');
   const submission = submitSale();
   const releaseResponse = await deferred;
@@ -117,7 +96,7 @@ test("another user who signs in mid-send receives nothing of the first user's sa
 });
 
 test("a queued item is not sent with the next user's token", async context => {
-  const {app, submitSale} = await startDealerApp(context);
+  const {app, submitSale} = await startDealerApp(context, server);
   app.network.setOnline(false);
   await submitSale();
   await signOut();
@@ -129,7 +108,7 @@ test("a queued item is not sent with the next user's token", async context => {
 });
 
 test("a late response does not enter the next user's cache", async context => {
-  const {app} = await startDealerApp(context);
+  const {app} = await startDealerApp(context, server);
   const deferred = app.network.deferResponse('GET /sales');
   const lateRead = fetchAndCache(salesApi.list, SALES_REQUEST);
   const releaseResponse = await deferred;
@@ -142,7 +121,7 @@ test("a late response does not enter the next user's cache", async context => {
 });
 
 test("sign-out removes the user's cached records from storage", async context => {
-  const {app, dealer} = await startDealerApp(context);
+  const {app, dealer} = await startDealerApp(context, server);
   const hasUserData = () =>
     JSON.stringify([...app.disk.values]).includes(dealer.id);
   await fetchAndCache(salesApi.list, SALES_REQUEST);
@@ -152,7 +131,7 @@ test("sign-out removes the user's cached records from storage", async context =>
 });
 
 test('an offline sign-out survives a restart', async context => {
-  const {app} = await startDealerApp(context);
+  const {app} = await startDealerApp(context, server);
   app.network.setOnline(false);
   await signOut();
   await app.restartApp();
@@ -161,7 +140,7 @@ test('an offline sign-out survives a restart', async context => {
 });
 
 test('an offline sign-out revokes the refresh token on reconnect', async context => {
-  const {app} = await startDealerApp(context);
+  const {app} = await startDealerApp(context, server);
   const {refreshToken} = app.disk;
   app.network.setOnline(false);
   await signOut();
@@ -178,7 +157,7 @@ test('an offline sign-out revokes the refresh token on reconnect', async context
 });
 
 test('a language chosen offline is saved to the profile on reconnect', async context => {
-  const {app, dealer} = await startDealerApp(context);
+  const {app, dealer} = await startDealerApp(context, server);
   app.network.setOnline(false);
   await changeProfileLanguage('gu');
   await app.restartApp();

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {ok, refused} from '../support/caller';
-import {createComplaintAt} from '../support/complaints';
+import {createComplaintAt, listIds} from '../support/complaints';
 import {startTestServer} from '../support/testServer';
 import type {TestUser} from '../support/world';
 
@@ -24,10 +24,8 @@ async function createDispatchedOrder(docketNo = 'LR-1', user = station) {
   return ok(ho.post(`/spare-orders/${id}/dispatch`, {docketNo}));
 }
 
-async function listOrderIds(user: TestUser, query: string): Promise<string[]> {
-  return (await ok(user.get(`/spare-orders?${query}`))).items.map(
-    order => order.id,
-  );
+function listOrderIds(user: TestUser, query: string): Promise<string[]> {
+  return listIds(user, `/spare-orders?${query}`);
 }
 
 test('the timeline records each status and its actor through to received', async () => {

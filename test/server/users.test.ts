@@ -175,7 +175,7 @@ test('a password reset revokes sessions created concurrently with it', async () 
   }
 });
 
-test('users are found by name, login ID or mobile as typed, and filtered', async () => {
+test('the user list', async context => {
   const {id: branchId} = await server.branch();
   const details = {name: 'Shakti પંપ 100%', mobile: '9427055501', branchId};
   await ok(createUser({...details, loginId: 'skt'}));
@@ -184,14 +184,29 @@ test('users are found by name, login ID or mobile as typed, and filtered', async
     (await ok(ho.get(`/admin/users?${new URLSearchParams(query)}`))).items.map(
       ({name}) => name,
     );
-  for (const q of ['પંપ shakti', 'SKT', '+91 94270 55501', '૫૫૫૦૧', '%']) {
-    assert.deepEqual(await listNames({q}), [details.name], q);
-  }
-  assert.deepEqual(await listNames({branchId}), [details.name]);
-  assert.deepEqual(await listNames({q: 'shakti', role: 'ss'}), [
-    'Shakti Motors',
-  ]);
-  assert.deepEqual(await listNames({active: 'false'}), ['Shakti Motors']);
+
+  await context.test(
+    'is searched by name, login ID or mobile as typed',
+    async () => {
+      for (const q of ['પંપ shakti', 'SKT', '+91 94270 55501', '૫૫૫૦૧', '%']) {
+        assert.deepEqual(await listNames({q}), [details.name], q);
+      }
+    },
+  );
+
+  await context.test('filters by branch', async () => {
+    assert.deepEqual(await listNames({branchId}), [details.name]);
+  });
+
+  await context.test('filters by role', async () => {
+    assert.deepEqual(await listNames({q: 'shakti', role: 'ss'}), [
+      'Shakti Motors',
+    ]);
+  });
+
+  await context.test('filters by active status', async () => {
+    assert.deepEqual(await listNames({active: 'false'}), ['Shakti Motors']);
+  });
 });
 
 test('the change log says who changed what, newest first, without the password', async () => {

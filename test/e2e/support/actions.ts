@@ -1,5 +1,7 @@
 import type {Page} from '@playwright/test';
-import {button} from './fixtures';
+import {readFile} from 'node:fs/promises';
+import {readTestWorkbook} from '../../support/imports';
+import {button, field} from './fixtures';
 
 export function confirmDialog(page: Page, buttonName: string) {
   return page
@@ -8,18 +10,18 @@ export function confirmDialog(page: Page, buttonName: string) {
     .click();
 }
 
-async function pickFile(
+export async function pickFiles(
   page: Page,
   buttonName: string,
-  file: {name: string; mimeType: string; buffer: Buffer},
+  ...files: {name: string; mimeType: string; buffer: Buffer}[]
 ) {
   const fileChooser = page.waitForEvent('filechooser');
   await button(page, buttonName).click();
-  await (await fileChooser).setFiles(file);
+  await (await fileChooser).setFiles(files);
 }
 
 export function addPhoto(page: Page, jpeg: Buffer) {
-  return pickFile(page, 'Add photo', {
+  return pickFiles(page, 'Add photo', {
     name: 'photo.jpg',
     mimeType: 'image/jpeg',
     buffer: jpeg,
@@ -27,9 +29,24 @@ export function addPhoto(page: Page, jpeg: Buffer) {
 }
 
 export function chooseFile(page: Page, name: string, content: Buffer | string) {
-  return pickFile(page, 'Choose file', {
+  return pickFiles(page, 'Choose file', {
     name,
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(content),
   });
+}
+
+export async function submitSerial(page: Page, serial: string) {
+  await field(page, 'Serial number').fill(serial);
+  await button(page, 'Find pump').click();
+}
+
+export async function downloadFile(page: Page, buttonName: string) {
+  const download = page.waitForEvent('download');
+  await button(page, buttonName).click();
+  return readFile(await (await download).path());
+}
+
+export async function downloadWorkbook(page: Page, buttonName: string) {
+  return readTestWorkbook(await downloadFile(page, buttonName));
 }
