@@ -1,7 +1,7 @@
 import {App} from './App';
 import {registerServiceWorker} from './src/app/registerServiceWorker.web';
 import {runInBrowser} from './src/app/runInBrowser';
-import {browserServices} from './src/services/device/browser';
+import {createBrowserServices} from './src/services/device/browser';
 
-runInBrowser(App, browserServices());
+runInBrowser(App, createBrowserServices());
 registerServiceWorker();

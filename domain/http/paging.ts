@@ -19,8 +19,8 @@ export type ListFilters<Query> = Omit<Query, keyof PageRequest>;
 
 /** Spread into a list's query schema. */
 export const pageQuery = {
-  page: v.optional(field.whole(1, 100_000), 1),
-  size: v.optional(field.whole(1, MAX_PAGE_SIZE), PAGE_SIZE),
+  page: v.optional(field.integer(1, 100_000), 1),
+  size: v.optional(field.integer(1, MAX_PAGE_SIZE), PAGE_SIZE),
 };
 
 export const searchQuery = {

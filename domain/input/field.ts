@@ -63,7 +63,7 @@ function createNumberField(keywords: Record<string, number>): NumberField {
   );
 }
 
-export function whole(min: number, max: number): NumberField {
+export function integer(min: number, max: number): NumberField {
   return v.pipe(
     createNumberField({minimum: min, maximum: max, multipleOf: 1}),
     v.integer(),

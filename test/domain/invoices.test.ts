@@ -42,9 +42,9 @@ test('the job total equals the chargeable lines plus labour, to the paisa', () =
             (sum, {qty, ratePaise}) => sum + qty * ratePaise,
             labourPaise,
           );
-        const rupeeLines = lines.map(each => ({
-          ...each,
-          rate: each.ratePaise / 100,
+        const rupeeLines = lines.map(paiseLine => ({
+          ...paiseLine,
+          rate: paiseLine.ratePaise / 100,
         }));
         assert.equal(
           calculateJobTotal(rupeeLines, labourPaise / 100),

@@ -19,7 +19,7 @@ const otherStation = await server.user('ss');
 const customer = await server.user('customer');
 const users = {ho, station, raiser: customer};
 
-function assignTo(complaintId: string, ssId: string, input: object = {}) {
+function assignStation(complaintId: string, ssId: string, input: object = {}) {
   return ho.post(`/complaints/${complaintId}/assign`, {ssId, ...input});
 }
 
@@ -59,7 +59,7 @@ test('of concurrent assignments and cancellations, one succeeds', async () => {
   const {id} = await createComplaintAt(server, 'open', users);
   const outcomes = await countConcurrentOutcomes(index =>
     index % 2
-      ? assignTo(id, station.id)
+      ? assignStation(id, station.id)
       : customer.post(`/complaints/${id}/cancel`),
   );
   assert.equal(outcomes.ok, 1);
@@ -69,7 +69,7 @@ test('of concurrent assignments and cancellations, one succeeds', async () => {
 test('of concurrent assignments that expect no station, one succeeds', async () => {
   const {id} = await createComplaintAt(server, 'open', users);
   const outcomes = await countConcurrentOutcomes(index =>
-    assignTo(id, index % 2 ? station.id : otherStation.id, {
+    assignStation(id, index % 2 ? station.id : otherStation.id, {
       expectedSsId: null,
     }),
   );
@@ -80,20 +80,20 @@ test('only an active station can be assigned', async () => {
   const {id} = await createComplaintAt(server, 'open', users);
   const inactiveStation = await server.user('ss');
   await ok(ho.patch(`/admin/users/${inactiveStation.id}`, {active: false}));
-  await refused(assignTo(id, inactiveStation.id), 422, 'unknown_station');
-  await refused(assignTo(id, customer.id), 422, 'unknown_station');
+  await refused(assignStation(id, inactiveStation.id), 422, 'unknown_station');
+  await refused(assignStation(id, customer.id), 422, 'unknown_station');
 });
 
 test('reassignment leaves the status unchanged', async () => {
   for (const status of ['assigned', 'accepted', 'inspected'] as const) {
     const {id} = await createComplaintAt(server, status, users);
-    assert.equal((await ok(assignTo(id, otherStation.id))).status, status);
+    assert.equal((await ok(assignStation(id, otherStation.id))).status, status);
   }
 });
 
 test('reassignment removes the access of the previous station', async () => {
   const {id, jobCard} = await createComplaintAt(server, 'inspected', users);
-  await ok(assignTo(id, otherStation.id));
+  await ok(assignStation(id, otherStation.id));
   await refused(station.get(`/complaints/${id}`), 403, 'not_allowed');
   await refused(
     station.post(`/job-cards/${jobCard.id}/submit`),
@@ -104,7 +104,7 @@ test('reassignment removes the access of the previous station', async () => {
 
 test('after reassignment the new station bills for the job', async () => {
   const {id} = await createComplaintAt(server, 'inspected', users);
-  await ok(assignTo(id, otherStation.id));
+  await ok(assignStation(id, otherStation.id));
   const {invoice} = await advanceComplaint(id, 'closed', {
     ho,
     station: otherStation,
@@ -114,7 +114,7 @@ test('after reassignment the new station bills for the job', async () => {
 
 test('a complaint with a pending estimate cannot be reassigned', async () => {
   const {id} = await createComplaintAt(server, 'estimate_pending', users);
-  await refused(assignTo(id, otherStation.id), 422, 'cannot_assign');
+  await refused(assignStation(id, otherStation.id), 422, 'cannot_assign');
 });
 
 test('a job with no fault closes with a zero invoice', async () => {
@@ -165,6 +165,6 @@ test("the station is notified of head office's decisions", async () => {
 
 test('the previous station is notified of a reassignment', async () => {
   const {id} = await createComplaintAt(server, 'assigned', users);
-  await ok(assignTo(id, otherStation.id));
+  await ok(assignStation(id, otherStation.id));
   assert.equal((await listNoticeKinds(station))[0], 'complaint_moved_away');
 });

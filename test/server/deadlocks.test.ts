@@ -5,11 +5,11 @@ import {after, test} from 'node:test';
 import {openDatabase} from '../../server/src/db/database';
 import {throwawayDatabase} from '../support/database';
 
-const throwaway = await throwawayDatabase();
-const database = await openDatabase(throwaway.url);
+const temporaryDatabase = await throwawayDatabase();
+const database = await openDatabase(temporaryDatabase.url);
 after(async () => {
   await database.close();
-  await throwaway.drop();
+  await temporaryDatabase.drop();
 });
 
 test('two deadlocked transactions each commit exactly once', async () => {

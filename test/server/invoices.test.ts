@@ -143,7 +143,7 @@ test("lines carry the part's HSN, the default HSN or the SAC", async () => {
     jobCard: {lines: [{...line, partId: part.id}, line]},
   });
   assert.deepEqual(
-    invoice.lines.map((each: any) => each.taxCode),
+    invoice.lines.map((invoiceLine: any) => invoiceLine.taxCode),
     ['84821011', '84139190', '998717'],
   );
 });

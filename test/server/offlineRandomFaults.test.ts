@@ -53,17 +53,15 @@ function createRandom() {
 async function createStock() {
   const modelId = (await server.model()).id;
   const serials = range(SALE_COUNT).map(index => `QUEUE${1000 + index}`);
-  await server.db
-    .insert(serialsTable)
-    .values(
-      serials.map(serial => ({
-        serial,
-        modelId,
-        mfgDate: '2020-01-01',
-        status: 'with_dealer' as const,
-        dealerId: dealer.id,
-      })),
-    );
+  await server.db.insert(serialsTable).values(
+    serials.map(serial => ({
+      serial,
+      modelId,
+      mfgDate: '2020-01-01',
+      status: 'with_dealer' as const,
+      dealerId: dealer.id,
+    })),
+  );
   return serials;
 }
 
@@ -78,7 +76,7 @@ test('1,000 queued items under random faults are each stored exactly once', asyn
   const getRandom = createRandom();
   const injectedFaults: unknown[] = [];
   // Only the queue's requests draw numbers; they are sequential, so the run is reproducible.
-  const faultyAdapter: AxiosAdapter = config => {
+  const sendWithRandomFault: AxiosAdapter = config => {
     const isQueueRequest =
       config.url === '/media' || config.headers['Idempotency-Key'];
     if (!isQueueRequest || getRandom(100) >= FAULT_PERCENT) {
@@ -92,7 +90,7 @@ test('1,000 queued items under random faults are each stored exactly once', asyn
     context,
     server.url,
     dealer,
-    faultyAdapter,
+    sendWithRandomFault,
   );
   const serials = await createStock();
   const jpeg = await createImage().jpeg().toBuffer();

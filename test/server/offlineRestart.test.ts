@@ -29,7 +29,7 @@ async function queueComplaintWithPhotos(context: TestContext) {
   return {app, customer};
 }
 
-const passThrough: Fault = (_config, forward) => forward();
+const forwardRequest: Fault = (_config, forward) => forward();
 
 /** The app stops during request number `requestIndex` to `route`, which ends in `fault`. */
 const CRASH_POINTS = [
@@ -70,7 +70,7 @@ for (const {step, route, requestIndex, fault} of CRASH_POINTS) {
     const {app, customer} = await queueComplaintWithPhotos(context);
     app.network.injectFaults(
       route,
-      ...Array(requestIndex).fill(passThrough),
+      ...Array(requestIndex).fill(forwardRequest),
       (config, forward) => fault(config, forward).finally(app.stopApp),
     );
     await app.restoreConnection();
@@ -86,7 +86,7 @@ for (const {step, route, requestIndex, fault} of CRASH_POINTS) {
 
 test('an uploaded photo is not uploaded again after a restart', async context => {
   const {app} = await queueComplaintWithPhotos(context);
-  app.network.injectFaults('POST /media', passThrough, FAULTS.networkError);
+  app.network.injectFaults('POST /media', forwardRequest, FAULTS.networkError);
   await app.restoreConnection();
   await app.restartApp();
   await app.flushQueue();

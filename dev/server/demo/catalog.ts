@@ -69,9 +69,9 @@ function buildAllModels(series: Series): DemoModel[] {
 }
 
 function sampleModels(series: Series, getRandomInt: RandomInt): DemoModel[] {
-  const all = buildAllModels(series);
-  const fixed = all.filter(model => model.code === DEMO_MODEL_CODE);
-  const others = all.filter(model => model.code !== DEMO_MODEL_CODE);
+  const allModels = buildAllModels(series);
+  const fixed = allModels.filter(model => model.code === DEMO_MODEL_CODE);
+  const others = allModels.filter(model => model.code !== DEMO_MODEL_CODE);
   return [
     ...fixed,
     ...sampleItems(others, series.modelCount - fixed.length, getRandomInt),
@@ -83,7 +83,7 @@ function buildParts(
   codes: string[],
   getRandomInt: RandomInt,
 ): DemoPart[] {
-  const all = PART_KINDS.flatMap(kind =>
+  const allParts = PART_KINDS.flatMap(kind =>
     kind.types.flatMap(type =>
       kind.sizes.map((size, index) => ({
         kind,
@@ -96,7 +96,7 @@ function buildParts(
   const block = Number(series.code[1]) || 5 + SERIES.indexOf(series);
   const counts = new Map<string, number>();
 
-  return sampleItems(all, PART_COUNT / SERIES.length, getRandomInt).map(
+  return sampleItems(allParts, PART_COUNT / SERIES.length, getRandomInt).map(
     ({kind: {prefix, price, hsn}, name, relativeSize}) => {
       const number = (counts.get(prefix) ?? block * 1000) + 1;
       counts.set(prefix, number);

@@ -15,7 +15,7 @@ export type AmcPlan = v.InferOutput<typeof AmcPlan>;
 
 export const AmcPlanInput = v.object({
   name: field.name,
-  months: field.whole(1, 120),
+  months: field.integer(1, 120),
   price: field.rupees,
   payoutPct: field.percent,
   active: v.optional(v.boolean()),

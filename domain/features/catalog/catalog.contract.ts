@@ -55,10 +55,10 @@ export const SpecEntries = v.pipe(
 export const ModelInput = v.object({
   name: field.text(200),
   hp: field.decimal(0.01, 9999),
-  stage: field.whole(1, 999),
-  phase: v.pipe(field.whole(1, 3), v.picklist(PHASES)),
+  stage: field.integer(1, 999),
+  phase: v.pipe(field.integer(1, 3), v.picklist(PHASES)),
   category: field.name,
-  warrantyMonths: field.whole(1, 240),
+  warrantyMonths: field.integer(1, 240),
   specs: Specs,
   imageUrl: field.blankable(PhotoUrl),
 });

@@ -160,7 +160,7 @@ export const complaintEndpoints = {
     summary: 'Rate a closed repair',
     access: 'ownPumps',
     params: IdParams,
-    body: v.object({rating: field.whole(1, MAX_RATING)}),
+    body: v.object({rating: field.integer(1, MAX_RATING)}),
     response: Complaint,
   },
 } as const satisfies Endpoints;

@@ -43,7 +43,7 @@ export type JobCard = v.InferOutput<typeof JobCard>;
 export const JobLineInput = v.object({
   partId: field.blankable(field.id),
   description: field.text(200),
-  qty: field.whole(1, 9999),
+  qty: field.integer(1, 9999),
   rate: field.rupees,
   /** Defaults to false for a covered complaint, and to true otherwise. */
   chargeable: v.optional(v.boolean()),
@@ -60,7 +60,7 @@ export type JobCardInput = v.InferOutput<typeof JobCardInput>;
 
 /** A decision names the revision that was on screen. */
 export const RevisionApproval = v.object({
-  revision: field.whole(0, 1_000_000),
+  revision: field.integer(0, 1_000_000),
   remark: field.blankable(field.remark),
 });
 export type RevisionApproval = v.InferOutput<typeof RevisionApproval>;

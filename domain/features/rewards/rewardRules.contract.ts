@@ -19,7 +19,7 @@ export const RewardRuleInput = v.object({
   event: v.picklist(REWARD_EVENTS),
   role: v.picklist(EARNING_ROLES),
   modelCategory: field.blankable(field.name),
-  points: field.whole(0, MAX_POINTS),
+  points: field.integer(0, MAX_POINTS),
   active: v.optional(v.boolean()),
 });
 export type RewardRuleInput = v.InferOutput<typeof RewardRuleInput>;

@@ -78,7 +78,7 @@ export type RewardSummary = v.InferOutput<typeof RewardSummary>;
 export const AdjustmentInput = v.object({
   userId: field.id,
   points: v.pipe(
-    field.whole(-MAX_POINTS, MAX_POINTS),
+    field.integer(-MAX_POINTS, MAX_POINTS),
     v.check(points => points !== 0, packProblem('no_points_given')),
   ),
   note: field.remark,
@@ -101,7 +101,7 @@ export const Redemption = v.object({
 export type Redemption = v.InferOutput<typeof Redemption>;
 
 export const RedemptionInput = v.object({
-  points: field.whole(1, MAX_POINTS),
+  points: field.integer(1, MAX_POINTS),
   note: field.blankable(field.remark),
 });
 export type RedemptionInput = v.InferOutput<typeof RedemptionInput>;

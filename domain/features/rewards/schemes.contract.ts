@@ -24,7 +24,7 @@ export const SchemeInput = v.object({
   event: v.picklist(REWARD_EVENTS),
   role: field.blankable(v.picklist(EARNING_ROLES)),
   modelCategory: field.blankable(field.name),
-  points: field.whole(1, MAX_POINTS),
+  points: field.integer(1, MAX_POINTS),
   startDate: field.day,
   endDate: field.day,
   active: v.optional(v.boolean()),

@@ -44,8 +44,8 @@ export const SettingsInput = v.object({
   gstRate: field.percent,
   defaultHsn: TaxCode,
   defaultSac: TaxCode,
-  inspectionDueDays: field.whole(1, 90),
-  closingDueDays: field.whole(1, 365),
+  inspectionDueDays: field.integer(1, 90),
+  closingDueDays: field.integer(1, 365),
 });
 
 export const settingsEndpoints = {

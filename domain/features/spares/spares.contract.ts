@@ -53,7 +53,7 @@ export type SpareOrder = v.InferOutput<typeof SpareOrder>;
 
 const SpareLineInput = v.object({
   partId: field.id,
-  qty: field.whole(1, MAX_SPARE_QTY),
+  qty: field.integer(1, MAX_SPARE_QTY),
 });
 
 function createLinesSchema<Input, Output>(

@@ -1,66 +1,66 @@
 import type {FastifyInstance} from 'fastify';
-import {amcRoutes} from './amc/amc.routes';
+import {registerAmcRoutes} from './amc/amc.routes';
 import {registerApprovalRoutes} from './approvals/approvals.routes';
-import {auditRoutes} from './audit/audit.routes';
-import {authRoutes} from './auth/auth.routes';
+import {registerAuditRoutes} from './audit/audit.routes';
+import {registerAuthRoutes} from './auth/auth.routes';
 import {branchesRoutes} from './branches/branches.routes';
-import {catalogRoutes} from './catalog/catalog.routes';
+import {registerCatalogRoutes} from './catalog/catalog.routes';
 import {registerComplaintRoutes} from './complaints/complaints.routes';
-import {correctionsRoutes} from './corrections/corrections.routes';
+import {registerCorrectionRoutes} from './corrections/corrections.routes';
 import {registerDocumentRoutes} from './documents/documents.routes';
 import {registerExportRoutes} from './exports/exports.routes';
 import {flagsRoutes} from './flags/flags.routes';
 import {helpRoutes} from './help/help.routes';
-import {homeRoutes} from './home/home.routes';
+import {registerHomeRoutes} from './home/home.routes';
 import {registerImportRoutes} from './imports/imports.routes';
-import {inboxRoutes} from './inbox/inbox.routes';
+import {registerInboxRoutes} from './inbox/inbox.routes';
 import {registerInvoiceRoutes} from './invoices/invoices.routes';
 import {registerJobRoutes} from './jobs/jobs.routes';
-import {mediaRoutes} from './media/media.routes';
+import {registerMediaRoutes} from './media/media.routes';
 import {newsRoutes} from './news/news.routes';
 import {payoutsRoutes} from './payouts/payouts.routes';
-import {profileRoutes} from './profile/profile.routes';
-import {pumpsRoutes} from './pumps/pumps.routes';
+import {registerProfileRoutes} from './profile/profile.routes';
+import {registerPumpRoutes} from './pumps/pumps.routes';
 import {registerReportRoutes} from './reports/reports.routes';
 import {rewardsRoutes} from './rewards/rewards.routes';
-import {salesRoutes} from './sales/sales.routes';
+import {registerSaleRoutes} from './sales/sales.routes';
 import {settingsRoutes} from './settings/settings.routes';
 import {registerSparesRoutes} from './spares/spares.routes';
-import {statementsRoutes} from './statements/statements.routes';
-import {stockRoutes} from './stock/stock.routes';
+import {registerStatementRoutes} from './statements/statements.routes';
+import {registerStockRoutes} from './stock/stock.routes';
 import {usersRoutes} from './users/users.routes';
-import {warrantyRoutes} from './warranty/warranty.routes';
+import {registerWarrantyRoutes} from './warranty/warranty.routes';
 
 export const FEATURE_ROUTES: ((app: FastifyInstance) => void)[] = [
-  amcRoutes,
+  registerAmcRoutes,
   registerApprovalRoutes,
-  auditRoutes,
-  authRoutes,
+  registerAuditRoutes,
+  registerAuthRoutes,
   branchesRoutes,
-  catalogRoutes,
+  registerCatalogRoutes,
   registerComplaintRoutes,
-  correctionsRoutes,
+  registerCorrectionRoutes,
   registerDocumentRoutes,
   registerExportRoutes,
   flagsRoutes,
   helpRoutes,
-  homeRoutes,
+  registerHomeRoutes,
   registerImportRoutes,
-  inboxRoutes,
+  registerInboxRoutes,
   registerInvoiceRoutes,
   registerJobRoutes,
-  mediaRoutes,
+  registerMediaRoutes,
   newsRoutes,
   payoutsRoutes,
-  profileRoutes,
-  pumpsRoutes,
+  registerProfileRoutes,
+  registerPumpRoutes,
   registerReportRoutes,
   rewardsRoutes,
-  salesRoutes,
+  registerSaleRoutes,
   settingsRoutes,
   registerSparesRoutes,
-  statementsRoutes,
-  stockRoutes,
+  registerStatementRoutes,
+  registerStockRoutes,
   usersRoutes,
-  warrantyRoutes,
+  registerWarrantyRoutes,
 ];

@@ -62,7 +62,7 @@ export const HEALTH_SCHEMA = describeEndpoint({
 });
 
 export async function serveOpenApi(app: FastifyInstance): Promise<void> {
-  // Request schemas are here for the document; `route` checks input with valibot.
+  // Request schemas are here for the document; `registerRoute` checks input with valibot.
   app.setValidatorCompiler(() => () => true);
   await app.register(swagger, {
     openapi: {

@@ -57,7 +57,7 @@ async function readInput(
  * Serves one endpoint: checks the sign-in and role, parses the input, runs a
  * write as one transaction, and sends only the fields of the response schema.
  */
-export function route<E extends Endpoint>(
+export function registerRoute<E extends Endpoint>(
   app: FastifyInstance,
   endpoint: E,
   handler: Handler<E>,

@@ -20,7 +20,7 @@ declare global {
     };
     Complaint: {id: string};
     ComplaintForm: {serial?: string; queuedId?: string};
-    WorkQueue: {move?: string};
+    WorkQueue: {nextActor?: string};
   }
 }
 

@@ -66,9 +66,9 @@ type TabTopic = 'session' | 'outbox';
 /** Coordinates browser tabs, which share one storage and one cookie. */
 export interface TabCoordinator {
   /** Notifies the other tabs that the stored data of `topic` has changed. */
-  publish(topic: TabTopic): void;
+  publishChange(topic: TabTopic): void;
   /** Returns the unsubscribe function. */
-  subscribe(topic: TabTopic, listener: () => void): () => void;
+  subscribeToChanges(topic: TabTopic, listener: () => void): () => void;
   /** Runs `task` while holding the cross-tab lock `lockName`. */
   runExclusive<Result>(
     lockName: string,

@@ -145,16 +145,16 @@ export function createOutbox(
     },
 
     async retryItem(id) {
-      await storage.lockItem(id, async ({item, write}) => {
+      await storage.lockItem(id, async ({item, writeItem}) => {
         if (item) {
-          await write({...item, rejection: undefined});
+          await writeItem({...item, rejection: undefined});
         }
       });
       await flushQueue();
     },
 
     async discardItem(id) {
-      await storage.lockItem(id, record => record.remove());
+      await storage.lockItem(id, record => record.removeItem());
       // The item may have blocked later items with the same serial.
       flushQueue();
     },

@@ -11,8 +11,8 @@ import {QueuedItem, type QueuedPhoto} from './queuedItem';
 /** The storage record of one item, valid while its lock is held. */
 export interface ItemRecord {
   item: QueuedItem | undefined;
-  write(item: QueuedItem): Promise<void>;
-  remove(): Promise<void>;
+  writeItem(item: QueuedItem): Promise<void>;
+  removeItem(): Promise<void>;
 }
 
 export interface QueueStorage {
@@ -58,8 +58,8 @@ export function createQueueStorage(
     const stored = createStoredValue(prefix + id, QueuedItem);
     const record: ItemRecord = {
       item: await stored.read(),
-      write: persistItem,
-      remove: () => persistItem(undefined),
+      writeItem: persistItem,
+      removeItem: () => persistItem(undefined),
     };
 
     async function persistItem(item: QueuedItem | undefined): Promise<void> {
@@ -70,7 +70,7 @@ export function createQueueStorage(
         replaceItem(id, item);
       });
       record.item = item;
-      services().tabs?.publish('outbox');
+      services().tabs?.publishChange('outbox');
       await deleteUnusedPhotos(previous?.photos, item?.photos);
     }
 

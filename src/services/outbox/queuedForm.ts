@@ -77,7 +77,7 @@ export function createQueuedForm<Kind extends QueuedKind>(
       }
       createdAt ??= new Date().toISOString();
       const nextSequence = (last(listItems())?.sequence ?? 0) + 1;
-      await record.write({
+      await record.writeItem({
         version: 1,
         id,
         sequence: record.item?.sequence ?? nextSequence,

@@ -72,11 +72,11 @@ export async function sendItem(
           other === photo ? {...photo, url} : other,
         );
         item = {...item, photos};
-        await record.write(item);
+        await record.writeItem(item);
       }
     }
     const response = await postItem(item, signal);
-    await record.remove();
+    await record.removeItem();
     return {item, response};
   } catch (cause) {
     if (
@@ -87,7 +87,7 @@ export async function sendItem(
       throw cause;
     }
     const error = cause instanceof AppError ? cause : new AppError('app_fault');
-    await record.write({...item, rejection: toRejection(error)});
+    await record.writeItem({...item, rejection: toRejection(error)});
     return {item, error};
   }
 }

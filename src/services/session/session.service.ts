@@ -39,7 +39,7 @@ function closeSession(endedBy?: AppError): void {
 async function deleteSession(endedBy?: AppError): Promise<void> {
   closeSession(endedBy);
   await Promise.allSettled([storedProfile.remove(), clearCache()]);
-  services().tabs?.publish('session');
+  services().tabs?.publishChange('session');
 }
 
 async function openSession(
@@ -93,7 +93,10 @@ export function startSessionSync(): () => void {
   const restored = restoreSession().then(() =>
     useSession.setState({ready: true}),
   );
-  const unsubscribeTabs = services().tabs?.subscribe('session', restoreSession);
+  const unsubscribeTabs = services().tabs?.subscribeToChanges(
+    'session',
+    restoreSession,
+  );
   const unsubscribeTriggers = subscribeToSyncTriggers(async () => {
     await restored;
     await (useSession.getState().profile
@@ -116,7 +119,7 @@ export async function signIn(
   // With full storage the session still works until the app closes.
   await storedProfile.write(profile).catch(noop);
   await applyInitialLanguage(profile, language);
-  services().tabs?.publish('session');
+  services().tabs?.publishChange('session');
   await openSession(profile, accessToken);
   syncProfile();
 }

@@ -1,6 +1,6 @@
 import {amcEndpoints, amcPlanEndpoints} from '@pumpsetu/domain';
 import type {FastifyInstance} from 'fastify';
-import {route} from '../../http/route';
+import {registerRoute} from '../../http/route';
 import {listAmcContracts, readAmcContract} from './amc.queries';
 import {cancelAmcContract, createAmcContract} from './amc.service';
 import {listAmcLeads} from './amcLeads.service';
@@ -11,33 +11,33 @@ import {
   updateAmcPlan,
 } from './amcPlans.service';
 
-export function amcRoutes(app: FastifyInstance): void {
-  route(app, amcEndpoints.list, (context, {query}) =>
+export function registerAmcRoutes(app: FastifyInstance): void {
+  registerRoute(app, amcEndpoints.list, (context, {query}) =>
     listAmcContracts(context, query),
   );
-  route(app, amcEndpoints.get, (context, {params}) =>
+  registerRoute(app, amcEndpoints.get, (context, {params}) =>
     readAmcContract(context, params.id),
   );
-  route(app, amcEndpoints.create, (context, {body}) =>
+  registerRoute(app, amcEndpoints.create, (context, {body}) =>
     createAmcContract(context, body),
   );
-  route(app, amcEndpoints.cancel, (context, {params, body}) =>
+  registerRoute(app, amcEndpoints.cancel, (context, {params, body}) =>
     cancelAmcContract(context, params.id, body.reason),
   );
-  route(app, amcEndpoints.leads, (context, {query}) =>
+  registerRoute(app, amcEndpoints.leads, (context, {query}) =>
     listAmcLeads(context, query),
   );
 
-  route(app, amcPlanEndpoints.list, (context, {query}) =>
+  registerRoute(app, amcPlanEndpoints.list, (context, {query}) =>
     listAmcPlans(context, query),
   );
-  route(app, amcPlanEndpoints.get, (context, {params}) =>
+  registerRoute(app, amcPlanEndpoints.get, (context, {params}) =>
     readAmcPlan(context, params.id),
   );
-  route(app, amcPlanEndpoints.create, (context, {body}) =>
+  registerRoute(app, amcPlanEndpoints.create, (context, {body}) =>
     createAmcPlan(context, body),
   );
-  route(app, amcPlanEndpoints.update, (context, {params, body}) =>
+  registerRoute(app, amcPlanEndpoints.update, (context, {params, body}) =>
     updateAmcPlan(context, params.id, body),
   );
 }

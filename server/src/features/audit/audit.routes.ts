@@ -1,10 +1,10 @@
 import {auditEndpoints} from '@pumpsetu/domain';
 import type {FastifyInstance} from 'fastify';
-import {route} from '../../http/route';
+import {registerRoute} from '../../http/route';
 import {listChanges} from './audit.service';
 
-export function auditRoutes(app: FastifyInstance): void {
-  route(app, auditEndpoints.list, (context, {query}) =>
+export function registerAuditRoutes(app: FastifyInstance): void {
+  registerRoute(app, auditEndpoints.list, (context, {query}) =>
     listChanges(context, query),
   );
 }

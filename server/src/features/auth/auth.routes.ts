@@ -1,6 +1,6 @@
 import {authEndpoints, type SignedIn} from '@pumpsetu/domain';
 import type {FastifyInstance, FastifyReply} from 'fastify';
-import {route} from '../../http/route';
+import {registerRoute} from '../../http/route';
 import {endSignIn, refreshSignIn, signIn, type SignIn} from './auth.service';
 import {
   COOKIE_OPTIONS,
@@ -13,7 +13,7 @@ import {openGrant, sealGrant} from './refreshTokens';
 
 const COOKIE_SECONDS = 90 * 86_400;
 
-export function authRoutes(app: FastifyInstance): void {
+export function registerAuthRoutes(app: FastifyInstance): void {
   const {config, database} = app.dependencies;
   const secret = config.TOKEN_SECRET;
 
@@ -34,7 +34,7 @@ export function authRoutes(app: FastifyInstance): void {
     return {accessToken, profile};
   }
 
-  route(
+  registerRoute(
     app,
     authEndpoints.signIn,
     async (context, {body, request, reply}) => {
@@ -47,7 +47,7 @@ export function authRoutes(app: FastifyInstance): void {
     {ownTransaction: true},
   );
 
-  route(
+  registerRoute(
     app,
     authEndpoints.refresh,
     async (context, {body, request, reply}) => {
@@ -65,14 +65,18 @@ export function authRoutes(app: FastifyInstance): void {
     {ownTransaction: true},
   );
 
-  route(app, authEndpoints.signOut, async ({db}, {body, request, reply}) => {
-    const token = body.refreshToken ?? request.cookies[REFRESH_COOKIE];
-    reply.clearCookie(REFRESH_COOKIE, COOKIE_OPTIONS);
-    if (token) {
-      await endSignIn(db, openGrant(token, secret).sessionId);
-    }
-    return {ok: true};
-  });
+  registerRoute(
+    app,
+    authEndpoints.signOut,
+    async ({db}, {body, request, reply}) => {
+      const token = body.refreshToken ?? request.cookies[REFRESH_COOKIE];
+      reply.clearCookie(REFRESH_COOKIE, COOKIE_OPTIONS);
+      if (token) {
+        await endSignIn(db, openGrant(token, secret).sessionId);
+      }
+      return {ok: true};
+    },
+  );
 
   registerRecoveryRoutes(app);
 }

@@ -1,7 +1,7 @@
 import {fieldError, found, recoveryEndpoints} from '@pumpsetu/domain';
 import type {FastifyInstance, FastifyReply} from 'fastify';
 import {finished} from 'node:stream';
-import {route} from '../../http/route';
+import {registerRoute} from '../../http/route';
 import type {CodeMessage, CodeSender} from './codeSenders';
 import {setDeviceCookie} from './cookies';
 import {issueResetCode, resetPasswordWithCode} from './recovery.service';
@@ -28,11 +28,11 @@ function sendCodeAfterResponse(
 export function registerRecoveryRoutes(app: FastifyInstance): void {
   const {codeSender, config, database} = app.dependencies;
 
-  route(app, recoveryEndpoints.getChannel, async () => ({
+  registerRoute(app, recoveryEndpoints.getChannel, async () => ({
     channel: codeSender?.channel ?? null,
   }));
 
-  route(
+  registerRoute(
     app,
     recoveryEndpoints.sendCode,
     async (context, {body, reply}) => {
@@ -50,7 +50,7 @@ export function registerRecoveryRoutes(app: FastifyInstance): void {
     {ownTransaction: true},
   );
 
-  route(
+  registerRoute(
     app,
     recoveryEndpoints.resetPassword,
     async (context, {body, reply}) => {

@@ -1,6 +1,6 @@
 import {catalogEndpoints, found, partsListedFor} from '@pumpsetu/domain';
 import type {FastifyInstance, FastifyReply} from 'fastify';
-import {route} from '../../http/route';
+import {registerRoute} from '../../http/route';
 import {updateModel, updatePart} from './catalog.service';
 import {getCurrentCatalog, type CatalogCopy} from './catalogCopy';
 
@@ -20,29 +20,29 @@ function sendDownload(
     : reply.send(download.json);
 }
 
-export function catalogRoutes(app: FastifyInstance): void {
-  route(app, catalogEndpoints.download, async ({db}, {reply}) =>
+export function registerCatalogRoutes(app: FastifyInstance): void {
+  registerRoute(app, catalogEndpoints.download, async ({db}, {reply}) =>
     sendDownload(reply, await getCurrentCatalog(db)),
   );
-  route(app, catalogEndpoints.models, async ({db}, {query}) =>
+  registerRoute(app, catalogEndpoints.models, async ({db}, {query}) =>
     (await getCurrentCatalog(db)).catalog.findModels(query),
   );
-  route(app, catalogEndpoints.model, async ({db}, {params}) =>
+  registerRoute(app, catalogEndpoints.model, async ({db}, {params}) =>
     found((await getCurrentCatalog(db)).catalog.model(params.id)),
   );
-  route(app, catalogEndpoints.updateModel, (context, {params, body}) =>
+  registerRoute(app, catalogEndpoints.updateModel, (context, {params, body}) =>
     updateModel(context, params.id, body),
   );
-  route(app, catalogEndpoints.parts, async ({db, user}, {query}) =>
+  registerRoute(app, catalogEndpoints.parts, async ({db, user}, {query}) =>
     (await getCurrentCatalog(db)).catalog.findParts({
       ...query,
       ...partsListedFor(user.role),
     }),
   );
-  route(app, catalogEndpoints.part, async ({db}, {params}) =>
+  registerRoute(app, catalogEndpoints.part, async ({db}, {params}) =>
     found((await getCurrentCatalog(db)).catalog.part(params.id)),
   );
-  route(app, catalogEndpoints.updatePart, (context, {params, body}) =>
+  registerRoute(app, catalogEndpoints.updatePart, (context, {params, body}) =>
     updatePart(context, params.id, body),
   );
 }

@@ -1,6 +1,6 @@
 import {complaintEndpoints} from '@pumpsetu/domain';
 import type {FastifyInstance} from 'fastify';
-import {route} from '../../http/route';
+import {registerRoute} from '../../http/route';
 import {assignComplaint, listStationOptions} from './assignment.service';
 import {
   acceptComplaint,
@@ -14,34 +14,36 @@ import {serializeComplaints} from './serializeComplaints';
 import {listWorkQueue} from './workQueue';
 
 export function registerComplaintRoutes(app: FastifyInstance): void {
-  route(app, complaintEndpoints.list, (context, {query}) =>
+  registerRoute(app, complaintEndpoints.list, (context, {query}) =>
     serializeComplaints(context, query),
   );
-  route(app, complaintEndpoints.get, (context, {params}) =>
+  registerRoute(app, complaintEndpoints.get, (context, {params}) =>
     readComplaint(context, params.id),
   );
-  route(app, complaintEndpoints.create, (context, {body}) =>
+  registerRoute(app, complaintEndpoints.create, (context, {body}) =>
     createComplaint(context, body),
   );
-  route(app, complaintEndpoints.findOpen, (context, {params}) =>
+  registerRoute(app, complaintEndpoints.findOpen, (context, {params}) =>
     findOpenComplaint(context, params.serial),
   );
-  route(app, complaintEndpoints.listWorkQueue, (context, {query}) =>
+  registerRoute(app, complaintEndpoints.listWorkQueue, (context, {query}) =>
     listWorkQueue(context, query),
   );
-  route(app, complaintEndpoints.listStations, (context, {params, query}) =>
-    listStationOptions(context, params.id, query),
+  registerRoute(
+    app,
+    complaintEndpoints.listStations,
+    (context, {params, query}) => listStationOptions(context, params.id, query),
   );
-  route(app, complaintEndpoints.assign, (context, {params, body}) =>
+  registerRoute(app, complaintEndpoints.assign, (context, {params, body}) =>
     assignComplaint(context, params.id, body),
   );
-  route(app, complaintEndpoints.accept, (context, {params}) =>
+  registerRoute(app, complaintEndpoints.accept, (context, {params}) =>
     acceptComplaint(context, params.id),
   );
-  route(app, complaintEndpoints.cancel, (context, {params}) =>
+  registerRoute(app, complaintEndpoints.cancel, (context, {params}) =>
     cancelComplaint(context, params.id),
   );
-  route(app, complaintEndpoints.rate, (context, {params, body}) =>
+  registerRoute(app, complaintEndpoints.rate, (context, {params, body}) =>
     rateComplaint(context, params.id, body.rating),
   );
 }

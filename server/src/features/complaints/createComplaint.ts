@@ -10,7 +10,7 @@ import {
   type Day,
   type FlagReason,
 } from '@pumpsetu/domain';
-import {and, eq, isNull} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import type {Db} from '../../db/database';
 import {onlyRow} from '../../db/queries';
 import type {Actor, Context} from '../../http/context';
@@ -18,7 +18,7 @@ import {raiseFlags} from '../flags/raiseFlags';
 import {attachPhotos} from '../media/attachPhotos';
 import {coverOn, type PumpCover} from '../pumps/cover';
 import {lockPump, type LockedPump} from '../pumps/lockPump';
-import {sales} from '../sales/sales.tables';
+import {findCurrentSale} from '../sales/findCurrentSale';
 import {readSettings} from '../settings/settings.service';
 import {users} from '../users/users.tables';
 import {findOpenComplaint} from './complaints.service';
@@ -71,14 +71,6 @@ async function findUser(
   return user;
 }
 
-async function findBuyerName(db: Db, serial: string): Promise<string | null> {
-  const [sale] = await db
-    .select({customerName: sales.customerName})
-    .from(sales)
-    .where(and(eq(sales.serial, serial), isNull(sales.reversedAt)));
-  return sale?.customerName ?? null;
-}
-
 async function resolveParties(
   {db, user}: Context,
   pump: LockedPump,
@@ -97,7 +89,8 @@ async function resolveParties(
     customerName:
       customer?.name ??
       input.customerName ??
-      (await findBuyerName(db, pump.serial)),
+      (await findCurrentSale(db, pump.serial))?.customerName ??
+      null,
     branchId: branchMember.branchId,
   };
 }

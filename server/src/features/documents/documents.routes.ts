@@ -1,6 +1,6 @@
 import {documentEndpoints} from '@pumpsetu/domain';
 import type {FastifyInstance} from 'fastify';
-import {route} from '../../http/route';
+import {registerRoute} from '../../http/route';
 import {
   renderAmcCertificate,
   renderInvoice,
@@ -9,19 +9,22 @@ import {
 } from './documents.service';
 
 export function registerDocumentRoutes(app: FastifyInstance): void {
-  route(app, documentEndpoints.getInvoice, (context, {params}) =>
+  registerRoute(app, documentEndpoints.getInvoice, (context, {params}) =>
     renderInvoice(context, params.id),
   );
-  route(
+  registerRoute(
     app,
     documentEndpoints.getWarrantyCertificate,
     (context, {params, query}) =>
       renderWarrantyCertificate(context, params.id, query.language),
   );
-  route(app, documentEndpoints.getAmcCertificate, (context, {params, query}) =>
-    renderAmcCertificate(context, params.id, query.language),
+  registerRoute(
+    app,
+    documentEndpoints.getAmcCertificate,
+    (context, {params, query}) =>
+      renderAmcCertificate(context, params.id, query.language),
   );
-  route(
+  registerRoute(
     app,
     documentEndpoints.createLabels,
     (context, {body}) => renderLabels(context, body.serials),

@@ -1,8 +1,8 @@
 import {homeEndpoints} from '@pumpsetu/domain';
 import type {FastifyInstance} from 'fastify';
-import {route} from '../../http/route';
+import {registerRoute} from '../../http/route';
 import {getHomeSummary} from './home.service';
 
-export function homeRoutes(app: FastifyInstance): void {
-  route(app, homeEndpoints.getSummary, getHomeSummary);
+export function registerHomeRoutes(app: FastifyInstance): void {
+  registerRoute(app, homeEndpoints.getSummary, getHomeSummary);
 }

@@ -6,7 +6,7 @@ import {
 } from '@pumpsetu/domain';
 import type {FastifyInstance} from 'fastify';
 import type {Context} from '../../http/context';
-import {route} from '../../http/route';
+import {registerRoute} from '../../http/route';
 import {importFile} from './imports.service';
 import {buildRefusedRowsWorkbook, buildTemplate} from './importWorkbooks';
 
@@ -19,7 +19,7 @@ export function registerImportRoutes(app: FastifyInstance): void {
   // Per process: behind a load balancer, another server reports no progress.
   const runningImports = new Map<string, ImportProgress>();
 
-  route(
+  registerRoute(
     app,
     importEndpoints.importFile,
     (context, {params: {kind}, query, file, request}) => {
@@ -39,17 +39,21 @@ export function registerImportRoutes(app: FastifyInstance): void {
     },
     {ownTransaction: true},
   );
-  route(app, importEndpoints.getProgress, async (context, {params}) => ({
-    progress: runningImports.get(getProgressKey(context, params.kind)),
-  }));
-  route(
+  registerRoute(
+    app,
+    importEndpoints.getProgress,
+    async (context, {params}) => ({
+      progress: runningImports.get(getProgressKey(context, params.kind)),
+    }),
+  );
+  registerRoute(
     app,
     importEndpoints.downloadRefusedRows,
     (context, {params: {kind}, file: {bytes}}) =>
       buildRefusedRowsWorkbook(database, context, {kind, bytes}),
     {ownTransaction: true},
   );
-  route(app, importEndpoints.downloadTemplate, ({user}, {params}) =>
+  registerRoute(app, importEndpoints.downloadTemplate, ({user}, {params}) =>
     buildTemplate(params.kind, user.language),
   );
 }

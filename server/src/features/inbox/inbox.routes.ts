@@ -1,16 +1,16 @@
 import {inboxEndpoints} from '@pumpsetu/domain';
 import type {FastifyInstance} from 'fastify';
-import {route} from '../../http/route';
+import {registerRoute} from '../../http/route';
 import {listNotices, markAllRead, markRead} from './inbox.service';
 
-export function inboxRoutes(app: FastifyInstance): void {
-  route(app, inboxEndpoints.list, (context, {query}) =>
+export function registerInboxRoutes(app: FastifyInstance): void {
+  registerRoute(app, inboxEndpoints.list, (context, {query}) =>
     listNotices(context, query),
   );
-  route(app, inboxEndpoints.markRead, (context, {params}) =>
+  registerRoute(app, inboxEndpoints.markRead, (context, {params}) =>
     markRead(context, params.id),
   );
-  route(app, inboxEndpoints.markAllRead, async context => {
+  registerRoute(app, inboxEndpoints.markAllRead, async context => {
     await markAllRead(context);
     return {ok: true};
   });

@@ -1,6 +1,6 @@
 import {jobEndpoints} from '@pumpsetu/domain';
 import type {FastifyInstance} from 'fastify';
-import {route} from '../../http/route';
+import {registerRoute} from '../../http/route';
 import {
   approveEstimate,
   rejectEstimate,
@@ -10,22 +10,22 @@ import {readJobCard} from './jobs.queries';
 import {saveJobCard, updateJobCard} from './jobs.service';
 
 export function registerJobRoutes(app: FastifyInstance): void {
-  route(app, jobEndpoints.get, (context, {params}) =>
+  registerRoute(app, jobEndpoints.get, (context, {params}) =>
     readJobCard(context, params.id),
   );
-  route(app, jobEndpoints.create, (context, {body}) =>
+  registerRoute(app, jobEndpoints.create, (context, {body}) =>
     saveJobCard(context, body.complaintId, body),
   );
-  route(app, jobEndpoints.update, (context, {params, body}) =>
+  registerRoute(app, jobEndpoints.update, (context, {params, body}) =>
     updateJobCard(context, params.id, body),
   );
-  route(app, jobEndpoints.submit, (context, {params}) =>
+  registerRoute(app, jobEndpoints.submit, (context, {params}) =>
     submitEstimate(context, params.id),
   );
-  route(app, jobEndpoints.approve, (context, {params, body}) =>
+  registerRoute(app, jobEndpoints.approve, (context, {params, body}) =>
     approveEstimate(context, params.id, body),
   );
-  route(app, jobEndpoints.reject, (context, {params, body}) =>
+  registerRoute(app, jobEndpoints.reject, (context, {params, body}) =>
     rejectEstimate(context, params.id, body),
   );
 }

@@ -1,17 +1,17 @@
 import {mediaEndpoints} from '@pumpsetu/domain';
 import type {FastifyInstance} from 'fastify';
-import {route} from '../../http/route';
+import {registerRoute} from '../../http/route';
 import {storePhoto} from './media.service';
 import {readPhoto} from './readPhoto';
 
-export function mediaRoutes(app: FastifyInstance): void {
-  route(
+export function registerMediaRoutes(app: FastifyInstance): void {
+  registerRoute(
     app,
     mediaEndpoints.upload,
     (context, {file}) => storePhoto(context, file.bytes),
     {ownTransaction: true},
   );
-  route(app, mediaEndpoints.get, (context, {params, query}) =>
+  registerRoute(app, mediaEndpoints.get, (context, {params, query}) =>
     readPhoto(context, params.id, query.size),
   );
 }

@@ -1,6 +1,6 @@
 import {payoutEndpoints} from '@pumpsetu/domain';
 import type {FastifyInstance} from 'fastify';
-import {route} from '../../http/route';
+import {registerRoute} from '../../http/route';
 import {
   listPartnerDues,
   listPayouts,
@@ -9,16 +9,16 @@ import {
 } from './payouts.service';
 
 export function payoutsRoutes(app: FastifyInstance): void {
-  route(app, payoutEndpoints.list, (context, {query}) =>
+  registerRoute(app, payoutEndpoints.list, (context, {query}) =>
     listPayouts(context, query),
   );
-  route(app, payoutEndpoints.totals, (context, {query}) =>
+  registerRoute(app, payoutEndpoints.totals, (context, {query}) =>
     readPayoutTotals(context, query.partnerId),
   );
-  route(app, payoutEndpoints.dueByPartner, (context, {query}) =>
+  registerRoute(app, payoutEndpoints.dueByPartner, (context, {query}) =>
     listPartnerDues(context, query),
   );
-  route(app, payoutEndpoints.pay, (context, {body}) =>
+  registerRoute(app, payoutEndpoints.pay, (context, {body}) =>
     payPayouts(context, body),
   );
 }

@@ -1,18 +1,20 @@
 import {profileEndpoints} from '@pumpsetu/domain';
 import type {FastifyInstance} from 'fastify';
-import {route} from '../../http/route';
+import {registerRoute} from '../../http/route';
 import {changePassword} from '../auth/passwordChange.service';
 import {readProfile, saveLanguage} from './profile.service';
 
-export function profileRoutes(app: FastifyInstance): void {
-  route(app, profileEndpoints.get, ({db, user}) => readProfile(db, user.id));
+export function registerProfileRoutes(app: FastifyInstance): void {
+  registerRoute(app, profileEndpoints.get, ({db, user}) =>
+    readProfile(db, user.id),
+  );
 
-  route(app, profileEndpoints.update, async ({db, user}, {body}) => {
+  registerRoute(app, profileEndpoints.update, async ({db, user}, {body}) => {
     await saveLanguage(db, user.id, body.language);
     return readProfile(db, user.id);
   });
 
-  route(
+  registerRoute(
     app,
     profileEndpoints.changePassword,
     async (context, {body}) => {

@@ -46,15 +46,15 @@ export function redactPump(
       viewerAssigned: assignedMobiles.includes(mobile),
     });
 
-  const buyerShown =
+  const canSeeBuyer =
     sale !== null && canSeePerson(sale.customerMobile, sale.sellerId);
-  const holderShown =
+  const canSeeHolder =
     warranty && owner
       ? canSeePerson(owner.mobile, warranty.registeredBy)
-      : buyerShown;
-  const saleShown = sale ? buyerShown : holderShown;
-  const dealerShown =
-    user.role === 'ho' || holderShown || dealerId === stockKeeperOf(user);
+      : canSeeBuyer;
+  const canSeeSale = sale ? canSeeBuyer : canSeeHolder;
+  const canSeeDealer =
+    user.role === 'ho' || canSeeHolder || dealerId === stockKeeperOf(user);
 
   return {
     serial: row.serial,
@@ -65,19 +65,19 @@ export function redactPump(
     model: row.model,
     replacedBy: row.replacedBy,
     replacementFor: row.replacementFor,
-    dealerId: dealerShown ? dealerId : null,
-    dealerName: dealerShown ? row.dealerName : null,
-    soldBy: saleShown ? row.soldBy : null,
-    saleDate: saleShown ? row.saleDate : null,
-    sale: saleShown ? sale : null,
-    customerId: holderShown ? row.customerId : null,
-    holder: holder && !holderShown ? maskHolder(holder) : holder,
-    holderShown,
+    dealerId: canSeeDealer ? dealerId : null,
+    dealerName: canSeeDealer ? row.dealerName : null,
+    soldBy: canSeeSale ? row.soldBy : null,
+    saleDate: canSeeSale ? row.saleDate : null,
+    sale: canSeeSale ? sale : null,
+    customerId: canSeeHolder ? row.customerId : null,
+    holder: holder && !canSeeHolder ? maskHolder(holder) : holder,
+    holderShown: canSeeHolder,
     warranty: warranty && {
       ...warranty,
       status: coverStatus(warranty, today),
-      location: holderShown ? warranty.location : null,
-      billPhotoUrl: holderShown ? warranty.billPhotoUrl : null,
+      location: canSeeHolder ? warranty.location : null,
+      billPhotoUrl: canSeeHolder ? warranty.billPhotoUrl : null,
     },
     amc: amc && {
       id: amc.id,

@@ -1,6 +1,6 @@
 import {stockEndpoints} from '@pumpsetu/domain';
 import type {FastifyInstance} from 'fastify';
-import {route} from '../../http/route';
+import {registerRoute} from '../../http/route';
 import {
   countStock,
   dispatchPumps,
@@ -8,13 +8,15 @@ import {
   receivePumps,
 } from './stock.service';
 
-export function stockRoutes(app: FastifyInstance): void {
-  route(app, stockEndpoints.counts, context => countStock(context));
-  route(app, stockEndpoints.receive, (context, {body}) =>
+export function registerStockRoutes(app: FastifyInstance): void {
+  registerRoute(app, stockEndpoints.counts, context => countStock(context));
+  registerRoute(app, stockEndpoints.receive, (context, {body}) =>
     receivePumps(context, body.serials),
   );
-  route(app, stockEndpoints.receiveAll, context => receiveAllPumps(context));
-  route(app, stockEndpoints.dispatch, (context, {body}) =>
+  registerRoute(app, stockEndpoints.receiveAll, context =>
+    receiveAllPumps(context),
+  );
+  registerRoute(app, stockEndpoints.dispatch, (context, {body}) =>
     dispatchPumps(context, body),
   );
 }

@@ -26,7 +26,7 @@ export function SignInScreen({
     onSubmit: credentials => signIn(credentials, picked),
   });
 
-  function pick(language: Language): void {
+  function selectLanguage(language: Language): void {
     setPicked(language);
     setLanguage(language);
   }
@@ -38,7 +38,7 @@ export function SignInScreen({
 
   return (
     <WelcomeCard title={t('common.appName')} subtitle={t('auth.tagline')}>
-      <LanguageSwitch onChange={pick} />
+      <LanguageSwitch onChange={selectLanguage} />
       {!form.dirty && <ErrorCallout error={endedBy} />}
       <TextField
         form={form}

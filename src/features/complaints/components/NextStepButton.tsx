@@ -40,7 +40,7 @@ export function NextStepButton({
     await complaintsApi.accept({params: {id}});
     showToast(t('complaints.accepted', {number}));
   });
-  const invoicing = useAction(async () => {
+  const invoiceAction = useAction(async () => {
     const invoice = await findOrCreateInvoice(id);
     go.to('Invoice', {id: invoice.id});
   });
@@ -71,8 +71,8 @@ export function NextStepButton({
         label={t(
           complaint.needsRevision ? 'invoices.correct' : 'invoices.create',
         )}
-        busy={invoicing.busy}
-        onPress={invoicing.run}
+        busy={invoiceAction.busy}
+        onPress={invoiceAction.run}
       />
     );
   }

@@ -18,13 +18,13 @@ import {
 } from '../../../shared';
 import {WorkItemCard} from '../components/WorkItemCard';
 
-export function WorkQueueScreen({
-  move,
-}: ScreenParams['WorkQueue']): ReactElement {
+export function WorkQueueScreen(
+  params: ScreenParams['WorkQueue'],
+): ReactElement {
   const {t} = useWording();
   const go = useGo();
   const search = useSearch();
-  const nextActor = NEXT_ACTORS.find(value => value === move);
+  const nextActor = NEXT_ACTORS.find(value => value === params.nextActor);
   const jobs = usePages(complaintsApi.listWorkQueue, {
     query: {q: search.q, nextActor},
   });
@@ -72,7 +72,7 @@ export function WorkQueueScreen({
                     label: `${t(`complaints.nextActor.${value}`)} ${counts?.[value] ?? ''}`,
                   })),
                 ]}
-                onChange={value => go.setParams({move: value})}
+                onChange={value => go.setParams({nextActor: value})}
               />
             </ChipStrip>
           </>

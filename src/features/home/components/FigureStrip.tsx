@@ -20,8 +20,8 @@ const FIGURE_LINKS: Record<FigureName, (go: Go) => void> = {
   salesThisMonth: go =>
     go.to('Sales', daysOfMonth(dayInIndia(new Date()).slice(0, 7))),
   payoutDue: go => go.to('Payouts'),
-  jobsToDo: go => go.to('WorkQueue', {move: 'station'}),
-  jobsAwaitingApproval: go => go.to('WorkQueue', {move: 'ho'}),
+  jobsToDo: go => go.to('WorkQueue', {nextActor: 'station'}),
+  jobsAwaitingApproval: go => go.to('WorkQueue', {nextActor: 'ho'}),
   overdueJobs: go => go.to('Complaints', {overdue: 'true'}),
   unpaidInvoices: go => go.to('Statements'),
   toApprove: go => go.to('Approvals'),

@@ -47,7 +47,7 @@ export function ImportSteps({kind}: ImportStepsProps): ReactElement {
   async function restartImport(): Promise<void> {
     if (!canLosePasswords || (await confirmLeaving())) {
       setHasSavedPasswords(false);
-      flow.reset();
+      flow.resetImport();
     }
   }
 

@@ -26,7 +26,7 @@ interface ImportFlow {
   previewAgain: Action;
   confirmImport: Action;
   downloadRefusedRows: Action;
-  reset(): void;
+  resetImport(): void;
 }
 
 // Allows for a 20 MB upload on a slow line, or for hashing 10,000 passwords.
@@ -93,6 +93,6 @@ export function useImport(kind: ImportKind): ImportFlow {
         await files.deliver(workbook);
       }
     }),
-    reset: () => setAttempt(undefined),
+    resetImport: () => setAttempt(undefined),
   };
 }

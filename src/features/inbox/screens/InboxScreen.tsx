@@ -28,7 +28,7 @@ export function InboxScreen(): ReactElement {
       // If the request fails offline, the record still opens and `readAt` stays null.
       inboxApi.markRead({params: {id: notice.id}}).catch(noop);
     }
-    getNoticeTarget(notice).open(go, notice.targetId ?? '');
+    getNoticeTarget(notice).openRecord(go, notice.targetId ?? '');
   }
 
   return (

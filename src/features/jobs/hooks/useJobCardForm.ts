@@ -65,9 +65,9 @@ export function useJobCardForm(
 
   useEffect(() => {
     if (isEqual(values, savedValues)) {
-      draft.clear();
+      draft.clearValue();
     } else {
-      draft.save(values);
+      draft.saveValue(values);
     }
   }, [draft, values, savedValues]);
 
@@ -102,7 +102,7 @@ export function useJobCardForm(
     }
   }
 
-  const saving = useAction(async (followUp: FollowUp) => {
+  const saveAction = useAction(async (followUp: FollowUp) => {
     followUpRef.current = followUp;
     await form.submit();
     followUpRef.current = 'none';
@@ -115,7 +115,7 @@ export function useJobCardForm(
     form,
     values,
     isRestored,
-    saveJobCard: saving.run,
+    saveJobCard: saveAction.run,
     setPhotos: photoChange.run,
     discardChanges: () => resetForm(savedValues),
   };

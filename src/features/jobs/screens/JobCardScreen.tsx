@@ -32,7 +32,7 @@ function ReadOnlyJobCard({complaint: {jobCard}}: JobCardProps): ReactElement {
 function EditableJobCard({complaint}: JobCardProps): ReactElement {
   const {t} = useWording();
   const draft = useDraft(`job-card/${complaint.id}`, JobCardDraft);
-  return draft.ready ? (
+  return draft.isLoaded ? (
     <JobCardEditor complaint={complaint} draft={draft} />
   ) : (
     <Screen title={t('jobs.title')} layout="form">

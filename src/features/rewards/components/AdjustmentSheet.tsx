@@ -25,7 +25,7 @@ import {useIdempotencyKey} from '../../sync';
 const AdjustmentForm = v.object({
   ...AdjustmentInput.entries,
   sign: v.picklist([1, -1]),
-  points: field.whole(1, MAX_POINTS),
+  points: field.integer(1, MAX_POINTS),
 });
 
 interface AdjustmentSheetProps {

@@ -29,24 +29,24 @@ const OFFLINE = {tone: 'amber', icon: 'cloud-offline-outline'} as const;
 function useNotice(): Notice | undefined {
   const {t} = useWording();
   const screen = useRoute().name;
-  const online = useOnline();
+  const isOnline = useOnline();
   const items = usePendingItems();
   const formKind = findKey(FORM_SCREENS, name => name === screen) as
     QueuedKind | undefined;
 
   if (formKind || screen === 'Sync' || items.length === 0) {
     const text = t(formKind ? `sync.offline.${formKind}` : 'sync.offline');
-    return online ? undefined : {...OFFLINE, text};
+    return isOnline ? undefined : {...OFFLINE, text};
   }
   const queue = {text: formatQueueSummary(items, t), opensSync: true};
   if (items.some(item => item.rejection)) {
     return {
       ...queue,
       tone: 'red',
-      icon: online ? 'alert-circle' : OFFLINE.icon,
+      icon: isOnline ? 'alert-circle' : OFFLINE.icon,
     };
   }
-  return online
+  return isOnline
     ? {...queue, tone: 'blue', icon: 'sync'}
     : {
         ...queue,
@@ -58,7 +58,7 @@ function useNotice(): Notice | undefined {
 /** Shows the connection state and the queue size under every header. */
 export function ConnectionBanner(): ReactElement | null {
   const go = useGo();
-  const wide = useIsWide();
+  const isWide = useIsWide();
   const notice = useNotice();
   if (!notice) {
     return null;
@@ -66,13 +66,16 @@ export function ConnectionBanner(): ReactElement | null {
   const {ink, tint} = Tones[notice.tone];
   const bannerStyle = [
     styles.banner,
-    wide && styles.centred,
+    isWide && styles.centred,
     {backgroundColor: tint},
   ];
   const content = (
     <>
       <Icon name={notice.icon} color={ink} />
-      <AppText size="sm" color={ink} style={wide ? styles.shrink : styles.fill}>
+      <AppText
+        size="sm"
+        color={ink}
+        style={isWide ? styles.shrink : styles.fill}>
         {notice.text}
       </AppText>
     </>

@@ -32,11 +32,14 @@ export function OutboxProvider({
     }
     const outbox = createOutbox(userId, signal, result => showResult(result));
     outbox.loadItems().then(() => setLoadedOutbox(outbox));
-    const unsubscribeTabs = services().tabs?.subscribe('outbox', () => {
-      outbox.loadItems();
-      // The other tab may have sent an item that belongs in a list shown here.
-      queryClient.invalidateQueries();
-    });
+    const unsubscribeTabs = services().tabs?.subscribeToChanges(
+      'outbox',
+      () => {
+        outbox.loadItems();
+        // The other tab may have sent an item that belongs in a list shown here.
+        queryClient.invalidateQueries();
+      },
+    );
     const unsubscribeTriggers = subscribeToSyncTriggers(outbox.flushQueue);
     return () => {
       unsubscribeTabs?.();

@@ -9,12 +9,12 @@ import {showToast} from '../../../shared';
 
 export interface Draft<Value> {
   /** False until storage has been read. */
-  ready: boolean;
+  isLoaded: boolean;
   /** The value that was stored at mount. */
   value: Value | undefined;
   /** Call on every change. A storage error is shown as a toast, not thrown. */
-  save(value: Value): Promise<void>;
-  clear(): Promise<void>;
+  saveValue(value: Value): Promise<void>;
+  clearValue(): Promise<void>;
 }
 
 /** Persists the user's unfinished form under `name`. `schema` must be a module constant. */
@@ -36,13 +36,13 @@ export function useDraft<Value>(
 
   return useMemo(
     () => ({
-      ready: loaded?.key === key,
+      isLoaded: loaded?.key === key,
       value: loaded?.key === key ? loaded.value : undefined,
-      save: value =>
+      saveValue: value =>
         runExclusive(key, () => stored.write(value)).catch(error =>
           showToast(errorText(error), 'failure'),
         ),
-      clear: () => runExclusive(key, stored.remove).catch(noop),
+      clearValue: () => runExclusive(key, stored.remove).catch(noop),
     }),
     [loaded, key, stored, errorText],
   );

@@ -12,7 +12,7 @@ import {usePendingItems} from '../hooks/usePendingItems';
 
 export function SyncScreen(): ReactElement {
   const {t} = useWording();
-  const online = useOnline();
+  const isOnline = useOnline();
   const outbox = useOutbox();
   const {isSending, flushError} = useStore(outbox.store);
   const items = usePendingItems();
@@ -20,7 +20,7 @@ export function SyncScreen(): ReactElement {
     () => sortBy(items, item => !item.rejection),
     [items],
   );
-  const canSend = online && items.some(item => isSendable(item, items));
+  const canSend = isOnline && items.some(item => isSendable(item, items));
 
   return (
     <Screen

@@ -3,8 +3,8 @@ import type {TabCoordinator} from '../device.types';
 export function createTabCoordinator(): TabCoordinator {
   const channel = new BroadcastChannel('pumpsetu');
   return {
-    publish: topic => channel.postMessage(topic),
-    subscribe(topic, listener) {
+    publishChange: topic => channel.postMessage(topic),
+    subscribeToChanges(topic, listener) {
       function handleMessage({data}: MessageEvent): void {
         if (data === topic) {
           listener();

@@ -16,7 +16,7 @@ const cookieKeystore: Keystore = {
   clear: async () => {},
 };
 
-export function browserServices(): Services {
+export function createBrowserServices(): Services {
   return {
     serverUrl: window.location.origin,
     transport: axios.getAdapter('xhr'),

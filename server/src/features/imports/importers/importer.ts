@@ -6,8 +6,9 @@ import {
   type IssuedLogin,
   type Problem,
 } from '@pumpsetu/domain';
-import {sql, type Column, type SQL} from 'drizzle-orm';
+import type {Column, SQL} from 'drizzle-orm';
 import type {Db} from '../../../db/database';
+import {matchValues} from '../../../db/queries';
 import {models} from '../../catalog/catalog.tables';
 import {splitIntoBatches} from '../batches';
 
@@ -26,9 +27,8 @@ export interface Importer<Kind extends ImportKind = ImportKind> {
   saveChanges(onProgress: ProgressListener): Promise<IssuedLogin[] | void>;
 }
 
-/** Like `inArray`, with one bound parameter for all of `values`. */
-export function equalsAny(column: Column, values: string[]): SQL {
-  return sql`${column} = any(${sql.param([...new Set(values)])})`;
+export function matchDistinctValues(column: Column, values: string[]): SQL {
+  return matchValues(column, [...new Set(values)]);
 }
 
 export async function findModelIds(
@@ -38,7 +38,7 @@ export async function findModelIds(
   const rows = await db
     .select({id: models.id, code: models.code})
     .from(models)
-    .where(equalsAny(models.code, codes));
+    .where(matchDistinctValues(models.code, codes));
   return new Map(rows.map(({code, id}) => [code, id]));
 }
 

@@ -8,7 +8,7 @@ import {isDeepStrictEqual} from 'node:util';
 import type {Db} from '../../../db/database';
 import type {Context} from '../../../http/context';
 import {models} from '../../catalog/catalog.tables';
-import {equalsAny, saveInBatches, type Importer} from './importer';
+import {matchDistinctValues, saveInBatches, type Importer} from './importer';
 
 type ModelFields = Omit<typeof models.$inferSelect, 'id' | 'imageUrl'>;
 type Specs = ModelFields['specs'];
@@ -51,7 +51,7 @@ export function createModelImporter({db}: Context): Importer<'models'> {
         .select()
         .from(models)
         .where(
-          equalsAny(
+          matchDistinctValues(
             models.code,
             rows.map(row => row.code),
           ),

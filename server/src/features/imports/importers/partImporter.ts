@@ -4,7 +4,7 @@ import type {Db} from '../../../db/database';
 import type {Context} from '../../../http/context';
 import {partFits, parts} from '../../catalog/catalog.tables';
 import {
-  equalsAny,
+  matchDistinctValues,
   findModelIds,
   saveInBatches,
   type Importer,
@@ -25,7 +25,7 @@ async function findParts(
       >`array(select model_id from part_fits where part_id = parts.id order by model_id)`,
     })
     .from(parts)
-    .where(equalsAny(parts.code, codes));
+    .where(matchDistinctValues(parts.code, codes));
   return new Map(rows.map(part => [part.code, part]));
 }
 
@@ -46,7 +46,7 @@ async function upsertParts(db: Db, batch: PartFields[]): Promise<void> {
 
   await db
     .delete(partFits)
-    .where(equalsAny(partFits.partId, [...partIds.values()]));
+    .where(matchDistinctValues(partFits.partId, [...partIds.values()]));
   await db.execute(sql`
     insert into part_fits (part_id, model_id)
     select id, unnest("modelIds")

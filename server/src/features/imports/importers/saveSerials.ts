@@ -5,7 +5,7 @@ import type {Context} from '../../../http/context';
 import {serials} from '../../pumps/pumps.tables';
 import {
   assertRowCount,
-  equalsAny,
+  matchDistinctValues,
   saveInBatches,
   type ProgressListener,
 } from './importer';
@@ -63,7 +63,7 @@ async function updateSerials(db: Db, batch: SerialChange[]): Promise<void> {
 
 /** Uses the lock order of `lockPumps`, so that it cannot deadlock with a bulk receipt. */
 async function lockSerials(db: Db, changes: SerialChange[]): Promise<void> {
-  const isChanged = equalsAny(
+  const isChanged = matchDistinctValues(
     serials.serial,
     changes.map(change => change.serial),
   );

@@ -9,7 +9,7 @@ import type {Db} from '../../../db/database';
 import type {Context} from '../../../http/context';
 import {serials} from '../../pumps/pumps.tables';
 import {users} from '../../users/users.tables';
-import {equalsAny, findModelIds, type Importer} from './importer';
+import {matchDistinctValues, findModelIds, type Importer} from './importer';
 import {saveSerials, type SerialChange} from './saveSerials';
 
 type Dealer = Pick<typeof users.$inferSelect, 'id' | 'name' | 'active'>;
@@ -22,7 +22,7 @@ async function findSerials(
   const rows = await db
     .select({serial, modelId, mfgDate, dealerId, status})
     .from(serials)
-    .where(equalsAny(serial, serialNumbers));
+    .where(matchDistinctValues(serial, serialNumbers));
   return new Map(rows.map(row => [row.serial, row]));
 }
 
@@ -34,7 +34,9 @@ async function findDealers(
   const rows = await db
     .select({id, loginId, name, active})
     .from(users)
-    .where(and(equalsAny(loginId, loginIds), eq(users.role, 'dealer')));
+    .where(
+      and(matchDistinctValues(loginId, loginIds), eq(users.role, 'dealer')),
+    );
   return new Map(rows.map(dealer => [dealer.loginId, dealer]));
 }
 

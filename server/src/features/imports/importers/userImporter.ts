@@ -11,7 +11,7 @@ import type {Db} from '../../../db/database';
 import type {Context} from '../../../http/context';
 import {branches} from '../../branches/branches.tables';
 import {users} from '../../users/users.tables';
-import {equalsAny, type Importer} from './importer';
+import {matchDistinctValues, type Importer} from './importer';
 import {saveUsers, type UserFields} from './saveUsers';
 
 function listUsers(db: Db, condition: SQL | undefined): Promise<UserFields[]> {
@@ -57,7 +57,7 @@ export function createUserImporter(context: Context): Importer<'users'> {
     async loadBatch(rows) {
       const stored = await listUsers(
         db,
-        equalsAny(
+        matchDistinctValues(
           users.loginId,
           rows.map(row => row.login_id),
         ),
@@ -66,7 +66,7 @@ export function createUserImporter(context: Context): Importer<'users'> {
         db,
         and(
           eq(users.role, 'customer'),
-          equalsAny(
+          matchDistinctValues(
             users.mobile,
             rows.map(row => row.mobile),
           ),
