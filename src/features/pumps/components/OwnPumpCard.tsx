@@ -66,7 +66,7 @@ export function OwnPumpCard({
           {summary}
         </Tappable>
         {repairLink ?? (
-          <Row wrap gap="xs">
+          <Row wrap>
             <Row style={styles.cover}>
               {cover && <CoverStatusBadge {...cover} />}
             </Row>
