@@ -1,15 +1,11 @@
 import {AppError} from '@pumpsetu/domain';
-import {eq, sql} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import type {FastifyRequest} from 'fastify';
-import {batchReads} from '../../db/batchReads';
+import {batchReads, matchKeys} from '../../db/batchReads';
 import {prepared} from '../../db/prepared';
-import {matchAny} from '../../db/queries';
 import type {Actor} from '../../http/context';
 import {users} from '../users/users.tables';
 import {sessions} from './auth.tables';
-
-// The subquery hides the array's length from the planner, so it reuses one generic plan.
-const SESSION_IDS = sql`(select unnest(${sql.placeholder('sessionIds')}::uuid[]))`;
 
 const selectActors = prepared('select_actors', db =>
   db
@@ -26,11 +22,11 @@ const selectActors = prepared('select_actors', db =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(matchAny(sessions.id, SESSION_IDS)),
+    .where(matchKeys(sessions.id)),
 );
 
 const findActor = batchReads(async (db, sessionIds: readonly string[]) => {
-  const actors = await selectActors(db).execute({sessionIds});
+  const actors = await selectActors(db).execute({keys: sessionIds});
   return sessionIds.map(id => actors.find(actor => actor.sessionId === id));
 });
 

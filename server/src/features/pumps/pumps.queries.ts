@@ -1,6 +1,7 @@
 import {found} from '@pumpsetu/domain';
 import {and, desc, eq, isNull, sql} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
+import {batchReads, matchKeys} from '../../db/batchReads';
 import type {Db} from '../../db/database';
 import {prepared} from '../../db/prepared';
 import {selectJoinedJson, selectJson} from '../../db/selectJson';
@@ -106,12 +107,16 @@ export function selectPumps(db: Db) {
 
 export type PumpRow = Awaited<ReturnType<typeof selectPumps>>[number];
 
-const selectPumpBySerial = prepared('select_pump_by_serial', db =>
-  selectPumps(db).where(eq(serials.serial, sql.placeholder('serial'))),
+const selectPumpsBySerial = prepared('select_pumps_by_serial', db =>
+  selectPumps(db).where(matchKeys(serials.serial)),
 );
+
+const findPumpRow = batchReads(async (db, keys: readonly string[]) => {
+  const rows = await selectPumpsBySerial(db).execute({keys});
+  return keys.map(serial => rows.find(row => row.serial === serial));
+});
 
 /** Throws `serial_not_recognised` if `serial` does not exist. */
 export async function getPumpRow(db: Db, serial: string): Promise<PumpRow> {
-  const [row] = await selectPumpBySerial(db).execute({serial});
-  return found(row, 'serial_not_recognised');
+  return found(await findPumpRow(db, serial), 'serial_not_recognised');
 }
