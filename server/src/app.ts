@@ -4,9 +4,9 @@ import jwt from '@fastify/jwt';
 import multipart from '@fastify/multipart';
 import {sql} from 'drizzle-orm';
 import fastify, {type FastifyInstance} from 'fastify';
-import {constants} from 'node:zlib';
 import {FEATURE_ROUTES} from './features/routes';
 import {acceptEmptyBodies} from './http/acceptEmptyBodies';
+import {COMPRESSION_OPTIONS} from './http/compression';
 import type {Dependencies} from './http/context';
 import {replyWithError, sendCodedErrors} from './http/errorReplies';
 import {HEALTH_SCHEMA, serveOpenApi} from './http/openApi';
@@ -18,15 +18,7 @@ import {serveWebApp} from './http/webApp';
 async function serveApi(api: FastifyInstance): Promise<void> {
   addApiSecurityHeaders(api);
   acceptEmptyBodies(api);
-  await api.register(compress, {
-    encodings: ['gzip'],
-    // A response under one MTU gains nothing from compression. Up to 64 KB,
-    // synchronous compression is faster than the thread pool.
-    threshold: 1400,
-    syncThreshold: 65_536,
-    zlibOptions: {level: constants.Z_BEST_SPEED},
-    globalDecompression: false,
-  });
+  await api.register(compress, COMPRESSION_OPTIONS);
   await registerRateLimits(api);
 
   api.get(

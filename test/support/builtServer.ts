@@ -1,14 +1,21 @@
 import {spawn} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
+import {readFileSync} from 'node:fs';
 import {fromRoot} from '../../server/src/paths';
+
+const {scripts} = JSON.parse(readFileSync(fromRoot('package.json'), 'utf8'));
+const NODE_ARGUMENTS: string[] = scripts.serve
+  .replace('exec node ', '')
+  .split(' ');
 
 /** The production build as its own process, on a free port. Run `npm run build` first. */
 export async function startBuiltServer(
   databaseUrl: string,
   settings: Record<string, string> = {},
 ) {
-  const child = spawn(process.execPath, [fromRoot('dist/server/main.mjs')], {
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
+    cwd: fromRoot(''),
     env: {
       ...process.env,
       DATABASE_URL: databaseUrl,

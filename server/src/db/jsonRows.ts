@@ -11,8 +11,8 @@ function formatField(name: string, field: Column | SQL): SQL {
 }
 
 /**
- * Builds a subquery whose `json` column holds each row of `query` as JSON text.
- * `fields` must be the first fields of `query`, in order; any others are omitted.
+ * Builds a subquery that adds to each row of `query` a `json` column: its
+ * `fields` as JSON text. They must be the first fields of `query`, in order.
  */
 export function selectJsonRows(
   query: SQL,
@@ -21,7 +21,9 @@ export function selectJsonRows(
   const entries = Object.entries(fields);
   const names = entries.map(([name]) => sql.identifier(name));
   const values = entries.map(([name, field]) => formatField(name, field));
-  return sql`(select row_to_json(item)::text as json from (
-    select ${sql.join(values, sql`, `)} from (${query}) as source (${sql.join(names, sql`, `)})
-  ) as item) as json_rows`;
+  return sql`(
+    select source.*, row_to_json(item)::text as json
+    from (${query}) as source (${sql.join(names, sql`, `)}),
+      lateral (select ${sql.join(values, sql`, `)}) as item
+  ) as json_rows`;
 }

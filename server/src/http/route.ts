@@ -100,7 +100,7 @@ export function registerRoute<E extends Endpoint>(
         result = await database.transaction(run);
       }
       if (result instanceof SerializedJson) {
-        return reply.type('application/json').send(result.text);
+        return result.sendTo(reply);
       }
       return endpoint.response === 'file'
         ? sendFile(reply, result as FileReply)

@@ -1,11 +1,31 @@
 import type {Page} from '@pumpsetu/domain';
+import type {FastifyReply} from 'fastify';
+import {gzipSync} from 'node:zlib';
+import {COMPRESSION_OPTIONS} from './compression';
 
 /** A response body that is already JSON. It bypasses the response schema, so it must match it. */
 export class SerializedJson {
-  readonly text: string;
+  private readonly bytes: Buffer;
+  private gzippedBytes?: Buffer;
 
   constructor(text: string) {
-    this.text = text;
+    this.bytes = Buffer.from(text);
+  }
+
+  /** Compresses at most once, however often the body is sent. */
+  sendTo(reply: FastifyReply): FastifyReply {
+    const acceptedEncodings = reply.request.headers['accept-encoding'] ?? '';
+    reply.type('application/json; charset=utf-8');
+    if (
+      this.bytes.length < COMPRESSION_OPTIONS.threshold ||
+      !/\bgzip(,|$)/.test(acceptedEncodings)
+    ) {
+      return reply.send(this.bytes);
+    }
+    this.gzippedBytes ??= gzipSync(this.bytes, COMPRESSION_OPTIONS.zlibOptions);
+    return reply
+      .headers({'content-encoding': 'gzip', vary: 'accept-encoding'})
+      .send(this.gzippedBytes);
   }
 }
 

@@ -13,6 +13,7 @@ import {
   isNotNull,
   lt,
   ne,
+  sql,
   type Placeholder,
   type SQL,
 } from 'drizzle-orm';
@@ -101,6 +102,13 @@ export function getComplaintRowFields(
   return {...complaintRowColumns, overdue: selectIsOverdue(now)};
 }
 
+/** Changes whenever a field of the row does, because every update gives a table row a new `xmin`. */
+function selectRowVersion(now: Instant | Placeholder): SQL<string> {
+  return sql`concat_ws(' ', ${complaints.number}, ${selectIsOverdue(now)},
+    ${complaints}.xmin, ${models}.xmin, ${stations}.xmin)`;
+}
+
+/** A table that is joined here must also be part of `selectRowVersion`. */
 export function selectComplaints(
   {db, now}: {db: Db; now: Instant | Placeholder},
   where: SQL | undefined,
@@ -110,6 +118,7 @@ export function selectComplaints(
       ...getComplaintRowFields(now),
       mfgDate: complaints.mfgDate,
       closedAt: complaints.closedAt,
+      version: selectRowVersion(now).as('version'),
     })
     .from(complaints)
     .innerJoin(models, eq(models.id, complaints.modelId))

@@ -1,9 +1,9 @@
-import type {ComplaintQuery} from '@pumpsetu/domain';
+import type {ComplaintQuery, PageRequest} from '@pumpsetu/domain';
 import {eq, sql, type SQL} from 'drizzle-orm';
 import type {Db} from '../../db/database';
 import {selectJsonRows} from '../../db/jsonRows';
 import {prepared} from '../../db/prepared';
-import {toPage} from '../../db/queries';
+import {onlyRow, toPage} from '../../db/queries';
 import type {Context} from '../../http/context';
 import {serializePage, type SerializedJson} from '../../http/serializedJson';
 import {complaints} from './complaints.tables';
@@ -16,19 +16,69 @@ import {
 const NOW = sql.placeholder('now');
 const LIMIT = sql.placeholder('limit');
 const OFFSET = sql.placeholder('offset');
-const JSON_FIELD = {json: sql<string>`json`};
+const JSON_COLUMN = sql<string>`json`;
 
 function selectPageJson(db: Db, where: SQL | undefined, range: SQL): SQL {
   const selection = selectComplaints({db, now: NOW}, where).getSQL();
   return selectJsonRows(sql`${selection} ${range}`, getComplaintRowFields(NOW));
 }
 
-const selectStationPage = prepared('station_complaints', db => {
-  const where = eq(complaints.ssId, sql.placeholder('userId'));
+function selectStationPageJson(db: Db): SQL {
+  const where = eq(complaints.ssId, sql.placeholder('ssId'));
   // As subqueries, the limit and offset are opaque to the planner, so it reuses one generic plan.
   const range = sql`limit (select ${LIMIT}::int) offset (select ${OFFSET}::int)`;
-  return db.select(JSON_FIELD).from(selectPageJson(db, where, range));
-});
+  return selectPageJson(db, where, range);
+}
+
+const selectStationRows = prepared('select_station_complaints', db =>
+  db
+    .select({json: JSON_COLUMN, version: sql<string>`version`})
+    .from(selectStationPageJson(db)),
+);
+
+const selectStationVersion = prepared('select_station_complaints_version', db =>
+  db
+    .select({version: sql<string>`coalesce(string_agg(version, ','), '')`})
+    .from(selectStationPageJson(db)),
+);
+
+/** The page that each station read last, by station id. */
+const stationPageCache = new Map<
+  string,
+  PageRequest & {version: string; body: SerializedJson}
+>();
+
+function getRange({page, size}: PageRequest): {limit: number; offset: number} {
+  return {limit: size + 1, offset: (page - 1) * size};
+}
+
+function serializeRows(
+  rows: {json: string}[],
+  request: PageRequest,
+): SerializedJson {
+  const items = rows.map(row => row.json);
+  return serializePage(toPage(items, request));
+}
+
+/** Reads the page's row versions on every request, and serializes it again only if they changed. */
+async function serializeStationPage(
+  {db, user, now}: Context,
+  {page, size}: PageRequest,
+): Promise<SerializedJson> {
+  const values = {ssId: user.id, now, ...getRange({page, size})};
+  const cachedPage = stationPageCache.get(user.id);
+  if (cachedPage?.page === page && cachedPage.size === size) {
+    const {version} = await onlyRow(selectStationVersion(db).execute(values));
+    if (version === cachedPage.version) {
+      return cachedPage.body;
+    }
+  }
+  const rows = await selectStationRows(db).execute(values);
+  const version = rows.map(row => row.version).join(',');
+  const body = serializeRows(rows, {page, size});
+  stationPageCache.set(user.id, {page, size, version, body});
+  return body;
+}
 
 function hasFilter(query: ComplaintQuery): boolean {
   return Object.entries(query).some(
@@ -42,24 +92,13 @@ export async function serializeComplaints(
   query: ComplaintQuery,
 ): Promise<SerializedJson> {
   const {db, user, now} = context;
-  const statement =
-    user.role === 'ss' && !hasFilter(query)
-      ? selectStationPage(db)
-      : db
-          .select(JSON_FIELD)
-          .from(
-            selectPageJson(
-              db,
-              buildComplaintFilter(context, query),
-              sql`limit ${LIMIT} offset ${OFFSET}`,
-            ),
-          );
-  const rows = await statement.execute({
-    userId: user.id,
-    now,
-    limit: query.size + 1,
-    offset: (query.page - 1) * query.size,
-  });
-  const items = rows.map(row => row.json);
-  return serializePage(toPage(items, query));
+  if (user.role === 'ss' && !hasFilter(query)) {
+    return serializeStationPage(context, query);
+  }
+  const where = buildComplaintFilter(context, query);
+  const rows = await db
+    .select({json: JSON_COLUMN})
+    .from(selectPageJson(db, where, sql`limit ${LIMIT} offset ${OFFSET}`))
+    .execute({now, ...getRange(query)});
+  return serializeRows(rows, query);
 }
