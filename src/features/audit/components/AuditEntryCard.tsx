@@ -4,7 +4,15 @@ import {truncate} from 'lodash-es';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useWording} from '../../../i18n';
-import {AppText, Badge, Button, Icon, Row, SummaryCard} from '../../../shared';
+import {
+  AppText,
+  Badge,
+  Button,
+  Icon,
+  Row,
+  SummaryCard,
+  useHasLargeText,
+} from '../../../shared';
 import {Colors, Spacing} from '../../../theme';
 import {formatEntryTitle, listChangeRows, type ChangeRow} from '../audit.utils';
 
@@ -21,9 +29,13 @@ function ChangeLine({
   maxLength,
 }: ChangeLineProps): ReactElement {
   const {t} = useWording();
+  const hasLargeText = useHasLargeText();
   return (
-    <Row gap="md" style={styles.line}>
-      <AppText size="sm" soft style={styles.label}>
+    <Row gap="md" wrap={hasLargeText} style={styles.line}>
+      <AppText
+        size="sm"
+        soft
+        style={hasLargeText ? styles.labelAbove : styles.label}>
         {label}
       </AppText>
       <Row wrap gap="xs" style={styles.values}>
@@ -91,6 +103,7 @@ const styles = StyleSheet.create({
     borderTopColor: Colors.sunken,
   },
   label: {flex: 1, maxWidth: 240},
+  labelAbove: {width: '100%'},
   values: {flex: 2},
   before: {flexShrink: 1, textDecorationLine: 'line-through'},
   after: {flexShrink: 1},

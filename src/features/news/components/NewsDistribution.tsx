@@ -1,7 +1,15 @@
 import {ROLES, type NewsPost, type NewsStatus} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {useWording} from '../../../i18n';
-import {AppText, Badge, Column, Icon, Row} from '../../../shared';
+import {
+  AppText,
+  Badge,
+  Column,
+  Icon,
+  Row,
+  useHasLargeText,
+} from '../../../shared';
 import {Colors, type Tone} from '../../../theme';
 
 const STATUS_TONES: Record<NewsStatus, Tone> = {
@@ -34,13 +42,16 @@ export function NewsAudience({post: {roles}}: PostProps): ReactElement {
 
 /** A post's audience and status, shown to head office only. */
 export function NewsDistribution({post}: PostProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <Row>
+    <Row wrap={hasLargeText}>
       <Icon name="people-outline" size={16} color={Colors.textSoft} />
-      <Column grow>
+      <Column grow={!hasLargeText} style={styles.audience}>
         <NewsAudience post={post} />
       </Column>
       <NewsStatusBadge post={post} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({audience: {flexShrink: 1}});

@@ -54,7 +54,7 @@ export function Chip({
       onPress={onPress}
       style={styles.target}>
       <View ref={chipRef} style={[styles.chip, chosen && styles.chosen]}>
-        <AppText size="sm" bold={chosen} color={color}>
+        <AppText size="sm" bold={chosen} color={color} style={styles.label}>
           {label}
         </AppText>
         {icon && <Icon name={icon} size={14} color={color} />}
@@ -147,6 +147,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: Size.touch,
     minWidth: Size.touch,
+    maxWidth: '100%',
     justifyContent: 'center',
     borderRadius: Radius.round,
   },
@@ -162,6 +163,7 @@ const styles = StyleSheet.create({
     borderColor: Colors.outline,
     borderRadius: Radius.round,
   },
+  label: {flexShrink: 1},
   chosen: {backgroundColor: Colors.primary, borderColor: Colors.primary},
   strip: {flexGrow: 0, flexShrink: 0},
   group: {flexDirection: 'row', columnGap: Spacing.sm},
