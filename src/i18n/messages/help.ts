@@ -185,4 +185,34 @@ export const help = {
     hi: '“$t(nav.News)” खोलें और “$t(news.write)” दबाएँ।\nअंग्रेज़ी में लिखें, अनुवाद जोड़ें और चुनें कि यह किसे दिखे।\n“$t(news.preview)” से जाँचें, फिर “$t(news.publish)” दबाएँ।',
     gu: '“$t(nav.News)” ખોલો અને “$t(news.write)” દબાવો.\nઅંગ્રેજીમાં લખો, અનુવાદ ઉમેરો અને તે કોને દેખાય તે પસંદ કરો.\n“$t(news.preview)” થી તપાસો, પછી “$t(news.publish)” દબાવો.',
   },
+  'checkPayments.title': {
+    en: 'Check your payments',
+    hi: 'अपना भुगतान देखें',
+    gu: 'તમારી ચુકવણી જુઓ',
+  },
+  'checkPayments.steps': {
+    en: 'Open “$t(nav.Invoices)” and tap “$t(invoices.statement)”.\nThe total that head office owes you is at the top.\nChoose a month to see each invoice and its bank reference.',
+    hi: '“$t(nav.Invoices)” खोलें और “$t(invoices.statement)” दबाएँ।\nहेड ऑफ़िस पर आपकी कुल बाकी रकम सबसे ऊपर है।\nहर बिल और उसके भुगतान की जानकारी के लिए महीना चुनें।',
+    gu: '“$t(nav.Invoices)” ખોલો અને “$t(invoices.statement)” દબાવો.\nહેડ ઑફિસ પાસે તમારી કુલ બાકી રકમ સૌથી ઉપર છે.\nદરેક બિલ અને તેની ચુકવણીની વિગત માટે મહિનો પસંદ કરો.',
+  },
+  'correctRecord.title': {
+    en: 'Correct a sale, warranty or AMC',
+    hi: 'बिक्री, वारंटी या AMC सुधारें',
+    gu: 'વેચાણ, વોરંટી કે AMC સુધારો',
+  },
+  'correctRecord.steps': {
+    en: 'On Home, search for the serial number or the customer’s mobile.\nOpen the pump and tap “$t(pumps.action.correct)”.\nChoose the correction and write the reason.',
+    hi: 'होम पर सीरियल नंबर या ग्राहक का मोबाइल खोजें।\nपंप खोलें और “$t(pumps.action.correct)” दबाएँ।\nसुधार चुनें और कारण लिखें।',
+    gu: 'હોમ પર સીરિયલ નંબર કે ગ્રાહકનો મોબાઇલ શોધો.\nપંપ ખોલો અને “$t(pumps.action.correct)” દબાવો.\nસુધારો પસંદ કરો અને કારણ લખો.',
+  },
+  'payPartners.title': {
+    en: 'Record a bank payment',
+    hi: 'बैंक भुगतान दर्ज करें',
+    gu: 'બેંક ચુકવણી નોંધો',
+  },
+  'payPartners.steps': {
+    en: 'For AMC payouts, open “$t(nav.Payouts)”, tick the partners and tap “$t(payouts.markPaid)”.\nFor repairs, open “$t(nav.Statements)” under “$t(nav.Admin)”, choose the station and tap “$t(payouts.recordPayment)”.\nFill in “$t(payouts.reference)”, then tap “$t(payouts.confirmPayment)”.',
+    hi: 'AMC कमीशन के लिए “$t(nav.Payouts)” खोलें, पार्टनर चुनें और “$t(payouts.markPaid)” दबाएँ।\nमरम्मत के लिए “$t(nav.Admin)” में “$t(nav.Statements)” खोलें, स्टेशन चुनें और “$t(payouts.recordPayment)” दबाएँ।\n“$t(payouts.reference)” भरें, फिर “$t(payouts.confirmPayment)” दबाएँ।',
+    gu: 'AMC કમિશન માટે “$t(nav.Payouts)” ખોલો, પાર્ટનર પસંદ કરો અને “$t(payouts.markPaid)” દબાવો.\nરિપેરિંગ માટે “$t(nav.Admin)” માં “$t(nav.Statements)” ખોલો, સ્ટેશન પસંદ કરો અને “$t(payouts.recordPayment)” દબાવો.\n“$t(payouts.reference)” ભરો, પછી “$t(payouts.confirmPayment)” દબાવો.',
+  },
 } as const satisfies Messages;
