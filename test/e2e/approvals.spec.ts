@@ -153,3 +153,14 @@ test("an invoice to head office warns that it lacks the company's GSTIN", async 
     text(page, 'lacks your company’s GSTIN or address'),
   ).toBeVisible();
 });
+
+test('opening a queue refreshes the counts', async ({page, world}) => {
+  const staff = await createStaff(world);
+  await signIn(page, staff.ho, 'approvals');
+  await expect(page.getByRole('radio', {name: 'To assign 0'})).toBeVisible();
+  await createComplaintAt(world, 'open', staff);
+
+  await page.getByRole('radio', {name: 'To assign'}).click();
+
+  await expect(page.getByRole('radio', {name: 'To assign 1'})).toBeVisible();
+});

@@ -172,3 +172,14 @@ test('the station totals include what is still owed for the previous month', asy
   const {previousMonth} = await ok(ho.get('/statements/2027-01/stations'));
   assert.deepEqual(previousMonth, {month: '2026-12', owed: 300});
 });
+
+test("the notice of a payment targets the invoice's month", async () => {
+  const invoice = await createInvoice(1000);
+  server.setTime('2027-04-10T10:00:00+05:30');
+  await ok(payInvoices([invoice]));
+  const [{kind, targetId}] = (await ok(station.get('/inbox'))).items;
+  assert.deepEqual(
+    {kind, targetId},
+    {kind: 'invoice_paid', targetId: '2027-03'},
+  );
+});

@@ -48,9 +48,9 @@ export const complaintsErrors = {
     gu: 'રિપેરિંગ પૂરું થયા પછી તમે રેટિંગ આપી શકશો.',
   },
   not_awaiting_decision: {
-    en: 'This is not waiting for a decision. Someone else may have just decided it.',
-    hi: 'इस पर फ़ैसला बाकी नहीं है। शायद किसी और ने अभी फ़ैसला कर दिया है।',
-    gu: 'આનો નિર્ણય બાકી નથી. કદાચ બીજા કોઈએ હમણાં જ નિર્ણય લઈ લીધો છે.',
+    en: 'That record was not waiting for a decision, so yours was not saved. Someone else may have just decided it.',
+    hi: 'उस रिकॉर्ड पर फ़ैसला बाकी नहीं था, इसलिए आपका फ़ैसला सेव नहीं हुआ। शायद किसी और ने अभी फ़ैसला कर दिया है।',
+    gu: 'તે રેકોર્ડનો નિર્ણય બાકી નહોતો, તેથી તમારો નિર્ણય સચવાયો નથી. કદાચ બીજા કોઈએ હમણાં જ નિર્ણય લઈ લીધો છે.',
   },
   stale_revision: {
     en: 'The station has changed this since you opened it. Look at it again.',

@@ -15,7 +15,7 @@ export const NOTICE_TARGETS = {
   estimate_rejected: 'complaint',
   invoice_approved: 'invoice',
   invoice_rejected: 'invoice',
-  invoice_paid: 'invoice',
+  invoice_paid: 'statement',
 
   points_adjusted: 'rewards',
   redemption_settled: 'rewards',

@@ -3,4 +3,4 @@ export * from './invoiceNumber';
 export * from './invoices.contract';
 export * from './invoices.labels';
 export * from './invoices.terms';
-export * from './lacksCompanyDetails';
+export * from './incompleteParties';

@@ -26,6 +26,10 @@ const TARGETS: Record<(typeof NOTICE_TARGETS)[NoticeKind], NoticeTarget> = {
   },
   rewards: {destination: 'Rewards', openRecord: go => go.to('Rewards')},
   payouts: {destination: 'Payouts', openRecord: go => go.to('Payouts')},
+  statement: {
+    destination: 'Statements',
+    openRecord: (go, month) => go.to('Statements', {month}),
+  },
   spareOrder: {
     destination: 'SpareOrders',
     openRecord: (go, id) => go.to('SpareOrder', {id}),

@@ -80,8 +80,8 @@ export const approvals = {
   },
   repeatRepair: {
     en: 'Repeat repair within {{days}} days: {{number}} closed on {{date}}.',
-    hi: '{{days}} दिन में दोबारा मरम्मत: {{number}} {{date}} को पूरी हुई थी।',
-    gu: '{{days}} દિવસમાં ફરી રિપેરિંગ: {{number}} {{date}} ના રોજ પૂરી થઈ હતી.',
+    hi: '{{days}} दिन में दोबारा मरम्मत: {{date}} को {{number}} पूरी हुई थी।',
+    gu: '{{days}} દિવસમાં ફરી રિપેરિંગ: {{date}} ના રોજ {{number}} પૂરી થઈ હતી.',
   },
   repeatedParts: {
     en: 'Also replaced then: {{parts}}.',
@@ -111,13 +111,18 @@ export const approvals = {
   },
   addRemark: {en: 'Add a remark', hi: 'टिप्पणी लिखें', gu: 'નોંધ લખો'},
   incompleteInvoice: {
-    en: 'This invoice lacks your company’s GSTIN or address. Fill them in, then reject it: it gets them when the station submits it again.',
-    hi: 'इस बिल में आपकी कंपनी का GSTIN या पता नहीं है। उन्हें भरें, फिर बिल नामंज़ूर करें: स्टेशन के दोबारा भेजने पर वे बिल में आ जाएँगे।',
-    gu: 'આ બિલમાં તમારી કંપનીનો GSTIN કે સરનામું નથી. તે ભરો, પછી બિલ નામંજૂર કરો: સ્ટેશન ફરી મોકલશે ત્યારે તે બિલમાં આવી જશે.',
+    en: 'This invoice lacks your company’s GSTIN or address. Fill them in, then reject it so that the station submits it again.',
+    hi: 'इस बिल में आपकी कंपनी का GSTIN या पता नहीं है। उन्हें भरें, फिर बिल नामंज़ूर करें ताकि स्टेशन उसे दोबारा भेजे।',
+    gu: 'આ બિલમાં તમારી કંપનીનો GSTIN કે સરનામું નથી. તે ભરો, પછી બિલ નામંજૂર કરો જેથી સ્ટેશન તે ફરી મોકલે.',
   },
   incompleteInvoiceMessage: {
     en: 'It becomes final without your company’s GSTIN or address, and {{number}} closes.',
     hi: 'बिल आपकी कंपनी के GSTIN या पते के बिना पक्का हो जाएगा और {{number}} पूरी हो जाएगी।',
     gu: 'બિલ તમારી કંપનીના GSTIN કે સરનામા વગર પાકું થઈ જશે અને {{number}} પૂરી થશે.',
+  },
+  missingStationAddress: {
+    en: 'This invoice lacks the station’s address. Fill it in, then reject the invoice so that the station submits it again.',
+    hi: 'इस बिल में स्टेशन का पता नहीं है। पता भरें, फिर बिल नामंज़ूर करें ताकि स्टेशन उसे दोबारा भेजे।',
+    gu: 'આ બિલમાં સ્ટેશનનું સરનામું નથી. તે ભરો, પછી બિલ નામંજૂર કરો જેથી સ્ટેશન તે ફરી મોકલે.',
   },
 } as const satisfies Messages;

@@ -36,4 +36,9 @@ export const settings = {
     gu: 'ફરિયાદથી કામ પૂરું થવા સુધીના દિવસ',
   },
   saved: {en: 'Settings saved', hi: 'सेटिंग सेव हो गई', gu: 'સેટિંગ સાચવી લીધાં'},
+  companyNameHint: {
+    en: 'As registered for GST. Invoices and certificates print it.',
+    hi: 'GST में दर्ज नाम। यह बिल और सर्टिफ़िकेट पर छपता है।',
+    gu: 'GST માં નોંધાયેલું નામ. તે બિલ અને સર્ટિફિકેટ પર છપાય છે.',
+  },
 } as const satisfies Messages;

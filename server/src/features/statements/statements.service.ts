@@ -1,6 +1,7 @@
 import {
   addMonths,
   AppError,
+  dayInIndia,
   daysOfMonth,
   formatRupees,
   found,
@@ -232,7 +233,7 @@ export async function payInvoices(
     await notify(context, [ssId], {
       kind: 'invoice_paid',
       label: formatRupees(sumLineTotals(stationLines)),
-      targetId: stationLines[0]?.invoiceId,
+      targetId: toMonth(dayInIndia(found(stationLines[0]).issuedAt)),
     });
   }
   return {

@@ -6,6 +6,7 @@ import {jobsApi} from '../../../services/api/endpoints/jobs.api';
 import {
   Column,
   DecisionBar,
+  dotted,
   Fact,
   Labelled,
   ReviewPane,
@@ -61,7 +62,7 @@ export function EstimateDecision({
   const totalSummary = (
     <Fact
       strong
-      label={t(`jobs.paidBy.${payer}`)}
+      label={dotted(t('jobs.total'), t(`common.role.${payer}`))}
       value={formatRupees(jobCard.total)}
     />
   );

@@ -1,6 +1,7 @@
 import {
   formatRupees,
   lacksCompanyDetails,
+  lacksStationAddress,
   type Invoice,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
@@ -74,6 +75,17 @@ export function InvoiceDecision({
           icon="alert-circle-outline"
           message={t('approvals.incompleteInvoice')}
           action={{label: t('nav.Settings'), onPress: () => go.to('Settings')}}
+        />
+      )}
+      {lacksStationAddress(invoice) && (
+        <Callout
+          tone="amber"
+          icon="alert-circle-outline"
+          message={t('approvals.missingStationAddress')}
+          action={{
+            label: t('users.edit'),
+            onPress: () => go.to('UserForm', {id: invoice.ssId}),
+          }}
         />
       )}
       <InvoiceDetails invoice={invoice} />

@@ -35,7 +35,7 @@ function formatWarning(
         number: repair.number,
         date: dayText(dayInIndia(repair.closedAt)),
       });
-      const parts = repeatedParts.join(', ');
+      const parts = repeatedParts.join('; ');
       return parts
         ? `${summary} ${t('approvals.repeatedParts', {parts})}`
         : summary;

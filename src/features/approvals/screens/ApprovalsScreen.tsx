@@ -26,15 +26,23 @@ export function ApprovalsScreen(
   const go = useGo();
   const isWide = useIsWide();
   const queue = parseQueue(params.queue);
-  const counts = useRecord(approvalsApi.getCounts, {}).data;
+  const {data: counts, reload: reloadCounts} = useRecord(
+    approvalsApi.getCounts,
+    {},
+  );
   const nextQueue = APPROVAL_QUEUES.find(
     name => name !== queue && counts?.[name],
   );
 
   const formatQueue = (name: ApprovalQueue): string =>
     `${t(`approvals.queue.${name}`)} ${counts?.[name] ?? ''}`;
-  const openQueue = (name: ApprovalQueue): void =>
+
+  function openQueue(name: ApprovalQueue): void {
     go.setParams({queue: name, id: undefined});
+    // The queue's list is fetched on mount, and the counts must agree with it.
+    reloadCounts();
+  }
+
   useShortcuts(
     Object.fromEntries(
       APPROVAL_QUEUES.map((name, index) => [

@@ -31,7 +31,7 @@ export function PumpChooser(): ReactElement {
   return (
     <Screen
       title={t('complaints.raise')}
-      layout="list"
+      layout="pane"
       footer={
         <Button
           kind="outline"

@@ -6,11 +6,12 @@ import {
   type Role,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {useWording} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
 import {useProfile} from '../../../services/session';
-import {Screen, useIsWide, WhenLoaded} from '../../../shared';
+import {Column, Screen, useIsWide, WhenLoaded} from '../../../shared';
 import {ComplaintDetails} from '../components/ComplaintDetails';
 import {HeadOfficeActions} from '../components/HeadOfficeActions';
 import {StationActions} from '../components/StationActions';
@@ -38,6 +39,7 @@ export function ComplaintScreen({id}: ScreenParams['Complaint']): ReactElement {
   const source = useRecord(complaintsApi.get, {params: {id}});
   const complaint = source.data;
   const hasTwoColumns = useIsWide() && can(role, 'readJobInternals');
+  const actions = complaint && renderFooter(role, complaint);
   return (
     <Screen
       refreshable
@@ -47,7 +49,13 @@ export function ComplaintScreen({id}: ScreenParams['Complaint']): ReactElement {
           : t('complaints.complaint')
       }
       layout={hasTwoColumns ? 'page' : 'reading'}
-      footer={complaint && renderFooter(role, complaint)}>
+      footer={
+        actions && (
+          <Column gap="sm" style={hasTwoColumns && styles.secondColumn}>
+            {actions}
+          </Column>
+        )
+      }>
       <WhenLoaded source={source}>
         {loaded => (
           <ComplaintDetails complaint={loaded} hasTwoColumns={hasTwoColumns} />
@@ -56,3 +64,7 @@ export function ComplaintScreen({id}: ScreenParams['Complaint']): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  secondColumn: {width: '50%', alignSelf: 'flex-end'},
+});

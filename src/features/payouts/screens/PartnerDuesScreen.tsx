@@ -85,10 +85,12 @@ export function PartnerDuesScreen({
         </>
       }
       footer={
-        <PaymentBar
-          selectedRows={selection.selectedItems}
-          onPaid={selection.clearSelection}
-        />
+        selection.selectableCount > 0 && (
+          <PaymentBar
+            selectedRows={selection.selectedItems}
+            onPaid={selection.clearSelection}
+          />
+        )
       }>
       <RecordList
         rows={dues}

@@ -105,7 +105,8 @@ export function PayoutLinesScreen({
         </>
       }
       footer={
-        canPay && (
+        canPay &&
+        selection.selectableCount > 0 && (
           <PaymentBar
             selectedRows={selection.selectedItems.map(line => ({
               ...line,

@@ -39,6 +39,7 @@ function SettingsForm({settings}: SettingsFormProps): ReactElement {
         name="companyName"
         kind="name"
         label={t('settings.companyName')}
+        hint={t('settings.companyNameHint')}
       />
       <TextField
         form={form}

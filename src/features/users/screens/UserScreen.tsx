@@ -91,7 +91,6 @@ export function UserScreen({id}: ScreenParams['User']): ReactElement {
         {user => (
           <>
             <UserFacts user={user} />
-            <UserRecordLinks user={user} />
             {user.active && (
               <Button
                 kind="outline"
@@ -102,6 +101,7 @@ export function UserScreen({id}: ScreenParams['User']): ReactElement {
                 onPress={() => setIsSheetOpen(true)}
               />
             )}
+            <UserRecordLinks user={user} />
             <ActivationButton user={user} />
             {isSheetOpen && (
               <CredentialsSheet

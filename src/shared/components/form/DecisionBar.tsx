@@ -19,11 +19,12 @@ import {useInputDelay} from '../../hooks/useInputDelay';
 import {useIsWide} from '../../hooks/useIsWide';
 import {useShortcuts} from '../../hooks/useShortcuts';
 import {Column, Row} from '../layout/Flex';
+import {AppText} from '../ui/AppText';
 import {Button} from '../ui/Button';
 import {ErrorCallout} from '../ui/Callout';
 import {IconButton} from '../ui/IconButton';
 import {InputBox} from '../ui/InputBox';
-import {Labelled} from './Labelled';
+import {FieldMessage} from './Labelled';
 
 /** True inside the Approvals screen, where a decision opens the next record and the keys A and R apply. */
 export const ApprovalQueueContext = createContext(false);
@@ -111,25 +112,25 @@ export function DecisionBar({
       <Column gap={isWide ? 'md' : 'sm'} style={isWide && styles.row}>
         {children}
         {isRemarkVisible && (
-          <Column style={isWide && styles.remarkInRow}>
-            <Labelled
-              label={label}
-              error={
-                isRemarkMissing ? t('approvals.remarkRequired') : undefined
-              }>
-              <InputBox
-                ref={inputRef}
-                aria-label={label}
-                autoFocus={isRemarkExpanded}
-                value={remark}
-                onChangeText={setRemark}
-                onKeyPress={blurOnEscape}
-                onSubmitEditing={isRejecting ? handleReject : undefined}
-                maxLength={MAX_REMARK_LENGTH}
-                placeholder={handleReject && t('approvals.neededToReject')}
-                invalid={isRemarkMissing}
-              />
-            </Labelled>
+          <Column gap="xs" style={isWide && styles.remarkInRow}>
+            {/* The error replaces the label, so the field stays aligned with the buttons. */}
+            {isRemarkMissing ? (
+              <FieldMessage error={t('approvals.remarkRequired')} />
+            ) : (
+              <AppText size="sm">{label}</AppText>
+            )}
+            <InputBox
+              ref={inputRef}
+              aria-label={label}
+              autoFocus={isRemarkExpanded}
+              value={remark}
+              onChangeText={setRemark}
+              onKeyPress={blurOnEscape}
+              onSubmitEditing={isRejecting ? handleReject : undefined}
+              maxLength={MAX_REMARK_LENGTH}
+              placeholder={handleReject && t('approvals.neededToReject')}
+              invalid={isRemarkMissing}
+            />
           </Column>
         )}
         <Row wrap gap="md" style={styles.buttons}>

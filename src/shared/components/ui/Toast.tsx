@@ -3,6 +3,7 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {create} from 'zustand';
 import {Colors, Radius, Shadow, Size, Spacing, Tones} from '../../../theme';
+import {useIsWide} from '../../hooks/useIsWide';
 import {useKeyboardHeight} from '../../hooks/useKeyboardHeight';
 import {Row} from '../layout/Flex';
 import {AppText} from './AppText';
@@ -30,6 +31,7 @@ export function hideToast(): void {
 
 export function ToastHost(): ReactElement {
   const {toast} = useToast();
+  const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const bottom = Math.max(insets.bottom, useKeyboardHeight()) + BOTTOM_OFFSET;
 
@@ -39,7 +41,9 @@ export function ToastHost(): ReactElement {
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.host, {bottom}]}>
+    <View
+      role="status"
+      style={[styles.host, isWide && styles.wideHost, {bottom}]}>
       {toast && (
         <Row style={[styles.toast, styles[toast.outcome]]}>
           <Icon
@@ -67,6 +71,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  // Over a list's column, which leaves the detail pane beside it visible.
+  wideHost: {right: '67%'},
   toast: {
     flexShrink: 1,
     maxWidth: Size.form,

@@ -7,3 +7,10 @@ export function lacksCompanyDetails({
 }: Pick<Invoice, 'payer' | 'buyer'>): boolean {
   return payer === 'ho' && (!buyer.gstin || !buyer.address);
 }
+
+/** True for a tax invoice whose `seller` has no address. */
+export function lacksStationAddress({
+  seller,
+}: Pick<Invoice, 'seller'>): boolean {
+  return Boolean(seller.gstin) && !seller.address;
+}
