@@ -1,14 +1,9 @@
 import type {Model} from '@pumpsetu/domain';
-import {useCallback, useMemo, type ReactElement, type ReactNode} from 'react';
-import {useWording, type Translate} from '../../../i18n';
-import {
-  RecordList,
-  useDrawDistance,
-  useGo,
-  type BlankStateProps,
-  type TableColumn,
-} from '../../../shared';
+import type {ReactElement} from 'react';
+import type {Translate} from '../../../i18n';
+import type {TableColumn} from '../../../shared';
 import {useModels, type ModelFilter} from '../hooks/useCatalogRows';
+import {CatalogList, type CatalogListOptions} from './CatalogList';
 import {ModelCard} from './ModelCard';
 
 function buildColumns(t: Translate): TableColumn<Model>[] {
@@ -31,36 +26,19 @@ function renderCard(model: Model, onPress?: () => void): ReactElement {
   return <ModelCard model={model} onPress={onPress} />;
 }
 
-interface ModelListProps {
+interface ModelListProps extends CatalogListOptions {
   filter: ModelFilter;
-  /** The search box's text before the debounce. */
-  searchText?: string;
-  controls?: ReactNode;
-  header?: ReactNode;
-  empty: BlankStateProps;
-  filtered?: boolean;
 }
 
-export function ModelList({
-  filter,
-  searchText = '',
-  ...listProps
-}: ModelListProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+export function ModelList({filter, ...options}: ModelListProps): ReactElement {
   const rows = useModels(filter);
-  const drawDistance = useDrawDistance(searchText + rows.filterKey);
-  const openModel = useCallback(({id}: Model) => go.to('Model', {id}), [go]);
-  const columns = useMemo(() => buildColumns(t), [t]);
   return (
-    <RecordList
-      {...listProps}
+    <CatalogList
+      {...options}
       rows={rows}
-      keyOf={model => model.id}
-      onOpen={openModel}
-      card={renderCard}
-      columns={columns}
-      drawDistance={drawDistance}
+      detailScreen="Model"
+      buildColumns={buildColumns}
+      renderCard={renderCard}
     />
   );
 }

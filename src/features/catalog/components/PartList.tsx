@@ -1,14 +1,9 @@
 import type {Part} from '@pumpsetu/domain';
-import {useCallback, useMemo, type ReactElement, type ReactNode} from 'react';
-import {useWording, type Translate} from '../../../i18n';
-import {
-  RecordList,
-  useDrawDistance,
-  useGo,
-  type BlankStateProps,
-  type TableColumn,
-} from '../../../shared';
+import type {ReactElement} from 'react';
+import type {Translate} from '../../../i18n';
+import type {TableColumn} from '../../../shared';
 import {useParts, type PartFilter} from '../hooks/useCatalogRows';
+import {CatalogList, type CatalogListOptions} from './CatalogList';
 import {PartCard} from './PartCard';
 import {PartPrice} from './PartPrice';
 
@@ -39,36 +34,19 @@ function renderCard(part: Part, onPress?: () => void): ReactElement {
   return <PartCard part={part} onPress={onPress} />;
 }
 
-interface PartListProps {
+interface PartListProps extends CatalogListOptions {
   filter: PartFilter;
-  /** The search box's text before the debounce. */
-  searchText?: string;
-  controls?: ReactNode;
-  header?: ReactNode;
-  empty: BlankStateProps;
-  filtered?: boolean;
 }
 
-export function PartList({
-  filter,
-  searchText = '',
-  ...listProps
-}: PartListProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+export function PartList({filter, ...options}: PartListProps): ReactElement {
   const rows = useParts(filter);
-  const drawDistance = useDrawDistance(searchText + rows.filterKey);
-  const openPart = useCallback(({id}: Part) => go.to('Part', {id}), [go]);
-  const columns = useMemo(() => buildColumns(t), [t]);
   return (
-    <RecordList
-      {...listProps}
+    <CatalogList
+      {...options}
       rows={rows}
-      keyOf={part => part.id}
-      onOpen={openPart}
-      card={renderCard}
-      columns={columns}
-      drawDistance={drawDistance}
+      detailScreen="Part"
+      buildColumns={buildColumns}
+      renderCard={renderCard}
     />
   );
 }
