@@ -1,1 +1,2 @@
+export {SaleFields} from './components/SaleFields';
 export {salesScreens} from './sales.screens';

@@ -1,9 +1,9 @@
-import {dayInIndia, MissedSale, type Pump} from '@pumpsetu/domain';
+import {MissedSale, type Pump} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {correctionsApi} from '../../../services/api/endpoints/corrections.api';
-import {DayField, FieldPair, LookupField, TextField} from '../../../shared';
-import {CustomerFields} from '../../pumps';
+import {LookupField, TextField} from '../../../shared';
+import {SaleFields} from '../../sales';
 import {userLookup} from '../../users';
 import {useCorrectionForm} from '../hooks/useCorrectionForm';
 import {CorrectionLayout} from './CorrectionLayout';
@@ -41,21 +41,7 @@ export function AddSaleForm({pump}: AddSaleFormProps): ReactElement {
         initialText={pump.dealerName ?? undefined}
         label={t('common.role.dealer')}
       />
-      <CustomerFields form={form} />
-      <FieldPair>
-        <DayField
-          form={form}
-          name="saleDate"
-          label={t('sales.saleDate')}
-          max={dayInIndia(new Date())}
-        />
-        <TextField
-          form={form}
-          name="invoiceNo"
-          kind="code"
-          label={t('sales.invoiceNo')}
-        />
-      </FieldPair>
+      <SaleFields form={form} />
       <TextField
         form={form}
         name="mechanicMobile"

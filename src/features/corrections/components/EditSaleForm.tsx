@@ -1,9 +1,7 @@
-import {dayInIndia, SaleEdit, type Pump} from '@pumpsetu/domain';
+import {SaleEdit, type Pump} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
 import {correctionsApi} from '../../../services/api/endpoints/corrections.api';
-import {DayField, FieldPair, TextField} from '../../../shared';
-import {CustomerFields} from '../../pumps';
+import {SaleFields} from '../../sales';
 import {useCorrectionForm} from '../hooks/useCorrectionForm';
 import {CorrectionLayout} from './CorrectionLayout';
 
@@ -16,7 +14,6 @@ export function EditSaleForm({
   pump,
   sale: {id, ...details},
 }: EditSaleFormProps): ReactElement {
-  const {t} = useWording();
   const form = useCorrectionForm(SaleEdit, {
     correction: 'editSale',
     pump,
@@ -26,21 +23,7 @@ export function EditSaleForm({
 
   return (
     <CorrectionLayout form={form}>
-      <CustomerFields form={form} />
-      <FieldPair>
-        <DayField
-          form={form}
-          name="saleDate"
-          label={t('sales.saleDate')}
-          max={dayInIndia(new Date())}
-        />
-        <TextField
-          form={form}
-          name="invoiceNo"
-          kind="code"
-          label={t('sales.invoiceNo')}
-        />
-      </FieldPair>
+      <SaleFields form={form} />
     </CorrectionLayout>
   );
 }

@@ -29,6 +29,7 @@ import {ExportButton} from '../../exports';
 import {PaymentBar} from '../components/PaymentBar';
 import {PayoutBadge} from '../components/PayoutBadge';
 import {SelectAllButton} from '../components/SelectAllButton';
+import {formatPayment} from '../payouts.utils';
 
 interface PayoutLinesScreenProps {
   params: ScreenParams['Payouts'];
@@ -39,7 +40,8 @@ export function PayoutLinesScreen({
   params,
   filters,
 }: PayoutLinesScreenProps): ReactElement {
-  const {t, dayText} = useWording();
+  const translator = useWording();
+  const {t, dayText} = translator;
   const profile = useProfile();
   const isHeadOffice = can(profile.role, 'administer');
   const partnerId = isHeadOffice ? params.partnerId : profile.id;
@@ -68,13 +70,6 @@ export function PayoutLinesScreen({
     return dotted(
       !partnerId && line.partnerName,
       line.amount < 0 ? t('payouts.contractCancelled') : line.planName,
-    );
-  }
-
-  function formatPayment({paidOn, reference}: PayoutLine): string {
-    return dotted(
-      paidOn && t('payouts.paidOnDay', {day: dayText(paidOn)}),
-      reference,
     );
   }
 
@@ -154,7 +149,7 @@ export function PayoutLinesScreen({
               </Column>
             </Row>
             {line.paidOn ? (
-              <AppText size="sm">{formatPayment(line)}</AppText>
+              <AppText size="sm">{formatPayment(translator, line)}</AppText>
             ) : null}
           </Panel>
         )}
@@ -174,7 +169,7 @@ export function PayoutLinesScreen({
           },
           status !== 'due' && {
             title: t('payouts.payment'),
-            cell: formatPayment,
+            cell: line => formatPayment(translator, line),
             flex: 2,
           },
           {

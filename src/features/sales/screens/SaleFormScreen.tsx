@@ -1,9 +1,9 @@
-import {dayInIndia} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
 import {useProfile} from '../../../services/session';
-import {DayField, FieldPair, SwitchField, TextField} from '../../../shared';
-import {ClaimFormScreen, CustomerFields} from '../../pumps';
+import {SwitchField, TextField} from '../../../shared';
+import {ClaimFormScreen} from '../../pumps';
+import {SaleFields} from '../components/SaleFields';
 import {SaleReceiptView} from '../components/SaleReceiptView';
 import {useSaleForm} from '../hooks/useSaleForm';
 
@@ -22,21 +22,7 @@ export function SaleFormScreen(params: ScreenParams['SaleForm']): ReactElement {
       form={form}
       submitLabel={t('sales.save')}
       isEditingQueuedItem={isEditingQueuedItem}>
-      <CustomerFields form={form} />
-      <FieldPair>
-        <DayField
-          form={form}
-          name="saleDate"
-          label={t('sales.saleDate')}
-          max={dayInIndia(new Date())}
-        />
-        <TextField
-          form={form}
-          name="invoiceNo"
-          kind="code"
-          label={t('sales.invoiceNo')}
-        />
-      </FieldPair>
+      <SaleFields form={form} />
       {role === 'dealer' && (
         <>
           <SwitchField

@@ -12,6 +12,7 @@ import {
   SummaryCard,
   useGo,
 } from '../../../shared';
+import {formatPayment} from '../../payouts';
 import {MonthStepper} from '../components/MonthStepper';
 import {MonthTotals} from '../components/MonthTotals';
 import {PaymentStatus} from '../components/PaymentStatus';
@@ -26,7 +27,8 @@ export function StationStatementScreen({
   month,
   ssId,
 }: StationStatementScreenProps): ReactElement {
-  const {t, dayText} = useWording();
+  const translator = useWording();
+  const {t, dayText} = translator;
   const go = useGo();
   const isOwn = useProfile().id === ssId;
   const lines = usePages(statementsApi.get, {params: {month}, query: {ssId}});
@@ -34,13 +36,6 @@ export function StationStatementScreen({
 
   function formatDate(line: StatementLine): string {
     return dayText(dayInIndia(line.issuedAt));
-  }
-
-  function formatPayment({paidOn, reference}: StatementLine): string {
-    return dotted(
-      paidOn && t('payouts.paidOnDay', {day: dayText(paidOn)}),
-      reference,
-    );
   }
 
   return (
@@ -73,7 +68,7 @@ export function StationStatementScreen({
             }
             onPress={open}>
             {line.paidOn ? (
-              <AppText size="sm">{formatPayment(line)}</AppText>
+              <AppText size="sm">{formatPayment(translator, line)}</AppText>
             ) : null}
           </SummaryCard>
         )}
@@ -90,7 +85,11 @@ export function StationStatementScreen({
             title: t('common.status'),
             cell: line => <PaymentStatus isPaid={line.paidOn !== null} />,
           },
-          {title: t('payouts.payment'), cell: formatPayment, flex: 2},
+          {
+            title: t('payouts.payment'),
+            cell: line => formatPayment(translator, line),
+            flex: 2,
+          },
           {
             title: t('common.amount'),
             cell: line => formatRupees(line.total),
