@@ -1,2 +1,3 @@
+export {useEditedRecord} from './useEditedRecord';
 export {usePages} from './usePages';
 export {useRecord} from './useRecord';

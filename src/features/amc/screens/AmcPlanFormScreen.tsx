@@ -1,7 +1,7 @@
 import {AmcPlanInput, type AmcPlan} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
-import {useRecord} from '../../../services/api';
+import {useEditedRecord} from '../../../services/api';
 import {amcPlansApi} from '../../../services/api/endpoints/amc.api';
 import {
   FormScreen,
@@ -14,7 +14,7 @@ import {
 } from '../../../shared';
 
 interface AmcPlanFormProps {
-  plan?: AmcPlan;
+  plan: AmcPlan | null;
 }
 
 function AmcPlanForm({plan}: AmcPlanFormProps): ReactElement {
@@ -76,14 +76,10 @@ export function AmcPlanFormScreen({
   id,
 }: ScreenParams['AmcPlanForm']): ReactElement {
   const {t} = useWording();
-  const storedPlan = useRecord(amcPlansApi.get, id ? {params: {id}} : null, {
-    once: true,
-  });
-  return id ? (
-    <LoadFirst title={t('amc.editPlan')} source={storedPlan}>
+  const source = useEditedRecord(amcPlansApi.get, id);
+  return (
+    <LoadFirst title={t('amc.editPlan')} source={source}>
       {plan => <AmcPlanForm plan={plan} />}
     </LoadFirst>
-  ) : (
-    <AmcPlanForm />
   );
 }

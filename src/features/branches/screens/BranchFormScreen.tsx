@@ -1,7 +1,7 @@
 import {BranchInput, type Branch} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
-import {useRecord} from '../../../services/api';
+import {useEditedRecord} from '../../../services/api';
 import {branchesApi} from '../../../services/api/endpoints/branches.api';
 import {
   FormScreen,
@@ -13,7 +13,7 @@ import {
 } from '../../../shared';
 
 interface BranchFormProps {
-  branch?: Branch;
+  branch: Branch | null;
 }
 
 function BranchForm({branch}: BranchFormProps): ReactElement {
@@ -56,14 +56,10 @@ export function BranchFormScreen({
   id,
 }: ScreenParams['BranchForm']): ReactElement {
   const {t} = useWording();
-  const stored = useRecord(branchesApi.get, id ? {params: {id}} : null, {
-    once: true,
-  });
-  return id ? (
-    <LoadFirst title={t('branches.edit')} source={stored}>
+  const source = useEditedRecord(branchesApi.get, id);
+  return (
+    <LoadFirst title={t('branches.edit')} source={source}>
       {branch => <BranchForm branch={branch} />}
     </LoadFirst>
-  ) : (
-    <BranchForm />
   );
 }

@@ -8,7 +8,7 @@ import {
 import {useState, type ReactElement} from 'react';
 import * as v from 'valibot';
 import {useWording} from '../../../i18n';
-import {useRecord} from '../../../services/api';
+import {useEditedRecord} from '../../../services/api';
 import {newsApi} from '../../../services/api/endpoints/news.api';
 import {
   AppText,
@@ -61,7 +61,7 @@ function TranslationFields({
 }
 
 interface NewsFormProps {
-  post?: NewsPost;
+  post: NewsPost | null;
 }
 
 function NewsForm({post}: NewsFormProps): ReactElement {
@@ -142,14 +142,10 @@ function NewsForm({post}: NewsFormProps): ReactElement {
 
 export function NewsFormScreen({id}: ScreenParams['NewsForm']): ReactElement {
   const {t} = useWording();
-  const source = useRecord(newsApi.get, id ? {params: {id}} : null, {
-    once: true,
-  });
-  return id ? (
+  const source = useEditedRecord(newsApi.get, id);
+  return (
     <LoadFirst title={t('news.edit')} source={source}>
       {post => <NewsForm post={post} />}
     </LoadFirst>
-  ) : (
-    <NewsForm />
   );
 }

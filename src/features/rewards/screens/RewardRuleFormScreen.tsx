@@ -1,7 +1,7 @@
 import {RewardRuleInput, type RewardRule} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
-import {useRecord} from '../../../services/api';
+import {useEditedRecord} from '../../../services/api';
 import {rewardRulesApi} from '../../../services/api/endpoints/rewards.api';
 import {
   FormScreen,
@@ -17,7 +17,7 @@ import {
 import {useRewardOptions} from '../hooks/useRewardOptions';
 
 interface RewardRuleFormProps {
-  rule?: RewardRule;
+  rule: RewardRule | null;
 }
 
 function RewardRuleForm({rule}: RewardRuleFormProps): ReactElement {
@@ -85,14 +85,10 @@ export function RewardRuleFormScreen({
   id,
 }: ScreenParams['RewardRuleForm']): ReactElement {
   const {t} = useWording();
-  const storedRule = useRecord(rewardRulesApi.get, id ? {params: {id}} : null, {
-    once: true,
-  });
-  return id ? (
-    <LoadFirst title={t('rewards.editRule')} source={storedRule}>
+  const source = useEditedRecord(rewardRulesApi.get, id);
+  return (
+    <LoadFirst title={t('rewards.editRule')} source={source}>
       {rule => <RewardRuleForm rule={rule} />}
     </LoadFirst>
-  ) : (
-    <RewardRuleForm />
   );
 }

@@ -1,7 +1,7 @@
 import {dayInIndia, SchemeInput, type Scheme} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
-import {useRecord} from '../../../services/api';
+import {useEditedRecord} from '../../../services/api';
 import {schemesApi} from '../../../services/api/endpoints/rewards.api';
 import {
   DayField,
@@ -18,7 +18,7 @@ import {
 import {useRewardOptions} from '../hooks/useRewardOptions';
 
 interface SchemeFormProps {
-  scheme?: Scheme;
+  scheme: Scheme | null;
 }
 
 function SchemeForm({scheme}: SchemeFormProps): ReactElement {
@@ -100,14 +100,10 @@ export function SchemeFormScreen({
   id,
 }: ScreenParams['SchemeForm']): ReactElement {
   const {t} = useWording();
-  const storedScheme = useRecord(schemesApi.get, id ? {params: {id}} : null, {
-    once: true,
-  });
-  return id ? (
-    <LoadFirst title={t('rewards.editScheme')} source={storedScheme}>
+  const source = useEditedRecord(schemesApi.get, id);
+  return (
+    <LoadFirst title={t('rewards.editScheme')} source={source}>
       {scheme => <SchemeForm scheme={scheme} />}
     </LoadFirst>
-  ) : (
-    <SchemeForm />
   );
 }

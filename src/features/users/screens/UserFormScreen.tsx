@@ -1,7 +1,7 @@
 import {UserDetails, type User} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWording} from '../../../i18n';
-import {useRecord} from '../../../services/api';
+import {useEditedRecord} from '../../../services/api';
 import {usersApi} from '../../../services/api/endpoints/users.api';
 import {
   FormScreen,
@@ -52,14 +52,16 @@ export function UserFormScreen({
   role,
 }: ScreenParams['UserForm']): ReactElement {
   const {t} = useWording();
-  const userQuery = useRecord(usersApi.get, id ? {params: {id}} : null, {
-    once: true,
-  });
-  return id ? (
-    <LoadFirst title={t('users.edit')} source={userQuery}>
-      {user => <EditUserForm user={user} />}
+  const source = useEditedRecord(usersApi.get, id);
+  return (
+    <LoadFirst title={t('users.edit')} source={source}>
+      {user =>
+        user ? (
+          <EditUserForm user={user} />
+        ) : (
+          <NewUserForm initialRole={parseRole(role) ?? 'dealer'} />
+        )
+      }
     </LoadFirst>
-  ) : (
-    <NewUserForm initialRole={parseRole(role) ?? 'dealer'} />
   );
 }
