@@ -215,7 +215,7 @@ test('a pump returns to the stock state that it left', () => {
 
 for (const [role, pumpName, expectedActions] of [
   ['dealer', 'dispatched', ['receive', 'sale', 'warranty', 'complaint', 'amc']],
-  ['dealer', 'otherStock', ['complaint']],
+  ['dealer', 'otherStock', ['complaint', 'amc']],
   ['dealer', 'sold', ['warranty', 'complaint', 'amc']],
   ['dealer', 'underAmc', ['warranty', 'complaint']],
   ['dealer', 'replaced', []],

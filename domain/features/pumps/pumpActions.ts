@@ -30,9 +30,8 @@ function isInOtherStock(
 /** Lists the actions that `viewer` may take on `pump`, the most likely first. */
 export function listPumpActions(viewer: PumpViewer, pump: Pump): PumpAction[] {
   const {id, role} = viewer;
-  const isInUse = pump.replacedBy === null;
   const isAmcEligible =
-    isInUse && !isInOtherStock(viewer, pump) && pump.amc?.status !== 'active';
+    pump.replacedBy === null && pump.amc?.status !== 'active';
 
   const isAllowed: Record<PumpAction, boolean> = {
     receive: pump.whereabouts === 'dispatched' && pump.dealerId === id,
