@@ -2,7 +2,7 @@ const CompressionPlugin = require('compression-webpack-plugin');
 const CopyPlugin = require('copy-webpack-plugin');
 const HtmlPlugin = require('html-webpack-plugin');
 const path = require('node:path');
-const {DefinePlugin} = require('webpack');
+const {DefinePlugin, IgnorePlugin} = require('webpack');
 const {InjectManifest} = require('workbox-webpack-plugin');
 
 const inRoot = name => path.resolve(__dirname, name);
@@ -59,6 +59,11 @@ module.exports = (_env, {mode}) => {
     },
     plugins: [
       new DefinePlugin({__DEV__: !release}),
+      // The app formats dates itself, so it needs none of moment's locales.
+      new IgnorePlugin({
+        resourceRegExp: /^\.\/locale$/,
+        contextRegExp: /moment$/,
+      }),
       new HtmlPlugin({template: 'public/index.html'}),
       new CopyPlugin({
         patterns: [{from: 'public', globOptions: {ignore: ['**/index.html']}}],

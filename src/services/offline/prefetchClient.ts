@@ -16,6 +16,9 @@ import {
   type ListRequest,
 } from '../api/responseCache';
 
+/** How long cached responses may be parsed before the event loop gets to handle input. */
+const MAX_BLOCKING_MS = 16;
+
 /** Each method skips a response that was cached after `staleBefore` (epoch milliseconds). */
 export interface PrefetchClient {
   prefetchRecord<E extends Endpoint>(
@@ -36,6 +39,16 @@ export function createPrefetchClient(
   role: Role,
   signal: AbortSignal,
 ): PrefetchClient {
+  let blockingMs = 0;
+
+  async function yieldIfBlocking(parseDurationMs: number): Promise<void> {
+    blockingMs += parseDurationMs;
+    if (blockingMs > MAX_BLOCKING_MS) {
+      blockingMs = 0;
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+    }
+  }
+
   const prefetchRecord: PrefetchClient['prefetchRecord'] = async (
     api,
     request,
@@ -47,7 +60,9 @@ export function createPrefetchClient(
     if (!isAllowed || !isCacheable(endpoint)) {
       return undefined;
     }
+    const startTime = Date.now();
     const cached = getCachedResponse(api, request);
+    await yieldIfBlocking(Date.now() - startTime);
     // A future `updatedAt` means that the device's clock was set back.
     if (
       cached &&
