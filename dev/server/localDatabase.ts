@@ -2,7 +2,7 @@ import {existsSync} from 'node:fs';
 import {userInfo} from 'node:os';
 import type pg from 'pg';
 import {environment} from '../../server/src/config';
-import {connect} from '../../server/src/db/connect';
+import {connectClient} from '../../server/src/db/connect';
 import {SetupError} from '../../server/src/setupError';
 
 const DEBIAN_SOCKETS = '/var/run/postgresql';
@@ -42,7 +42,7 @@ async function onServerOf(
   work: (client: pg.Client, quotedName: string) => Promise<unknown>,
 ): Promise<void> {
   const name = databaseNameOf(url);
-  const client = await connect(withDatabaseName(url, 'postgres'));
+  const client = await connectClient(withDatabaseName(url, 'postgres'));
   try {
     await work(client, client.escapeIdentifier(name));
   } finally {

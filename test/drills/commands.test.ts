@@ -4,7 +4,7 @@ import {randomBytes} from 'node:crypto';
 import {test} from 'node:test';
 import {databaseNameOf, withDatabaseName} from '../../dev/server/localDatabase';
 import {addHeadOfficeLogin} from '../../dev/server/testLogins';
-import {connect} from '../../server/src/db/connect';
+import {connectClient} from '../../server/src/db/connect';
 import {fromRoot} from '../../server/src/paths';
 import {caller, ok} from '../support/caller';
 import {createCluster} from './support/cluster';
@@ -132,7 +132,7 @@ test('serve reports in one line', async context => {
 
 test('serve reports a failed migration in one line', async context => {
   const {databaseUrl} = await createCluster(context);
-  const client = await connect(databaseUrl);
+  const client = await connectClient(databaseUrl);
   await client.query('create table users ()');
   await client.end();
   assertOneLineError(

@@ -6,7 +6,8 @@ import {fromRoot} from '../../server/src/paths';
 import {caller, ok, refused} from '../support/caller';
 import {runWithDatabaseUnavailable} from '../support/databaseFaults';
 import {buildSaleInput} from '../support/pumpRecords';
-import {createCluster, waitUntil} from './support/cluster';
+import {waitUntil} from '../support/waitUntil';
+import {createCluster} from './support/cluster';
 import {assertSalesStoredOnce, startSalesLoad} from './support/salesLoad';
 
 async function startTwoServers(context) {

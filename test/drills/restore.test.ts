@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
 import {test} from 'node:test';
 import sharp from 'sharp';
-import {connect} from '../../server/src/db/connect';
+import {connectClient} from '../../server/src/db/connect';
 import {caller, ok} from '../support/caller';
 import {
   advanceComplaint,
@@ -42,7 +42,7 @@ async function seedRecords(world) {
 }
 
 async function readAllTables(databaseUrl) {
-  const client = await connect(databaseUrl);
+  const client = await connectClient(databaseUrl);
   const {rows: tables} = await client.query(
     "select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname in ('public', 'drizzle')",
   );

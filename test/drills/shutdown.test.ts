@@ -1,17 +1,10 @@
-import {sql} from 'drizzle-orm';
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {connect} from '../../server/src/db/connect';
+import {connectClient} from '../../server/src/db/connect';
 import {createTestSale} from '../support/pumpRecords';
-import {createCluster, waitUntil} from './support/cluster';
+import {waitForBlockedQueries, waitUntil} from '../support/waitUntil';
+import {createCluster} from './support/cluster';
 import {assertSalesStoredOnce, startSalesLoad} from './support/salesLoad';
-
-async function hasBlockedQuery(db) {
-  const {rowCount} = await db.execute(
-    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rowCount > 0;
-}
 
 const isRefusingConnections = client =>
   client.get('/health').then(
@@ -27,10 +20,10 @@ test('SIGTERM completes the in-flight request, then exits with code 0', async co
   const {serial} = await world.pump({dealerId: dealer.id});
 
   // A table lock keeps the sale in flight until the server has stopped listening.
-  const lockClient = await connect(cluster.databaseUrl);
+  const lockClient = await connectClient(cluster.databaseUrl);
   await lockClient.query('begin; lock table sales');
   const sale = createTestSale(dealer, serial);
-  await waitUntil(() => hasBlockedQuery(world.db));
+  await waitForBlockedQueries(world.db, 1);
   const exit = server.stop('SIGTERM');
   await waitUntil(() => isRefusingConnections(world.anonymous));
   await lockClient.end();

@@ -1,8 +1,6 @@
-import {sql} from 'drizzle-orm';
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {setTimeout} from 'node:timers/promises';
-import {connect} from '../../server/src/db/connect';
+import {connectClient} from '../../server/src/db/connect';
 import {ok} from '../support/caller';
 import {
   createRegisteredPump,
@@ -10,17 +8,10 @@ import {
   listHistory,
 } from '../support/pumpRecords';
 import {startTestServer} from '../support/testServer';
+import {waitForBlockedQueries} from '../support/waitUntil';
 
 const server = await startTestServer();
 after(server.stop);
-
-async function waitForBlockedQueries(expectedCount: number) {
-  const blockedQueries = sql`select from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`;
-  while ((await server.db.execute(blockedQueries)).rowCount! < expectedCount) {
-    await setTimeout(10);
-  }
-}
 
 test('a cancellation that waited for a replacement is recorded on the new pump', async () => {
   const ho = await server.user('ho');
@@ -29,7 +20,7 @@ test('a cancellation that waited for a replacement is recorded on the new pump',
   const {serial: newSerial} = await server.pump();
   const reason = 'Burnt motor';
 
-  const lockHolder = await connect(server.databaseUrl);
+  const lockHolder = await connectClient(server.databaseUrl);
   await lockHolder.query('begin');
   await lockHolder.query('select from serials where serial = $1 for update', [
     serial,
@@ -38,11 +29,11 @@ test('a cancellation that waited for a replacement is recorded on the new pump',
     newSerial,
     reason,
   });
-  await waitForBlockedQueries(1);
+  await waitForBlockedQueries(server.db, 1);
   const cancellation = ho.post(`/amc-contracts/${contract.id}/cancel`, {
     reason,
   });
-  await waitForBlockedQueries(2);
+  await waitForBlockedQueries(server.db, 2);
   await lockHolder.end();
   await Promise.all([ok(replacement), ok(cancellation)]);
 

@@ -1,8 +1,7 @@
 import {eq, sql} from 'drizzle-orm';
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {setTimeout as sleep} from 'node:timers/promises';
-import {connect} from '../../server/src/db/connect';
+import {connectClient} from '../../server/src/db/connect';
 import {notices} from '../../server/src/features/inbox/inbox.tables';
 import {
   pumpEvents,
@@ -12,6 +11,7 @@ import {users} from '../../server/src/features/users/users.tables';
 import {ok, refused} from '../support/caller';
 import {listErrorLocations, postImport} from '../support/imports';
 import {startTestServer} from '../support/testServer';
+import {waitForBlockedQueries} from '../support/waitUntil';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -41,15 +41,6 @@ async function findPump(serial: string) {
 async function listRowErrors(...rows: string[]) {
   const {details} = await refused(importRows(...rows), 422, 'import_refused');
   return listErrorLocations(details);
-}
-
-async function waitForBlockedQuery() {
-  const blockedQueries = sql`
-    select from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`;
-  while ((await db.execute(blockedQueries)).rowCount === 0) {
-    await sleep(10);
-  }
 }
 
 test('a clean import returns exactly the documented fields', async () => {
@@ -170,7 +161,7 @@ test('concurrent imports of one file create each serial once', async () => {
 
 test('a sale that commits during an import is not rewound', async () => {
   const {serial} = await createPump({status: 'in_stock', dealerId: dealer.id});
-  const sale = await connect(server.databaseUrl);
+  const sale = await connectClient(server.databaseUrl);
   await sale.query('begin');
   await sale.query("update serials set status = 'sold' where serial = $1", [
     serial,
@@ -179,7 +170,7 @@ test('a sale that commits during an import is not rewound', async () => {
     `${serial},V6,03/04/2026,ambika,with_dealer`,
     'G1,V6,03/04/2026',
   );
-  await waitForBlockedQuery();
+  await waitForBlockedQueries(db, 1);
   await sale.query('commit');
   await sale.end();
 

@@ -3,7 +3,7 @@ import {
   terminateOwnConnections,
   withDatabaseName,
 } from '../../dev/server/localDatabase';
-import {connect} from '../../server/src/db/connect';
+import {connectClient} from '../../server/src/db/connect';
 
 /** Terminates the connections to the test database at `url` and rejects new ones while `callback` runs. */
 export async function runWithDatabaseUnavailable(
@@ -11,7 +11,7 @@ export async function runWithDatabaseUnavailable(
   callback: () => Promise<unknown>,
 ) {
   const databaseName = databaseNameOf(url);
-  const client = await connect(withDatabaseName(url, 'postgres'));
+  const client = await connectClient(withDatabaseName(url, 'postgres'));
   const allowConnections = (isAllowed: boolean) =>
     client.query(
       `alter database ${client.escapeIdentifier(databaseName)} allow_connections ${isAllowed}`,

@@ -27,7 +27,7 @@ function describeConnectionError(
 }
 
 /** One connection, or a SetupError that says how to get one. */
-export async function connect(url: string): Promise<pg.Client> {
+export async function connectClient(url: string): Promise<pg.Client> {
   // pg's default role is $USER, which containers often leave unset.
   if (!new pg.Client(url).user) {
     pg.defaults.user = userInfo().username;

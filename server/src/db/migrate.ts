@@ -4,7 +4,7 @@ import {migrate} from 'drizzle-orm/node-postgres/migrator';
 import type pg from 'pg';
 import {fromRoot} from '../paths';
 import {SetupError} from '../setupError';
-import {connect} from './connect';
+import {connectClient} from './connect';
 
 async function assertUtf8Encoding(client: pg.Client): Promise<void> {
   const {rows} = await client.query<{server_encoding: string}>(
@@ -19,7 +19,7 @@ async function assertUtf8Encoding(client: pg.Client): Promise<void> {
 }
 
 export async function migrateDatabase(url: string): Promise<void> {
-  const client = await connect(url);
+  const client = await connectClient(url);
   try {
     await assertUtf8Encoding(client);
     // Serializes servers that start concurrently. Closing the connection releases the lock.

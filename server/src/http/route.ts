@@ -10,7 +10,7 @@ import {
 } from '@pumpsetu/domain';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import type {Db} from '../db/database';
-import {authenticate} from '../features/auth/authenticate';
+import {authenticateRequest} from '../features/auth/authenticate';
 import type {Context, PublicContext} from './context';
 import {readUpload, sendFile, type Upload} from './files';
 import {writeOnce} from './idempotency';
@@ -74,7 +74,7 @@ export function registerRoute<E extends Endpoint>(
     // Before the body is read, so that a stranger cannot make us take an upload.
     async onRequest(request) {
       if (access !== 'public') {
-        request.actor = await authenticate(request);
+        request.actor = await authenticateRequest(request);
         if (!can(request.actor.role, access)) {
           throw new AppError('not_allowed');
         }

@@ -1,13 +1,11 @@
 import {randomBytes} from 'node:crypto';
 import type {TestContext} from 'node:test';
-import {setTimeout as sleep} from 'node:timers/promises';
 import {openDatabase, type Database} from '../../../server/src/db/database';
 import {startBuiltServer} from '../../support/builtServer';
 import {throwawayDatabase} from '../../support/database';
 import {createWorld} from '../../support/world';
 
 const TOKEN_SECRET = randomBytes(32).toString('hex');
-const WAIT_TIMEOUT_MS = 120_000;
 
 /** An empty database and the server processes started on it, all removed when the test ends. */
 export async function createCluster(context: TestContext) {
@@ -36,14 +34,4 @@ export async function createCluster(context: TestContext) {
       return createWorld(serverUrl, database.db);
     },
   };
-}
-
-export async function waitUntil(condition: () => boolean | Promise<boolean>) {
-  const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
-  while (!(await condition())) {
-    if (Date.now() > deadlineMs) {
-      throw new Error(`Timed out after ${WAIT_TIMEOUT_MS} ms: ${condition}`);
-    }
-    await sleep(10);
-  }
 }

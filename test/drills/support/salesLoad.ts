@@ -7,8 +7,8 @@ import {
   createTestRewardRules,
   TEST_POINTS,
 } from '../../support/pumpRecords';
+import {waitUntil} from '../../support/waitUntil';
 import type {World} from '../../support/world';
-import {waitUntil} from './cluster';
 
 const SALE_COUNT = 400;
 const CLIENT_COUNT = 16;

@@ -40,7 +40,9 @@ function getSessionId(request: FastifyRequest): string {
 }
 
 /** Reads the user afresh, so that sign-out and deactivation hold from the next request. */
-export async function authenticate(request: FastifyRequest): Promise<Actor> {
+export async function authenticateRequest(
+  request: FastifyRequest,
+): Promise<Actor> {
   const {db} = request.server.dependencies.database;
   const actor = await findActor(db, getSessionId(request));
   if (!actor?.active) {

@@ -90,7 +90,10 @@ function selectPayableLines(
     .orderBy(desc(invoices.datedAt), desc(invoices.sequence));
 }
 
-async function sumOwed(db: Db, filter: SQL | undefined): Promise<Rupees> {
+async function sumOwedAmounts(
+  db: Db,
+  filter: SQL | undefined,
+): Promise<Rupees> {
   const {owed} = await onlyRow(
     db
       .select(TOTAL_COLUMNS)
@@ -103,7 +106,7 @@ async function sumOwed(db: Db, filter: SQL | undefined): Promise<Rupees> {
 
 /** The total of the unpaid invoices of station `ssId`, over all months. */
 export function sumUnpaidInvoices(db: Db, ssId: string): Promise<Rupees> {
-  return sumOwed(db, eq(invoices.ssId, ssId));
+  return sumOwedAmounts(db, eq(invoices.ssId, ssId));
 }
 
 function readStationTotals(
@@ -157,7 +160,10 @@ export async function listStationTotals(
   const previousMonth = toMonth(addMonths(daysOfMonth(month).from, -1));
   const [page, owed] = await Promise.all([
     readStationTotals(db, month, query),
-    sumOwed(db, duringDays(invoices.datedAt, daysOfMonth(previousMonth))),
+    sumOwedAmounts(
+      db,
+      duringDays(invoices.datedAt, daysOfMonth(previousMonth)),
+    ),
   ]);
   return {...page, previousMonth: {month: previousMonth, owed}};
 }
