@@ -43,30 +43,36 @@ export async function listAmcLeads(
     ), own as (
       select serial, bool_or(can_see_owner) as can_see_owner
       from relations group by serial
-    ), leads as (
-      select own.serial, models.name as "modelName",
-        coalesce(owner.name, amc.customer_name) as "customerName",
-        coalesce(owner.mobile, amc.customer_mobile) as "customerMobile",
+    -- Materialized, so that names are read only for the pumps inside the window.
+    ), ending as materialized (
+      select own.serial, amc.customer_name, amc.customer_mobile,
+        case when own.can_see_owner then warranty.customer_id end as owner_id,
         case when amc.end_date is null or amc.end_date < warranty.end_date
           then 'warranty' else 'amc' end as cover,
-        greatest(amc.end_date, warranty.end_date) as "endDate",
-        case when amc.end_date >= ${today} then amc.end_date + 1 end as "renewableFrom"
+        greatest(amc.end_date, warranty.end_date) as end_date,
+        case when amc.end_date >= ${today} then amc.end_date + 1 end as renewable_from
       from own
-      join serials on serials.serial = own.serial and serials.replaced_by is null
-      join models on models.id = serials.model_id
       left join warranties as warranty
         on warranty.serial = own.serial and warranty.voided_at is null
-      left join users as owner
-        on owner.id = warranty.customer_id and own.can_see_owner
       left join lateral (
         select * from amc_contracts
         where serial = own.serial and cancelled_at is null
         order by end_date desc limit 1
       ) as amc on true
-      where own.can_see_owner or amc.seller_id = ${user.id}
+      where (own.can_see_owner or amc.seller_id = ${user.id})
+        and abs(greatest(amc.end_date, warranty.end_date) - ${today}::date) <= ${LEAD_WINDOW_DAYS}
+    ), leads as (
+      select ending.serial, models.name as "modelName",
+        coalesce(owner.name, customer_name) as "customerName",
+        coalesce(owner.mobile, customer_mobile) as "customerMobile",
+        cover, end_date as "endDate", renewable_from as "renewableFrom"
+      from ending
+      join serials on serials.serial = ending.serial and serials.replaced_by is null
+      join models on models.id = serials.model_id
+      left join users as owner on owner.id = ending.owner_id
     )
     select * from leads
-    where abs("endDate" - ${today}::date) <= ${LEAD_WINDOW_DAYS} and ${searchFilter}
+    where ${searchFilter}
     order by "endDate" < ${today}, abs("endDate" - ${today}::date), serial
     limit ${query.size + 1} offset ${(query.page - 1) * query.size}`);
   return toPage(rows, query);
