@@ -281,4 +281,9 @@ export const pumps = {
     hi: 'पंप का ब्योरा सिर्फ़ उसके मालिक, डीलर और सर्विस स्टेशन देख सकते हैं।',
     gu: 'પંપની વિગત ફક્ત તેના માલિક, ડીલર અને સર્વિસ સ્ટેશન જોઈ શકે છે.',
   },
+  openJob: {
+    en: 'Open job {{number}}',
+    hi: 'काम {{number}} खोलें',
+    gu: 'કામ {{number}} ખોલો',
+  },
 } as const satisfies Messages;

@@ -1,4 +1,5 @@
 import {
+  can,
   isTransientError,
   isUnfinished,
   listOfflineActions,
@@ -71,7 +72,15 @@ export function usePumpButtons(
   }
 
   if (lookup.data) {
-    return listPumpActions(profile, lookup.data).map(toButton);
+    const buttons = listPumpActions(profile, lookup.data).map(toButton);
+    if (openComplaint && can(profile.role, 'repair')) {
+      buttons.unshift({
+        label: t('pumps.openJob', {number: openComplaint.number}),
+        icon: 'construct-outline',
+        onPress: () => go.to('Complaint', {id: openComplaint.id}),
+      });
+    }
+    return buttons;
   }
   return isTransientError(lookup.error)
     ? listOfflineActions(profile.role).map(toButton)
