@@ -45,7 +45,7 @@ export async function openDatabase(url: string): Promise<Database> {
   await migrateDatabase(url);
   const pool = new pg.Pool({
     connectionString: url,
-    max: 10,
+    max: 16,
     connectionTimeoutMillis: 15_000,
     // A new connection starts with no prepared statements and a cold catalog cache.
     idleTimeoutMillis: 300_000,

@@ -2,16 +2,23 @@ import {fieldError} from '@pumpsetu/domain';
 import {eq, getTableColumns, inArray, sql} from 'drizzle-orm';
 import type {Db} from '../../db/database';
 import {prepared} from '../../db/prepared';
+import {selectJson} from '../../db/selectJson';
 import {models} from '../catalog/catalog.tables';
 import {serials} from './pumps.tables';
 
-export type LockedPump = typeof serials.$inferSelect & {
-  model: typeof models.$inferSelect;
+const MODEL_COLUMNS = {
+  name: models.name,
+  category: models.category,
+  warrantyMonths: models.warrantyMonths,
 };
 
-const pumpForUpdate = prepared('pump_for_update', db =>
+export type LockedPump = typeof serials.$inferSelect & {
+  model: Pick<typeof models.$inferSelect, keyof typeof MODEL_COLUMNS>;
+};
+
+const selectPumpForUpdate = prepared('select_pump_for_update', db =>
   db
-    .select({...getTableColumns(serials), model: models})
+    .select({...getTableColumns(serials), model: selectJson(MODEL_COLUMNS)})
     .from(serials)
     .innerJoin(models, eq(models.id, serials.modelId))
     .where(eq(serials.serial, sql.placeholder('serial')))
@@ -20,7 +27,7 @@ const pumpForUpdate = prepared('pump_for_update', db =>
 
 /** Every write about a pump starts here, so that two of them take turns. */
 export async function lockPump(db: Db, serial: string): Promise<LockedPump> {
-  const [pump] = await pumpForUpdate(db).execute({serial});
+  const [pump] = await selectPumpForUpdate(db).execute({serial});
   if (!pump) {
     throw fieldError('serial', 'serial_not_recognised');
   }

@@ -1,6 +1,8 @@
 import type {RewardEvent, Role} from '@pumpsetu/domain';
 import {can, formatPoints} from '@pumpsetu/domain';
-import {eq, ne, sql} from 'drizzle-orm';
+import {eq, ne, sql, type SQL} from 'drizzle-orm';
+import type {WithSubqueryWithSelection} from 'drizzle-orm/pg-core';
+import type {Db} from '../../db/database';
 import {prepared} from '../../db/prepared';
 import type {Context} from '../../http/context';
 import {notify} from '../inbox/notify';
@@ -20,10 +22,16 @@ type PointsByUser = Record<string, number>;
 
 const given = sql.placeholder;
 
-const writeAwards = prepared('write_awards', db => {
+type WrittenAwards = WithSubqueryWithSelection<
+  {userId: SQL.Aliased<string>; points: SQL.Aliased<number>},
+  'written'
+>;
+
+/** A CTE that inserts each earner's rule entry and scheme entries. `getAwardValues` fills its placeholders. */
+export function buildAwardInsert(db: Db): WrittenAwards {
   const fitsTheRecord = sql`active and event = ${given('event')}
     and (model_category is null or lower(model_category) = lower(${given('modelCategory')}))`;
-  const written = db.$with('written', {
+  return db.$with('written', {
     userId: sql<string>`user_id`.as('user_id'),
     points: sql<number>`points`.as('points'),
   }).as(sql`
@@ -42,10 +50,26 @@ const writeAwards = prepared('write_awards', db => {
     ) as award
     where award.points > 0
     returning user_id, points`);
-  return db.with(written).select().from(written);
+}
+
+export function getAwardValues(
+  {now, today}: Context,
+  award: Award,
+): Record<string, string> {
+  const earners = award.earners
+    .filter(({role}) => can(role, 'earnRewards'))
+    .map(({id, role}) => ({id, role}));
+  return {...award, earners: JSON.stringify(earners), now, today};
+}
+
+const writeAwards = prepared('write_awards', db => {
+  const awards = buildAwardInsert(db);
+  return db.with(awards).select().from(awards);
 });
 
-function sumByUser(entries: {userId: string; points: number}[]): PointsByUser {
+export function sumByUser(
+  entries: {userId: string; points: number}[],
+): PointsByUser {
   const sums: PointsByUser = {};
   for (const {userId, points} of entries) {
     sums[userId] = (sums[userId] ?? 0) + points;
@@ -53,27 +77,13 @@ function sumByUser(entries: {userId: string; points: number}[]): PointsByUser {
   return sums;
 }
 
-/**
- * Writes each earner's rule entry and scheme entries in one statement.
- * Whoever earned nothing is left out of the answer.
- */
+/** Returns the points by user id, omitting users who earned none. */
 export async function awardPoints(
-  {db, now, today}: Context,
+  context: Context,
   award: Award,
 ): Promise<PointsByUser> {
-  const earners = award.earners
-    .filter(({role}) => can(role, 'earnRewards'))
-    .map(({id, role}) => ({id, role}));
-  if (earners.length === 0) {
-    return {};
-  }
   return sumByUser(
-    await writeAwards(db).execute({
-      ...award,
-      earners: JSON.stringify(earners),
-      now,
-      today,
-    }),
+    await writeAwards(context.db).execute(getAwardValues(context, award)),
   );
 }
 

@@ -13,7 +13,11 @@ import {prepared} from '../../db/prepared';
 import type {Context} from '../../http/context';
 import type {LockedPump} from '../pumps/lockPump';
 import {pumpEvents, serials} from '../pumps/pumps.tables';
-import {awardPoints} from '../rewards/awardPoints';
+import {
+  buildAwardInsert,
+  getAwardValues,
+  sumByUser,
+} from '../rewards/awardPoints';
 import {users} from '../users/users.tables';
 import {sales} from './sales.tables';
 
@@ -50,7 +54,7 @@ const selectMechanicByMobile = prepared('select_mechanic_by_mobile', db =>
     .limit(1),
 );
 
-/** Inserts the sale, updates its pump and appends the history event in one round trip. */
+/** Writes the sale, its pump, its history event and its points in one round trip. */
 const insertSale = prepared('insert_sale', db => {
   const markSold = db
     .update(serials)
@@ -70,23 +74,30 @@ const insertSale = prepared('insert_sale', db => {
     reason: sql.placeholder('reason'),
     at: sql.placeholder('createdAt'),
   });
+  const addSale = db.insert(sales).values({
+    id: sql.placeholder('id'),
+    serial: sql.placeholder('serial'),
+    modelId: sql.placeholder('modelId'),
+    mfgDate: sql.placeholder('mfgDate'),
+    sellerId: sql.placeholder('sellerId'),
+    sellerRole: sql.placeholder('sellerRole'),
+    mechanicId: sql.placeholder('mechanicId'),
+    customerName: sql.placeholder('customerName'),
+    customerMobile: sql.placeholder('customerMobile'),
+    saleDate: sql.placeholder('saleDate'),
+    invoiceNo: sql.placeholder('invoiceNo'),
+    createdAt: sql.placeholder('createdAt'),
+  });
+  const awards = buildAwardInsert(db);
   return db
-    .with(db.$with('pump').as(markSold), db.$with('event').as(addToHistory))
-    .insert(sales)
-    .values({
-      id: sql.placeholder('id'),
-      serial: sql.placeholder('serial'),
-      modelId: sql.placeholder('modelId'),
-      mfgDate: sql.placeholder('mfgDate'),
-      sellerId: sql.placeholder('sellerId'),
-      sellerRole: sql.placeholder('sellerRole'),
-      mechanicId: sql.placeholder('mechanicId'),
-      customerName: sql.placeholder('customerName'),
-      customerMobile: sql.placeholder('customerMobile'),
-      saleDate: sql.placeholder('saleDate'),
-      invoiceNo: sql.placeholder('invoiceNo'),
-      createdAt: sql.placeholder('createdAt'),
-    });
+    .with(
+      db.$with('pump').as(markSold),
+      db.$with('event').as(addToHistory),
+      db.$with('sale').as(addSale),
+      awards,
+    )
+    .select()
+    .from(awards);
 });
 
 async function findMechanic(
@@ -130,7 +141,15 @@ export async function storeSale(
     createdAt: now,
     reversedAt: null,
   };
-  await insertSale(db).execute({
+  const awardValues = getAwardValues(context, {
+    event: 'sale',
+    refId: sale.id,
+    serial: pump.serial,
+    modelCategory: pump.model.category,
+    earners: mechanic && mechanic !== seller ? [seller, mechanic] : [seller],
+  });
+  const entries = await insertSale(db).execute({
+    ...awardValues,
     ...sale,
     modelId: pump.modelId,
     mfgDate: pump.mfgDate,
@@ -141,13 +160,5 @@ export async function storeSale(
     actorId: user.id,
     reason,
   });
-
-  const pointsByUser = await awardPoints(context, {
-    event: 'sale',
-    refId: sale.id,
-    serial: pump.serial,
-    modelCategory: pump.model.category,
-    earners: mechanic && mechanic !== seller ? [seller, mechanic] : [seller],
-  });
-  return {...sale, points: pointsByUser[seller.id] ?? 0};
+  return {...sale, points: sumByUser(entries)[seller.id] ?? 0};
 }
