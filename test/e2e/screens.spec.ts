@@ -85,3 +85,16 @@ test('no signed-out screen has a fault in gu at 320 px', async ({page}) => {
 
   expect(await collectFaults(page, ['', 'forgot-password'])).toEqual([]);
 });
+
+test('a filter chip that the URL selects is scrolled into view', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 320, height: 800});
+  await signIn(
+    page,
+    {loginId: 'ho', password: TEST_PASSWORD},
+    'admin/users?role=ho',
+  );
+
+  await expect(page.getByRole('radio', {name: 'Head office'})).toBeInViewport();
+});

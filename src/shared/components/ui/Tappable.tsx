@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {Size} from '../../../theme';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
@@ -24,6 +25,7 @@ export function Tappable({
       {...rest}
       onPress={() => onPress()}
       style={({pressed}) => [
+        styles.target,
         style,
         (pressed || rest.disabled) && styles.dimmed,
       ]}
@@ -31,4 +33,7 @@ export function Tappable({
   );
 }
 
-const styles = StyleSheet.create({dimmed: {opacity: 0.6}});
+const styles = StyleSheet.create({
+  target: {minHeight: Size.touch},
+  dimmed: {opacity: 0.6},
+});
