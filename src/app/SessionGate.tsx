@@ -1,6 +1,6 @@
 import {lazy, Suspense, type ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {useWording} from '../i18n';
+import {useTranslator} from '../i18n';
 import {useSession} from '../services/session';
 import {Colors} from '../theme';
 import {SignedOutNavigator} from './navigation/SignedOutNavigator';
@@ -11,7 +11,7 @@ const SignedInApp = lazy(async () => ({
 }));
 
 export function SessionGate(): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {ready, profile} = useSession();
   const waiting = (
     <ActivityIndicator

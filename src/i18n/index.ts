@@ -81,6 +81,6 @@ export function createTranslator(language: Language): Translator {
 export const TranslatorContext = createContext(createTranslator('en'));
 
 /** Returns `t` and the formatters of the current language. */
-export function useWording(): Translator {
+export function useTranslator(): Translator {
   return useContext(TranslatorContext);
 }

@@ -65,6 +65,6 @@ export * from './hooks/useShortcuts';
 export * from './loading.types';
 export * from './navigation/destinations';
 export * from './navigation/screens';
-export * from './navigation/useGo';
+export * from './navigation/useRouter';
 export * from './utils/browserPage';
 export * from './utils/text.utils';

@@ -1,7 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useWording} from '../../i18n';
+import {useTranslator} from '../../i18n';
 import {AppText, DESTINATIONS, Icon, outlineIcon, Tappable} from '../../shared';
 import {Colors, Radius, Size, Spacing} from '../../theme';
 import type {TabName} from './tabs';
@@ -13,7 +13,7 @@ export interface BarProps {
 }
 
 function BottomBarView({tabs, current, onOpen}: BarProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {bottom} = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: bottom}]}>

@@ -1,17 +1,20 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../i18n';
-import {BlankState, Screen, useGo} from '../../shared';
+import {useTranslator} from '../../i18n';
+import {BlankState, Screen, useRouter} from '../../shared';
 
 export function NoSuchScreen(): ReactElement {
-  const {t, problemText} = useWording();
-  const go = useGo();
+  const {t, problemText} = useTranslator();
+  const router = useRouter();
   return (
     <Screen title={t('common.appName')}>
       <BlankState
         icon="lock-closed-outline"
         title={problemText({code: 'not_allowed'})}
         hint={t('common.noSuchPage')}
-        action={{label: t('common.goHome'), onPress: () => go.to('Home')}}
+        action={{
+          label: t('common.goHome'),
+          onPress: () => router.openScreen('Home'),
+        }}
       />
     </Screen>
   );

@@ -19,7 +19,7 @@ import {
   TABS_SCREEN,
   useIsWide,
 } from '../../shared';
-import {Addressed} from './Addressed';
+import {NavigationRoot} from './NavigationRoot';
 import {BottomBar} from './BottomBar';
 import {DETACHES_TABS, hideWhenCovered, STACK_OPTIONS} from './covered';
 import {NoSuchScreen} from './NoSuchScreen';
@@ -110,7 +110,7 @@ export function RoleNavigator(): ReactElement {
 
   return (
     <TabNames value={tabNames}>
-      <Addressed addresses={addresses}>
+      <NavigationRoot addresses={addresses}>
         <Stack.Navigator
           layout={renderFrame}
           screenOptions={STACK_OPTIONS}
@@ -121,7 +121,7 @@ export function RoleNavigator(): ReactElement {
           ))}
           <Stack.Screen name={NO_SUCH_SCREEN} component={NoSuchScreen} />
         </Stack.Navigator>
-      </Addressed>
+      </NavigationRoot>
     </TabNames>
   );
 }

@@ -5,7 +5,7 @@ import {
   SignInScreen,
   type SignedOutParams,
 } from '../../features/auth';
-import {Addressed} from './Addressed';
+import {NavigationRoot} from './NavigationRoot';
 import {hideWhenCovered, STACK_OPTIONS} from './covered';
 
 const Stack = createNativeStackNavigator<SignedOutParams>();
@@ -20,13 +20,13 @@ const ADDRESSES = {
 
 export function SignedOutNavigator(): ReactElement {
   return (
-    <Addressed addresses={ADDRESSES}>
+    <NavigationRoot addresses={ADDRESSES}>
       <Stack.Navigator
         screenOptions={STACK_OPTIONS}
         screenLayout={hideWhenCovered}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
       </Stack.Navigator>
-    </Addressed>
+    </NavigationRoot>
   );
 }

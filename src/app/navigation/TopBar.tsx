@@ -1,7 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useWording} from '../../i18n';
+import {useTranslator} from '../../i18n';
 import {
   AppText,
   BrandMark,
@@ -16,7 +16,7 @@ import type {BarProps} from './BottomBar';
 const ROOM_FOR_ICONS = 1150;
 
 function TopBarView({tabs, current, onOpen}: BarProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {top} = useSafeAreaInsets();
   const withIcons = useWindowDimensions().width >= ROOM_FOR_ICONS;
   return (

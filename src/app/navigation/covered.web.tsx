@@ -18,12 +18,12 @@ const SHOWN: CSSProperties = {
 };
 const HIDDEN: CSSProperties = {...SHOWN, visibility: 'hidden'};
 
-interface CoverableProps {
+interface ScreenLayerProps {
   children: ReactElement;
 }
 
 /** Hides a covered screen. If a key press left the screen, Back refocuses that key press's target. */
-function Coverable({children}: CoverableProps): ReactElement {
+function ScreenLayer({children}: ScreenLayerProps): ReactElement {
   const isFocused = useIsFocused();
   const keyTargetRef = useRef<HTMLElement>(null);
 
@@ -47,6 +47,6 @@ function Coverable({children}: CoverableProps): ReactElement {
   );
 }
 
-export function hideWhenCovered({children}: CoverableProps): ReactElement {
-  return <Coverable>{children}</Coverable>;
+export function hideWhenCovered({children}: ScreenLayerProps): ReactElement {
+  return <ScreenLayer>{children}</ScreenLayer>;
 }

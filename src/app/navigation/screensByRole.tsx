@@ -2,7 +2,7 @@ import {can, type Role} from '@pumpsetu/domain';
 import {memoize, partition} from 'lodash-es';
 import type {ComponentType, ReactElement} from 'react';
 import {TABS_SCREEN, type ScreenRoute} from '../../shared';
-import type {Addresses} from './Addressed';
+import type {Addresses} from './NavigationRoot';
 import {ALL_SCREENS} from './allScreens';
 import {allTabs} from './tabs';
 

@@ -1,6 +1,6 @@
 import {Component, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../i18n';
+import {useTranslator} from '../../i18n';
 import {BlankState, reloadPageAtHome} from '../../shared';
 import {Colors} from '../../theme';
 
@@ -9,7 +9,7 @@ interface CrashNoticeProps {
 }
 
 function CrashNotice({onRetry}: CrashNoticeProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <View style={styles.page}>
       <BlankState

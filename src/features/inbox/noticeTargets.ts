@@ -1,38 +1,47 @@
 import {NOTICE_TARGETS, type Notice, type NoticeKind} from '@pumpsetu/domain';
-import type {Destination, Go} from '../../shared';
+import type {Destination, Router} from '../../shared';
 
 interface NoticeTarget {
   destination: Destination;
-  openRecord(go: Go, id: string): void;
+  openRecord(router: Router, id: string): void;
 }
 
 const TARGETS: Record<(typeof NOTICE_TARGETS)[NoticeKind], NoticeTarget> = {
   stock: {
     destination: 'Stock',
-    openRecord: go => go.to('Stock', {status: 'dispatched'}),
+    openRecord: router => router.openScreen('Stock', {status: 'dispatched'}),
   },
   pump: {
     destination: 'MyProducts',
-    openRecord: (go, serial) => go.to('Pump', {serial}),
+    openRecord: (router, serial) => router.openScreen('Pump', {serial}),
   },
   complaint: {
     destination: 'Complaints',
-    openRecord: (go, id) => go.to('Complaint', {id}),
+    openRecord: (router, id) => router.openScreen('Complaint', {id}),
   },
-  work: {destination: 'WorkQueue', openRecord: go => go.to('WorkQueue')},
+  work: {
+    destination: 'WorkQueue',
+    openRecord: router => router.openScreen('WorkQueue'),
+  },
   invoice: {
     destination: 'Invoices',
-    openRecord: (go, id) => go.to('Invoice', {id}),
+    openRecord: (router, id) => router.openScreen('Invoice', {id}),
   },
-  rewards: {destination: 'Rewards', openRecord: go => go.to('Rewards')},
-  payouts: {destination: 'Payouts', openRecord: go => go.to('Payouts')},
+  rewards: {
+    destination: 'Rewards',
+    openRecord: router => router.openScreen('Rewards'),
+  },
+  payouts: {
+    destination: 'Payouts',
+    openRecord: router => router.openScreen('Payouts'),
+  },
   statement: {
     destination: 'Statements',
-    openRecord: (go, month) => go.to('Statements', {month}),
+    openRecord: (router, month) => router.openScreen('Statements', {month}),
   },
   spareOrder: {
     destination: 'SpareOrders',
-    openRecord: (go, id) => go.to('SpareOrder', {id}),
+    openRecord: (router, id) => router.openScreen('SpareOrder', {id}),
   },
 };
 

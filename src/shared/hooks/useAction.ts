@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {useWording} from '../../i18n';
+import {useTranslator} from '../../i18n';
 import {showToast} from '../components/ui/Toast';
 
 export interface Action<Args extends unknown[] = []> {
@@ -11,7 +11,7 @@ export interface Action<Args extends unknown[] = []> {
 export function useAction<Args extends unknown[]>(
   work: (...args: Args) => Promise<unknown>,
 ): Action<Args> {
-  const {errorText} = useWording();
+  const {errorText} = useTranslator();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
 

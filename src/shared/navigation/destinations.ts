@@ -1,6 +1,6 @@
 import type {Tone} from '../../theme';
 import type {IconName} from '../components/ui/Icon';
-import type {Go} from './useGo';
+import type {Router} from './useRouter';
 
 /** How each place looks as a tile, a tab or a menu row. Its label is `nav.<name>`. */
 export const DESTINATIONS = {
@@ -50,12 +50,15 @@ export function outlineIcon(destination: Destination): IconName {
   return `${DESTINATIONS[destination].icon}-outline`;
 }
 
-export function openDestination(go: Go, destination: Destination): void {
+export function openDestination(
+  router: Router,
+  destination: Destination,
+): void {
   if (destination === 'NewSale' || destination === 'NewWarranty') {
-    go.to('ScanFor', {
+    router.openScreen('ScanFor', {
       purpose: destination === 'NewSale' ? 'sale' : 'warranty',
     });
   } else {
-    go.to(destination);
+    router.openScreen(destination);
   }
 }

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   Button,
   Screen,
@@ -20,7 +20,7 @@ interface CreateContractButtonProps {
 
 /** Starts disabled: it replaces Next, and a double tap on Next must not create the contract. */
 function CreateContractButton({form}: CreateContractButtonProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const isInputEnabled = useInputDelay();
   return (
     <SubmitButton
@@ -32,7 +32,7 @@ function CreateContractButton({form}: CreateContractButtonProps): ReactElement {
 }
 
 export function AmcWizard(data: AmcFormData): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const amcForm = useAmcForm(data);
   const {step, plan, planForm, customerForm, reviewForm} = amcForm;
   useDiscardGuard(plan !== undefined && !reviewForm.busy);

@@ -1,6 +1,6 @@
 import type {AmcStatus} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Badge} from '../../../shared';
 import type {Tone} from '../../../theme';
 
@@ -15,7 +15,7 @@ interface ContractBadgeProps {
 }
 
 export function ContractBadge({status}: ContractBadgeProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <Badge tone={STATUS_TONES[status]} label={t(`amc.status.${status}`)} />
   );

@@ -1,6 +1,6 @@
 import {formatRupees, type AmcContract} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, dotted, Row, SummaryCard} from '../../../shared';
 import {PayoutBadge} from '../../payouts';
 import {ContractBadge} from './ContractBadge';
@@ -14,7 +14,7 @@ export function ContractCard({
   contract,
   onPress,
 }: ContractCardProps): ReactElement {
-  const {t, dayText} = useWording();
+  const {t, dayText} = useTranslator();
   const {payout} = contract;
   return (
     <SummaryCard

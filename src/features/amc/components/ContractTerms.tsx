@@ -1,6 +1,6 @@
 import {formatRupees, type AmcContract} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Fact} from '../../../shared';
 
 type ContractTermsProps = Pick<
@@ -15,7 +15,7 @@ export function ContractTerms({
   price,
   paymentMode,
 }: ContractTermsProps): ReactElement {
-  const {t, dayText} = useWording();
+  const {t, dayText} = useTranslator();
   return (
     <>
       <Fact label={t('amc.step.plan')} value={planName} />

@@ -1,6 +1,6 @@
 import {PAYMENT_MODES} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {SegmentsField} from '../../../shared';
 import {CustomerFields} from '../../pumps';
 import type {AmcForm} from '../hooks/useAmcForm';
@@ -10,7 +10,7 @@ interface CustomerStepProps {
 }
 
 export function CustomerStep({form}: CustomerStepProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <>
       <CustomerFields form={form} />

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, Column, Row} from '../../../shared';
 import {Colors, Radius} from '../../../theme';
 
@@ -12,7 +12,7 @@ interface FormProgressProps {
 }
 
 export function FormProgress({currentStep}: FormProgressProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const currentIndex = STEPS.indexOf(currentStep);
   return (
     <Row

@@ -1,6 +1,6 @@
 import {dayInIndia, type AmcLead} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   Badge,
@@ -9,7 +9,7 @@ import {
   dotted,
   Row,
   SummaryCard,
-  useGo,
+  useRouter,
 } from '../../../shared';
 
 interface LeadProps {
@@ -17,7 +17,7 @@ interface LeadProps {
 }
 
 export function LeadBadge({lead: {cover, endDate}}: LeadProps): ReactElement {
-  const {t, dayText} = useWording();
+  const {t, dayText} = useTranslator();
   const hasEnded = endDate < dayInIndia(new Date());
   return (
     <Badge
@@ -32,8 +32,8 @@ export function LeadBadge({lead: {cover, endDate}}: LeadProps): ReactElement {
 export function LeadAction({
   lead: {serial, renewableFrom},
 }: LeadProps): ReactElement {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   return renewableFrom ? (
     <AppText size="sm" soft>
       {t('amc.renewableFrom', {day: dayText(renewableFrom)})}
@@ -42,7 +42,7 @@ export function LeadAction({
     <Button
       kind="outline"
       label={t('amc.create')}
-      onPress={() => go.to('AmcForm', {serial})}
+      onPress={() => router.openScreen('AmcForm', {serial})}
     />
   );
 }

@@ -1,6 +1,6 @@
 import {amcPayout, formatRupees, type AmcPlan} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   Column,
@@ -21,7 +21,7 @@ interface PlanOptionProps {
 }
 
 function PlanOption({plan, selected, onPress}: PlanOptionProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <Tappable role="radio" aria-checked={selected} onPress={onPress}>
       <SummaryCard
@@ -52,7 +52,7 @@ export function PlanStep({
   amcForm: {planForm, extensionStart, startDate},
   plans,
 }: PlanStepProps): ReactElement {
-  const {t, dayText} = useWording();
+  const {t, dayText} = useTranslator();
   const {field, error} = useField(planForm, 'planId');
   return (
     <>

@@ -5,7 +5,7 @@ import {
   type AmcPlan,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Callout, Panel, SummaryCard} from '../../../shared';
 import type {AmcForm} from '../hooks/useAmcForm';
 import {ContractTerms} from './ContractTerms';
@@ -19,7 +19,7 @@ export function ReviewStep({
   amcForm: {customerForm, startDate},
   plan,
 }: ReviewStepProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {customerName, customerMobile, paymentMode} = customerForm.getValues();
   return (
     <>

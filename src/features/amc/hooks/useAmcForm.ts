@@ -10,11 +10,11 @@ import {
 } from '@pumpsetu/domain';
 import {useState} from 'react';
 import * as v from 'valibot';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {amcApi} from '../../../services/api/endpoints/amc.api';
 import {
   showToast,
-  useGo,
+  useRouter,
   useSchemaForm,
   type SchemaForm,
 } from '../../../shared';
@@ -49,8 +49,8 @@ export interface AmcForm {
 
 /** One form per step of Create AMC. Submitting the review sends the values of all three. */
 export function useAmcForm({pump, plans, lead}: AmcFormData): AmcForm {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const idempotencyKey = useIdempotencyKey();
   const [step, setStep] = useState<AmcForm['step']>('plan');
   const today = dayInIndia(new Date());
@@ -78,7 +78,7 @@ export function useAmcForm({pump, plans, lead}: AmcFormData): AmcForm {
         idempotencyKey,
       });
       showToast(t('amc.created', {amount: formatRupees(payout?.amount ?? 0)}));
-      go.instead('AmcContract', {id});
+      router.replaceScreen('AmcContract', {id});
     },
   });
   const [planId, startDate] = planForm.watch(['planId', 'startDate']);

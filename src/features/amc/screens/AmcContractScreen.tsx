@@ -1,6 +1,6 @@
 import {can, formatRupees, type AmcContract} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {amcApi} from '../../../services/api/endpoints/amc.api';
 import {useProfile} from '../../../services/session';
@@ -14,7 +14,7 @@ import {
   Panel,
   Screen,
   SummaryCard,
-  useGo,
+  useRouter,
   WhenLoaded,
 } from '../../../shared';
 import {Colors} from '../../../theme';
@@ -28,8 +28,8 @@ interface ContractDetailsProps {
 }
 
 function ContractDetails({contract}: ContractDetailsProps): ReactElement {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   const isHeadOffice = can(useProfile().role, 'administer');
   const {serial, payout, cancelReason} = contract;
 
@@ -48,7 +48,7 @@ function ContractDetails({contract}: ContractDetailsProps): ReactElement {
         title={contract.modelName}
         subtitle={serial}
         trailing={<Icon name="chevron-forward" color={Colors.textSoft} />}
-        onPress={() => go.to('Pump', {serial})}
+        onPress={() => router.openScreen('Pump', {serial})}
       />
       <SummaryCard
         icon="person-outline"
@@ -80,7 +80,10 @@ function ContractDetails({contract}: ContractDetailsProps): ReactElement {
           )}
           trailing={<PayoutBadge payout={payout} />}
           onPress={() =>
-            go.to('Payouts', isHeadOffice ? {partnerId: payout.partnerId} : {})
+            router.openScreen(
+              'Payouts',
+              isHeadOffice ? {partnerId: payout.partnerId} : {},
+            )
           }
         />
       )}
@@ -88,7 +91,7 @@ function ContractDetails({contract}: ContractDetailsProps): ReactElement {
         <Button
           kind="outline"
           label={t('amc.openCorrections')}
-          onPress={() => go.to('Corrections', {serial})}
+          onPress={() => router.openScreen('Corrections', {serial})}
         />
       )}
     </>
@@ -98,7 +101,7 @@ function ContractDetails({contract}: ContractDetailsProps): ReactElement {
 export function AmcContractScreen({
   id,
 }: ScreenParams['AmcContract']): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const source = useRecord(amcApi.get, {params: {id}});
   return (
     <Screen

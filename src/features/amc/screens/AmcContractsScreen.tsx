@@ -6,7 +6,7 @@ import {
 } from '@pumpsetu/domain';
 import {compact} from 'lodash-es';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {amcApi} from '../../../services/api/endpoints/amc.api';
 import {useProfile} from '../../../services/session';
@@ -20,7 +20,7 @@ import {
   Row,
   Screen,
   SearchBox,
-  useGo,
+  useRouter,
   useIsWide,
   useSearch,
   type TableColumn,
@@ -30,7 +30,7 @@ import {ContractBadge} from '../components/ContractBadge';
 import {ContractCard} from '../components/ContractCard';
 
 function useContractColumns(showsSeller: boolean): TableColumn<AmcContract>[] {
-  const {t, dayText} = useWording();
+  const {t, dayText} = useTranslator();
   return compact<TableColumn<AmcContract>>([
     {
       title: t('common.customerName'),
@@ -65,8 +65,8 @@ export function AmcContractsScreen({
   status: statusParam,
   ...reportFilters
 }: ScreenParams['AmcContracts']): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const isWide = useIsWide();
   const canSell = can(useProfile().role, 'sellAmc');
   const columns = useContractColumns(!canSell);
@@ -78,7 +78,7 @@ export function AmcContractsScreen({
     <Button
       icon="add"
       label={t('amc.create')}
-      onPress={() => go.to('ScanFor', {purpose: 'amc'})}
+      onPress={() => router.openScreen('ScanFor', {purpose: 'amc'})}
     />
   );
 
@@ -91,12 +91,12 @@ export function AmcContractsScreen({
           <Button
             kind="plain"
             label={t(canSell ? 'amc.leads' : 'amc.plans')}
-            onPress={() => go.to(canSell ? 'AmcLeads' : 'AmcPlans')}
+            onPress={() => router.openScreen(canSell ? 'AmcLeads' : 'AmcPlans')}
           />
           <Button
             kind="plain"
             label={t('nav.Payouts')}
-            onPress={() => go.to('Payouts')}
+            onPress={() => router.openScreen('Payouts')}
           />
           {isWide && createButton}
         </>
@@ -105,7 +105,7 @@ export function AmcContractsScreen({
       <RecordList
         rows={contracts}
         keyOf={contract => contract.id}
-        onOpen={({id}) => go.to('AmcContract', {id})}
+        onOpen={({id}) => router.openScreen('AmcContract', {id})}
         controls={
           <>
             <SearchBox search={search} placeholder={t('amc.search')} />
@@ -121,7 +121,7 @@ export function AmcContractsScreen({
                     label: t(`amc.status.${value}`),
                   })),
                 ]}
-                onChange={value => go.setParams({status: value})}
+                onChange={value => router.setParams({status: value})}
               />
             </ChipStrip>
           </>

@@ -1,17 +1,17 @@
 import {addDays, MAX_PAGE_SIZE} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {amcApi, amcPlansApi} from '../../../services/api/endpoints/amc.api';
 import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
-import {Button, Callout, LoadFirst, Screen, useGo} from '../../../shared';
+import {Button, Callout, LoadFirst, Screen, useRouter} from '../../../shared';
 import {PumpCard} from '../../pumps';
 import {AmcWizard} from '../components/AmcWizard';
 import type {AmcFormData} from '../hooks/useAmcForm';
 
 /** Why no contract can be created for `pump` now, or null if one can. */
 function useBlockingReason({pump, plans}: AmcFormData): string | null {
-  const {t, dayText, problemText} = useWording();
+  const {t, dayText, problemText} = useTranslator();
   if (pump.replacedBy) {
     return problemText({
       code: 'pump_replaced',
@@ -25,8 +25,8 @@ function useBlockingReason({pump, plans}: AmcFormData): string | null {
 }
 
 function LoadedAmcForm(data: AmcFormData): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const blockingReason = useBlockingReason(data);
   return blockingReason ? (
     <Screen
@@ -35,7 +35,7 @@ function LoadedAmcForm(data: AmcFormData): ReactElement {
       footer={
         <Button
           label={t('pumps.scanAnother')}
-          onPress={() => go.instead('ScanFor', {purpose: 'amc'})}
+          onPress={() => router.replaceScreen('ScanFor', {purpose: 'amc'})}
         />
       }>
       <PumpCard pump={data.pump} />
@@ -51,7 +51,7 @@ function LoadedAmcForm(data: AmcFormData): ReactElement {
 }
 
 export function AmcFormScreen({serial}: ScreenParams['AmcForm']): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const pump = useRecord(pumpsApi.get, {params: {serial}}, {once: true});
   const leads = useRecord(amcApi.leads, {query: {q: serial}}, {once: true});
   const plans = useRecord(

@@ -1,6 +1,6 @@
 import {LEAD_WINDOW_DAYS} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {amcApi} from '../../../services/api/endpoints/amc.api';
 import {
@@ -16,7 +16,7 @@ import {
 import {LeadAction, LeadBadge, LeadCard} from '../components/LeadCard';
 
 export function AmcLeadsScreen(): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const search = useSearch();
   const leads = usePages(amcApi.leads, {query: {q: search.q}});
 

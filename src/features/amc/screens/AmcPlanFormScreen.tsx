@@ -1,6 +1,6 @@
 import {AmcPlanInput, type AmcPlan} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useEditedRecord} from '../../../services/api';
 import {amcPlansApi} from '../../../services/api/endpoints/amc.api';
 import {
@@ -9,7 +9,7 @@ import {
   showToast,
   SwitchField,
   TextField,
-  useGo,
+  useRouter,
   useSchemaForm,
 } from '../../../shared';
 
@@ -18,8 +18,8 @@ interface AmcPlanFormProps {
 }
 
 function AmcPlanForm({plan}: AmcPlanFormProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const form = useSchemaForm(AmcPlanInput, {
     defaults: plan ?? {
       name: '',
@@ -33,7 +33,7 @@ function AmcPlanForm({plan}: AmcPlanFormProps): ReactElement {
         ? amcPlansApi.update({params: {id: plan.id}, body})
         : amcPlansApi.create({body}));
       showToast(t('amc.planSaved'));
-      go.back();
+      router.goBack();
     },
   });
 
@@ -75,7 +75,7 @@ function AmcPlanForm({plan}: AmcPlanFormProps): ReactElement {
 export function AmcPlanFormScreen({
   id,
 }: ScreenParams['AmcPlanForm']): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const source = useEditedRecord(amcPlansApi.get, id);
   return (
     <LoadFirst title={t('amc.editPlan')} source={source}>

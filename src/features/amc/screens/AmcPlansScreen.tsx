@@ -1,6 +1,6 @@
 import {amcPayout, formatRupees, type AmcPlan} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {amcPlansApi} from '../../../services/api/endpoints/amc.api';
 import {
@@ -11,7 +11,7 @@ import {
   RecordList,
   Screen,
   SummaryCard,
-  useGo,
+  useRouter,
 } from '../../../shared';
 
 /** "₹200 (10%)" */
@@ -20,12 +20,12 @@ function formatPayout(plan: AmcPlan): string {
 }
 
 export function AmcPlansScreen(): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const plans = usePages(amcPlansApi.list, {query: {}});
   const addAction = {
     label: t('amc.addPlan'),
-    onPress: (): void => go.to('AmcPlanForm'),
+    onPress: (): void => router.openScreen('AmcPlanForm'),
   };
 
   function renderStatus({active}: AmcPlan): ReactElement {
@@ -45,7 +45,7 @@ export function AmcPlansScreen(): ReactElement {
       <RecordList
         rows={plans}
         keyOf={plan => plan.id}
-        onOpen={({id}) => go.to('AmcPlanForm', {id})}
+        onOpen={({id}) => router.openScreen('AmcPlanForm', {id})}
         card={(plan, open) => (
           <SummaryCard
             icon="pricetags-outline"

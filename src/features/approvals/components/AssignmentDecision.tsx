@@ -1,7 +1,7 @@
 import type {StationOption} from '@pumpsetu/domain';
 import {unionBy} from 'lodash-es';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   Callout,
   DecisionBar,
@@ -10,7 +10,7 @@ import {
   OptionCard,
   ReviewPane,
   SectionTitle,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {CustomerCard, useAssignment, useStationLookup} from '../../complaints';
 import {NoteWithPhotos} from '../../jobs';
@@ -22,8 +22,8 @@ export function AssignmentDecision({
   header,
   onDecided,
 }: DecisionProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const {id, number} = review;
   const lookup = useStationLookup(id);
   const assignStation = useAssignment({id, number, ssId: null});
@@ -69,7 +69,10 @@ export function AssignmentDecision({
         <Callout
           tone="amber"
           message={t('approvals.noStations')}
-          action={{label: t('nav.Users'), onPress: () => go.to('Users')}}
+          action={{
+            label: t('nav.Users'),
+            onPress: () => router.openScreen('Users'),
+          }}
         />
       )}
       {stations.map(station => (

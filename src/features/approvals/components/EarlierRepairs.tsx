@@ -1,7 +1,7 @@
 import {dayInIndia, formatRupees, type EarlierRepair} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
-import {AppText, Column, dotted, SummaryCard, useGo} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {AppText, Column, dotted, SummaryCard, useRouter} from '../../../shared';
 import {formatHeadline} from '../../complaints';
 
 interface EarlierRepairsProps {
@@ -11,8 +11,8 @@ interface EarlierRepairsProps {
 export function EarlierRepairs({
   repairs,
 }: EarlierRepairsProps): ReactElement | null {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   if (repairs.length === 0) {
     return null;
   }
@@ -31,7 +31,7 @@ export function EarlierRepairs({
             ...repair.lines.map(line => line.description),
           )}
           trailing={<AppText>{formatRupees(repair.total)}</AppText>}
-          onPress={() => go.to('Complaint', {id: repair.id})}
+          onPress={() => router.openScreen('Complaint', {id: repair.id})}
         />
       ))}
     </Column>

@@ -1,7 +1,7 @@
 import {formatRupees, PAYERS, type JobCard} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {jobsApi} from '../../../services/api/endpoints/jobs.api';
 import {
   Column,
@@ -28,7 +28,7 @@ export function EstimateDecision({
   jobCard,
   onDecided,
 }: EstimateDecisionProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const isWide = useIsWide();
   const [payer, setPayer] = useState(jobCard.payer);
   const {number} = review;

@@ -5,7 +5,7 @@ import {
   type Invoice,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {invoicesApi} from '../../../services/api/endpoints/invoices.api';
 import {
   askFirst,
@@ -13,7 +13,7 @@ import {
   DecisionBar,
   ReviewPane,
   showToast,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {InvoiceDetails} from '../../invoices';
 import type {DecisionProps} from '../approvals.types';
@@ -27,8 +27,8 @@ export function InvoiceDecision({
   header,
   onDecided,
 }: InvoiceDecisionProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const {id, revision, complaintNumber} = invoice;
   const isIncomplete = lacksCompanyDetails(invoice);
 
@@ -74,7 +74,10 @@ export function InvoiceDecision({
           tone="amber"
           icon="alert-circle-outline"
           message={t('approvals.incompleteInvoice')}
-          action={{label: t('nav.Settings'), onPress: () => go.to('Settings')}}
+          action={{
+            label: t('nav.Settings'),
+            onPress: () => router.openScreen('Settings'),
+          }}
         />
       )}
       {lacksStationAddress(invoice) && (
@@ -84,7 +87,7 @@ export function InvoiceDecision({
           message={t('approvals.missingStationAddress')}
           action={{
             label: t('users.edit'),
-            onPress: () => go.to('UserForm', {id: invoice.ssId}),
+            onPress: () => router.openScreen('UserForm', {id: invoice.ssId}),
           }}
         />
       )}

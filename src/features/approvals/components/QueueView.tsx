@@ -1,12 +1,12 @@
 import type {ApprovalQueue} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   ApprovalQueueContext,
   RecordList,
   SearchBox,
-  useGo,
+  useRouter,
   useIsWide,
   useSearch,
   useShortcuts,
@@ -28,8 +28,8 @@ export function QueueView({
   selectedId,
   emptyAction,
 }: QueueViewProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const isWide = useIsWide();
   const search = useSearch();
   const definition = QUEUE_DEFINITIONS[queue];
@@ -42,16 +42,20 @@ export function QueueView({
 
   function openItem(id: string): void {
     if (isWide) {
-      go.setParams({id});
+      router.setParams({id});
     } else {
-      go.to('ApprovalReview', {queue, id, q: search.q || undefined});
+      router.openScreen('ApprovalReview', {
+        queue,
+        id,
+        q: search.q || undefined,
+      });
     }
   }
 
   function moveSelection(offset: number): void {
     const item = rows.data?.[selectedIndex + offset];
     if (item) {
-      go.setParams({id: item.id});
+      router.setParams({id: item.id});
     }
   }
   useShortcuts({KeyN: () => moveSelection(1), KeyP: () => moveSelection(-1)});

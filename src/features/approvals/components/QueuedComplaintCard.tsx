@@ -4,7 +4,7 @@ import {
   type QueuedComplaint,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, Badge, dotted, SummaryCard} from '../../../shared';
 import type {Tone} from '../../../theme';
 import {formatAge} from '../../complaints';
@@ -28,7 +28,7 @@ export function QueuedComplaintCard({
   complaint,
   ...cardProps
 }: QueuedComplaintCardProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {total, updatedAt} = complaint;
   return (
     <SummaryCard

@@ -8,7 +8,7 @@ import {
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording, type Translator} from '../../../i18n';
+import {useTranslator, type Translator} from '../../../i18n';
 import {
   AppText,
   Callout,
@@ -17,7 +17,7 @@ import {
   Icon,
   Row,
   Tappable,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {Colors} from '../../../theme';
 import {formatHeadline} from '../../complaints';
@@ -63,8 +63,8 @@ export function ReviewHeader({
   review,
   showsWarnings,
 }: ReviewHeaderProps): ReactElement {
-  const wording = useWording();
-  const go = useGo();
+  const translator = useTranslator();
+  const router = useRouter();
   const warnings = showsWarnings
     ? listEstimateWarnings(review, review.jobCard?.lines ?? [])
     : [];
@@ -73,7 +73,7 @@ export function ReviewHeader({
       <Row wrap spread>
         <Tappable
           role="link"
-          onPress={() => go.to('Complaint', {id: review.id})}
+          onPress={() => router.openScreen('Complaint', {id: review.id})}
           style={styles.shrink}>
           <Row gap="xs">
             <AppText
@@ -82,7 +82,7 @@ export function ReviewHeader({
               size="xl"
               bold
               style={styles.shrink}>
-              {formatHeadline(wording.t, review)}
+              {formatHeadline(translator.t, review)}
             </AppText>
             <Icon name="chevron-forward" color={Colors.textSoft} />
           </Row>
@@ -97,7 +97,7 @@ export function ReviewHeader({
           key={index}
           tone="amber"
           icon="alert-circle-outline"
-          message={formatWarning(wording, warning)}
+          message={formatWarning(translator, warning)}
         />
       ))}
     </Column>

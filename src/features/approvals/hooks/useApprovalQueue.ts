@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useGo, type LoadingRows} from '../../../shared';
+import {useRouter, type LoadingRows} from '../../../shared';
 import type {
   QueueDefinition,
   QueueItem,
@@ -22,7 +22,7 @@ export function useApprovalQueue(
   q: string,
   selectedId: string | undefined,
 ): ApprovalQueueState {
-  const go = useGo();
+  const router = useRouter();
   const rows = useRows(q);
   const [decidedVersions, setDecidedVersions] = useState<
     Record<string, string>
@@ -43,7 +43,7 @@ export function useApprovalQueue(
     if (selected) {
       const version = getVersion(selected);
       setDecidedVersions(versions => ({...versions, [selected.id]: version}));
-      go.setParams({id: next?.id});
+      router.setParams({id: next?.id});
     }
   }
 

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   BlankState,
   ReviewPane,
   Screen,
-  useGo,
+  useRouter,
   WhenLoaded,
 } from '../../../shared';
 import {useApprovalQueue} from '../hooks/useApprovalQueue';
@@ -15,8 +15,8 @@ function QueueReview({
   id,
   q = '',
 }: ScreenParams['ApprovalReview']): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const definition = QUEUE_DEFINITIONS[queue];
   const {rows, selected, nextId, onDecided} = useApprovalQueue(
     definition,
@@ -33,7 +33,7 @@ function QueueReview({
       {selected ? (
         definition.renderReview(selected, {
           nextId,
-          onDecided: nextId ? onDecided : go.back,
+          onDecided: nextId ? onDecided : router.goBack,
         })
       ) : (
         <ReviewPane>
@@ -43,7 +43,7 @@ function QueueReview({
                 icon="checkmark-done-outline"
                 tone="green"
                 title={t('approvals.none')}
-                action={{label: t('common.done'), onPress: go.back}}
+                action={{label: t('common.done'), onPress: router.goBack}}
               />
             )}
           </WhenLoaded>

@@ -1,7 +1,7 @@
 import {APPROVAL_QUEUES, type ApprovalQueue} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {approvalsApi} from '../../../services/api/endpoints/approvals.api';
 import {
@@ -11,7 +11,7 @@ import {
   HAS_SHORTCUTS,
   Row,
   Screen,
-  useGo,
+  useRouter,
   useIsWide,
   useShortcuts,
 } from '../../../shared';
@@ -22,8 +22,8 @@ import {parseQueue} from '../queueDefinitions';
 export function ApprovalsScreen(
   params: ScreenParams['Approvals'],
 ): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const isWide = useIsWide();
   const queue = parseQueue(params.queue);
   const {data: counts, reload: reloadCounts} = useRecord(
@@ -38,7 +38,7 @@ export function ApprovalsScreen(
     `${t(`approvals.queue.${name}`)} ${counts?.[name] ?? ''}`;
 
   function openQueue(name: ApprovalQueue): void {
-    go.setParams({queue: name, id: undefined});
+    router.setParams({queue: name, id: undefined});
     // The queue's list is fetched on mount, and the counts must agree with it.
     reloadCounts();
   }

@@ -3,7 +3,7 @@ import {useRecyclingState} from '@shopify/flash-list';
 import {truncate} from 'lodash-es';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   Badge,
@@ -28,7 +28,7 @@ function ChangeLine({
   after,
   maxLength,
 }: ChangeLineProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const hasLargeText = useHasLargeText();
   return (
     <Row gap="md" wrap={hasLargeText} style={styles.line}>
@@ -60,7 +60,7 @@ interface AuditEntryCardProps {
 }
 
 export function AuditEntryCard({entry}: AuditEntryCardProps): ReactElement {
-  const i18n = useWording();
+  const i18n = useTranslator();
   const {t, timeText} = i18n;
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [entry.id]);
   const maxLength = isExpanded ? Infinity : PREVIEW_LENGTH;

@@ -1,6 +1,6 @@
 import {AUDIT_SUBJECTS} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {auditApi} from '../../../services/api/endpoints/audit.api';
 import {
@@ -9,7 +9,7 @@ import {
   RecordList,
   Screen,
   SearchBox,
-  useGo,
+  useRouter,
   useSearch,
 } from '../../../shared';
 import {AuditEntryCard} from '../components/AuditEntryCard';
@@ -17,8 +17,8 @@ import {AuditEntryCard} from '../components/AuditEntryCard';
 export function ChangeLogScreen(
   params: ScreenParams['ChangeLog'],
 ): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const search = useSearch(params.q);
   const subject = AUDIT_SUBJECTS.find(value => value === params.subject);
   const entries = usePages(auditApi.list, {query: {q: search.q, subject}});
@@ -42,7 +42,7 @@ export function ChangeLogScreen(
                     label: t(`audit.subject.${value}`),
                   })),
                 ]}
-                onChange={value => go.setParams({subject: value})}
+                onChange={value => router.setParams({subject: value})}
               />
             </ChipStrip>
           </>

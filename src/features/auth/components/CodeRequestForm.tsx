@@ -1,6 +1,6 @@
 import {CodeRequest, type CodeChannel} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {recoveryApi} from '../../../services/api/endpoints/auth.api';
 import {SubmitButton, TextField, useSchemaForm} from '../../../shared';
 
@@ -15,7 +15,7 @@ export function CodeRequestForm({
   initialLoginId,
   onRequested,
 }: CodeRequestFormProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const form = useSchemaForm(CodeRequest, {
     defaults: {loginId: initialLoginId},
     async onSubmit(body) {

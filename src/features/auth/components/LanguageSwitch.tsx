@@ -1,6 +1,6 @@
 import {LANGUAGE_NAMES, LANGUAGES, type Language} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Segments} from '../../../shared';
 
 export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
@@ -13,7 +13,7 @@ interface LanguageSwitchProps {
 }
 
 export function LanguageSwitch({onChange}: LanguageSwitchProps): ReactElement {
-  const {t, language} = useWording();
+  const {t, language} = useTranslator();
   return (
     <Segments
       label={t('profile.language')}

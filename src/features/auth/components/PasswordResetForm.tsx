@@ -1,6 +1,6 @@
 import {PasswordReset, RESET_CODE, type CodeChannel} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {recoveryApi} from '../../../services/api/endpoints/auth.api';
 import {
   Callout,
@@ -22,7 +22,7 @@ export function PasswordResetForm({
   loginId,
   onReset,
 }: PasswordResetFormProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const form = useSchemaForm(PasswordReset, {
     defaults: {loginId, code: '', newPassword: ''},
     async onSubmit(body) {

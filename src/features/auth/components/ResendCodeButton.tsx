@@ -1,6 +1,6 @@
 import {RESET_CODE} from '@pumpsetu/domain';
 import {useEffect, useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {recoveryApi} from '../../../services/api/endpoints/auth.api';
 import {AppText, Button, showToast, useAction} from '../../../shared';
 
@@ -12,7 +12,7 @@ interface ResendCodeButtonProps {
 export function ResendCodeButton({
   loginId,
 }: ResendCodeButtonProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   // Timestamps, because timers are suspended while the user reads the SMS in another app.
   const [sentAtMs, setSentAtMs] = useState(Date.now);
   const [nowMs, setNowMs] = useState(Date.now);

@@ -1,7 +1,7 @@
 import type {CodeChannel} from '@pumpsetu/domain';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {recoveryApi} from '../../../services/api/endpoints/auth.api';
 import {Button, Callout, WhenLoaded} from '../../../shared';
@@ -14,7 +14,7 @@ export function ForgotPasswordScreen({
   navigation,
   route,
 }: NativeStackScreenProps<SignedOutParams, 'ForgotPassword'>): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const channelQuery = useRecord(recoveryApi.getChannel, {}, {once: true});
   const [requestedLoginId, setRequestedLoginId] = useState<string>();
 

@@ -1,7 +1,7 @@
 import {Credentials, type Language} from '@pumpsetu/domain';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {setLanguage, signIn, useSession} from '../../../services/session';
 import {
   AppText,
@@ -18,7 +18,7 @@ import {WelcomeCard} from '../components/WelcomeCard';
 export function SignInScreen({
   navigation,
 }: NativeStackScreenProps<SignedOutParams, 'SignIn'>): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const endedBy = useSession(session => session.endedBy);
   const [picked, setPicked] = useState<Language>();
   const form = useSchemaForm(Credentials, {

@@ -1,6 +1,6 @@
 import {BranchInput, type Branch} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useEditedRecord} from '../../../services/api';
 import {branchesApi} from '../../../services/api/endpoints/branches.api';
 import {
@@ -8,7 +8,7 @@ import {
   LoadFirst,
   showToast,
   TextField,
-  useGo,
+  useRouter,
   useSchemaForm,
 } from '../../../shared';
 
@@ -17,8 +17,8 @@ interface BranchFormProps {
 }
 
 function BranchForm({branch}: BranchFormProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const form = useSchemaForm(BranchInput, {
     defaults: branch ?? {name: '', phone: '', address: ''},
     async onSubmit(body) {
@@ -26,7 +26,7 @@ function BranchForm({branch}: BranchFormProps): ReactElement {
         ? branchesApi.update({params: {id: branch.id}, body})
         : branchesApi.create({body}));
       showToast(t('branches.saved'));
-      go.back();
+      router.goBack();
     },
   });
 
@@ -55,7 +55,7 @@ function BranchForm({branch}: BranchFormProps): ReactElement {
 export function BranchFormScreen({
   id,
 }: ScreenParams['BranchForm']): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const source = useEditedRecord(branchesApi.get, id);
   return (
     <LoadFirst title={t('branches.edit')} source={source}>

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {branchesApi} from '../../../services/api/endpoints/branches.api';
 import {
@@ -9,18 +9,18 @@ import {
   Screen,
   SearchBox,
   SummaryCard,
-  useGo,
+  useRouter,
   useSearch,
 } from '../../../shared';
 
 export function BranchesScreen(): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const search = useSearch();
   const branches = usePages(branchesApi.list, {query: {q: search.q}});
   const add = {
     label: t('branches.add'),
-    onPress: (): void => go.to('BranchForm'),
+    onPress: (): void => router.openScreen('BranchForm'),
   };
 
   return (
@@ -31,7 +31,7 @@ export function BranchesScreen(): ReactElement {
       <RecordList
         rows={branches}
         keyOf={branch => branch.id}
-        onOpen={({id}) => go.to('BranchForm', {id})}
+        onOpen={({id}) => router.openScreen('BranchForm', {id})}
         controls={
           <SearchBox search={search} placeholder={t('branches.search')} />
         }

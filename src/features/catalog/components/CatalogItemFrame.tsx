@@ -1,6 +1,6 @@
 import {can} from '@pumpsetu/domain';
 import type {ReactElement, ReactNode} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {Button, LoadFirst, Screen, type Loading} from '../../../shared';
 
@@ -18,7 +18,7 @@ export function CatalogItemFrame<Item>({
   onEdit,
   children,
 }: CatalogItemFrameProps<Item>): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const editButton = can(useProfile().role, 'administer') && (
     <Button
       kind="plain"

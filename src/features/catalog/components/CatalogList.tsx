@@ -1,9 +1,9 @@
 import {useCallback, useMemo, type ReactElement, type ReactNode} from 'react';
-import {useWording, type Translate} from '../../../i18n';
+import {useTranslator, type Translate} from '../../../i18n';
 import {
   RecordList,
   useDrawDistance,
-  useGo,
+  useRouter,
   type BlankStateProps,
   type LoadingRows,
   type TableColumn,
@@ -34,12 +34,12 @@ export function CatalogList<Item extends {id: string}>({
   searchText = '',
   ...listProps
 }: CatalogListProps<Item>): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const drawDistance = useDrawDistance(searchText + rows.filterKey);
   const openItem = useCallback(
-    ({id}: Item) => go.to(detailScreen, {id}),
-    [go, detailScreen],
+    ({id}: Item) => router.openScreen(detailScreen, {id}),
+    [router, detailScreen],
   );
   const columns = useMemo(() => buildColumns(t), [buildColumns, t]);
   return (

@@ -2,7 +2,7 @@ import {PAGE_SIZE} from '@pumpsetu/domain';
 import {union, without} from 'lodash-es';
 import {useState, type ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   Button,
   FieldMessage,
@@ -21,7 +21,7 @@ export function FittedModelsField<Input extends FieldValues>({
   name,
   label,
 }: FieldProps<Input>): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {field, error} = useField(form, name);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);

@@ -1,6 +1,6 @@
 import type {Model} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, dotted, SummaryCard} from '../../../shared';
 
 interface ModelCardProps {
@@ -9,7 +9,7 @@ interface ModelCardProps {
 }
 
 export function ModelCard({model, onPress}: ModelCardProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <SummaryCard
       icon="water-outline"

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Chip} from '../../../shared';
 import {useModel} from '../hooks/useCatalogRecord';
 
@@ -14,7 +14,7 @@ export function ModelChip({
   highlighted = false,
   onRemove,
 }: ModelChipProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const model = useModel(modelId).data;
   return (
     <Chip

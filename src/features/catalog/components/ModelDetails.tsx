@@ -1,6 +1,6 @@
 import {namedSpecs, type Model} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, Column, dotted, Fact, Nameplate, Panel} from '../../../shared';
 import {Photo} from '../../media';
 import {PumpIllustration} from './PumpIllustration';
@@ -10,7 +10,7 @@ interface ModelDetailsProps {
 }
 
 export function ModelDetails({model}: ModelDetailsProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <>
       <Panel>

@@ -1,6 +1,6 @@
 import type {Part} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {dotted, SummaryCard} from '../../../shared';
 import {PartPrice} from './PartPrice';
 
@@ -16,7 +16,7 @@ export function PartCard({
   modelId,
   onPress,
 }: PartCardProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const fits = modelId !== undefined && part.modelIds.includes(modelId);
   const count = part.modelIds.length;
   return (

@@ -1,6 +1,6 @@
 import {can, formatRupees, type Part} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {catalogApi} from '../../../services/api/endpoints/catalog.api';
 import {useProfile} from '../../../services/session';
 import {
@@ -15,7 +15,7 @@ import {
   showToast,
   TintedIcon,
   useAction,
-  useGo,
+  useRouter,
 } from '../../../shared';
 
 interface PartDetailsProps {
@@ -23,7 +23,7 @@ interface PartDetailsProps {
 }
 
 function RetireButton({part}: PartDetailsProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const params = {id: part.id};
   const retirePart = useAction(async () => {
     const confirmed = await askFirst({
@@ -62,8 +62,8 @@ function RetireButton({part}: PartDetailsProps): ReactElement {
 }
 
 export function PartDetails({part}: PartDetailsProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const {role} = useProfile();
   return (
     <>
@@ -98,7 +98,7 @@ export function PartDetails({part}: PartDetailsProps): ReactElement {
         <Button
           icon="cart-outline"
           label={t('catalog.orderPart')}
-          onPress={() => go.to('SpareOrderForm', {partId: part.id})}
+          onPress={() => router.openScreen('SpareOrderForm', {partId: part.id})}
         />
       )}
     </>

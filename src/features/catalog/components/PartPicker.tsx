@@ -1,6 +1,6 @@
 import type {Part} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   RecordList,
   SearchBox,
@@ -23,7 +23,7 @@ export function PartPicker({
   onPick,
   onClose,
 }: PartPickerProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const wide = useIsWide();
   const search = useSearch();
   const parts = useParts({q: search.q, firstForModelId: modelId, active: true});

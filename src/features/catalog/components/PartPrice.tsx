@@ -1,10 +1,10 @@
 import {formatRupees, type Part} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, Badge} from '../../../shared';
 
 function RetiredBadge(): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return <Badge tone="gray" label={t('catalog.retired')} />;
 }
 

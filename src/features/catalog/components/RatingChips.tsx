@@ -1,16 +1,16 @@
 import {PHASES, type RatingFilter} from '@pumpsetu/domain';
 import {compact, union} from 'lodash-es';
 import {memo, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
-import {ChipMenu, useGo, type Option} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {ChipMenu, useRouter, type Option} from '../../../shared';
 import {useCatalog} from '../hooks/useCatalog';
 
 const RATING_FIELDS = ['hp', 'phase', 'stage'] as const;
 
 /** Writes the filter to the route params. Memoized, since listing the options scans every model. */
 export const RatingChips = memo((filter: RatingFilter): ReactElement => {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const {catalog} = useCatalog();
 
   function listOptions(name: keyof RatingFilter): Option<number | undefined>[] {
@@ -34,7 +34,7 @@ export const RatingChips = memo((filter: RatingFilter): ReactElement => {
           label={t(`common.${name}`)}
           options={listOptions(name)}
           value={filter[name]}
-          onChange={value => go.setParams({[name]: value?.toString()})}
+          onChange={value => router.setParams({[name]: value?.toString()})}
         />
       ))}
     </>

@@ -2,7 +2,7 @@ import {MAX_SPECS} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   Column,
   IconButton,
@@ -19,7 +19,7 @@ interface SpecFieldsProps {
 }
 
 export function SpecFields({form}: SpecFieldsProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {fields, append, remove} = useFieldArray({
     control: form.control,
     name: 'specs',

@@ -1,6 +1,6 @@
 import {can, MIN_SEARCH_LENGTH} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {
   AppText,
@@ -8,7 +8,7 @@ import {
   Screen,
   SearchBox,
   Segments,
-  useGo,
+  useRouter,
   useSearch,
   useSearchText,
   type BlankStateProps,
@@ -24,8 +24,8 @@ import {useSearchWarmup} from '../hooks/useCatalogRows';
 const TABS = ['models', 'parts'] as const;
 
 export function CatalogScreen(params: ScreenParams['Catalog']): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const canImport = can(useProfile().role, 'administer');
   const search = useSearch();
   const searchText = useSearchText(search);
@@ -43,7 +43,10 @@ export function CatalogScreen(params: ScreenParams['Catalog']): ReactElement {
     title: t(`catalog.none.${tab}`),
     hint: t('catalog.noneHint'),
     action: canImport
-      ? {label: t('nav.Imports'), onPress: () => go.to('Imports', {kind: tab})}
+      ? {
+          label: t('nav.Imports'),
+          onPress: () => router.openScreen('Imports', {kind: tab}),
+        }
       : undefined,
   };
   const controls = (
@@ -59,7 +62,7 @@ export function CatalogScreen(params: ScreenParams['Catalog']): ReactElement {
           <ModelChip
             modelId={modelId}
             highlighted
-            onRemove={() => go.setParams({modelId: undefined})}
+            onRemove={() => router.setParams({modelId: undefined})}
           />
         ) : (
           <RatingChips {...ratingFilter} />
@@ -79,7 +82,7 @@ export function CatalogScreen(params: ScreenParams['Catalog']): ReactElement {
             label={t('nav.Catalog')}
             options={TABS.map(value => ({value, label: t(`catalog.${value}`)}))}
             value={tab}
-            onChange={value => go.setParams({tab: value})}
+            onChange={value => router.setParams({tab: value})}
           />
         </>
       }>

@@ -1,6 +1,6 @@
 import {namedSpecs, PHASES, type Model} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {catalogApi} from '../../../services/api/endpoints/catalog.api';
 import {
@@ -10,7 +10,7 @@ import {
   SegmentsField,
   showToast,
   TextField,
-  useGo,
+  useRouter,
   useSchemaForm,
 } from '../../../shared';
 import {PhotoPicker, uploadPhoto} from '../../media';
@@ -22,8 +22,8 @@ interface ModelFormProps {
 }
 
 function ModelForm({model}: ModelFormProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const form = useSchemaForm(ModelFormValues, {
     defaults: {
       ...model,
@@ -37,7 +37,7 @@ function ModelForm({model}: ModelFormProps): ReactElement {
         body: {...changes, imageUrl},
       });
       showToast(t('catalog.modelSaved'));
-      go.back();
+      router.goBack();
     },
   });
   const selectedPicture = form.watch('picture');
@@ -93,7 +93,7 @@ function ModelForm({model}: ModelFormProps): ReactElement {
 }
 
 export function ModelFormScreen({id}: ScreenParams['ModelForm']): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const source = useRecord(catalogApi.model, {params: {id}}, {once: true});
   return (
     <LoadFirst title={t('catalog.editModel')} source={source}>

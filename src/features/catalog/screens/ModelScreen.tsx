@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
-import {SectionTitle, useGo} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {SectionTitle, useRouter} from '../../../shared';
 import {CatalogItemFrame} from '../components/CatalogItemFrame';
 import {DetailWithList} from '../components/DetailWithList';
 import {ModelDetails} from '../components/ModelDetails';
@@ -8,15 +8,15 @@ import {PartList} from '../components/PartList';
 import {useModel} from '../hooks/useCatalogRecord';
 
 export function ModelScreen({id}: ScreenParams['Model']): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const source = useModel(id);
 
   return (
     <CatalogItemFrame
       title={t('common.model')}
       source={source}
-      onEdit={() => go.to('ModelForm', {id})}>
+      onEdit={() => router.openScreen('ModelForm', {id})}>
       {model => (
         <DetailWithList
           detail={<ModelDetails model={model} />}
@@ -26,7 +26,8 @@ export function ModelScreen({id}: ScreenParams['Model']): ReactElement {
               action={{
                 icon: 'search',
                 label: t('common.search'),
-                onPress: () => go.to('Catalog', {tab: 'parts', modelId: id}),
+                onPress: () =>
+                  router.openScreen('Catalog', {tab: 'parts', modelId: id}),
               }}
             />
           }

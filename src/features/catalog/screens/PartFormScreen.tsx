@@ -1,7 +1,7 @@
 import {PartInput, type Part} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import * as v from 'valibot';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {catalogApi} from '../../../services/api/endpoints/catalog.api';
 import {
@@ -10,7 +10,7 @@ import {
   LoadFirst,
   showToast,
   TextField,
-  useGo,
+  useRouter,
   useSchemaForm,
 } from '../../../shared';
 import {FittedModelsField} from '../components/FittedModelsField';
@@ -22,14 +22,14 @@ interface PartFormProps {
 }
 
 function PartForm({part}: PartFormProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const form = useSchemaForm(PartFormValues, {
     defaults: part,
     async onSubmit(body) {
       await catalogApi.updatePart({params: {id: part.id}, body});
       showToast(t('catalog.partSaved'));
-      go.back();
+      router.goBack();
     },
   });
 
@@ -64,7 +64,7 @@ function PartForm({part}: PartFormProps): ReactElement {
 }
 
 export function PartFormScreen({id}: ScreenParams['PartForm']): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const source = useRecord(catalogApi.part, {params: {id}}, {once: true});
   return (
     <LoadFirst title={t('catalog.editPart')} source={source}>

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
-import {SectionTitle, useGo} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {SectionTitle, useRouter} from '../../../shared';
 import {CatalogItemFrame} from '../components/CatalogItemFrame';
 import {DetailWithList} from '../components/DetailWithList';
 import {ModelList} from '../components/ModelList';
@@ -8,15 +8,15 @@ import {PartDetails} from '../components/PartDetails';
 import {usePart} from '../hooks/useCatalogRecord';
 
 export function PartScreen({id}: ScreenParams['Part']): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const source = usePart(id);
 
   return (
     <CatalogItemFrame
       title={t('catalog.part')}
       source={source}
-      onEdit={() => go.to('PartForm', {id})}>
+      onEdit={() => router.openScreen('PartForm', {id})}>
       {part => (
         <DetailWithList
           detail={<PartDetails part={part} />}

@@ -1,6 +1,6 @@
 import type {Complaint} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
 import {askFirst, Button, showToast, useAction} from '../../../shared';
 
@@ -11,7 +11,7 @@ interface CancelButtonProps {
 export function CancelButton({
   complaint: {id, number},
 }: CancelButtonProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const cancellation = useAction(async () => {
     const isConfirmed = await askFirst({
       icon: 'close-circle-outline',

@@ -4,7 +4,7 @@ import {
   type DisplayStatus,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Badge} from '../../../shared';
 import type {Tone} from '../../../theme';
 
@@ -28,7 +28,7 @@ interface ComplaintBadgeProps {
 }
 
 export function ComplaintBadge({complaint}: ComplaintBadgeProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const status = getDisplayStatus(complaint);
   return (
     <Badge

@@ -1,7 +1,7 @@
 import {can, canTransition, type Complaint} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {
   Column,
@@ -10,7 +10,7 @@ import {
   Row,
   SummaryCard,
   Timeline,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {Colors} from '../../../theme';
 import {InvoicePdfButton} from '../../documents';
@@ -36,14 +36,14 @@ export function ComplaintDetails({
   complaint,
   hasTwoColumns,
 }: ComplaintDetailsProps): ReactElement {
-  const wording = useWording();
-  const {t} = wording;
-  const go = useGo();
+  const translator = useTranslator();
+  const {t} = translator;
+  const router = useRouter();
   const {role} = useProfile();
   const {serial, category, jobCard, invoice} = complaint;
   const timeline = (
     <Panel>
-      <Timeline steps={buildTimelineSteps(wording, complaint)} />
+      <Timeline steps={buildTimelineSteps(translator, complaint)} />
     </Panel>
   );
   // Customers and dealers follow progress: they get the timeline first, and no drafts.
@@ -76,7 +76,7 @@ export function ComplaintDetails({
           title={complaint.modelName}
           subtitle={serial}
           trailing={<Icon name="chevron-forward" color={Colors.textSoft} />}
-          onPress={() => go.to('Pump', {serial})}
+          onPress={() => router.openScreen('Pump', {serial})}
         />
       </Column>
       <Column gap="md" grow={hasTwoColumns}>

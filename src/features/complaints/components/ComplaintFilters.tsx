@@ -1,7 +1,7 @@
 import {can, COMPLAINT_STATUSES, type ComplaintQuery} from '@pumpsetu/domain';
 import {without} from 'lodash-es';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {
   Chip,
@@ -9,7 +9,7 @@ import {
   ChipMenu,
   ChipStrip,
   ReportFilterChip,
-  useGo,
+  useRouter,
   type ChoiceProps,
 } from '../../../shared';
 
@@ -40,8 +40,8 @@ export function ComplaintFilters({
   isOverdueOnly,
   reportFilters,
 }: ComplaintFiltersProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const {role} = useProfile();
   const isStaff = can(role, 'readJobInternals');
   const statusChoice: ChoiceProps<StatusFilter> = {
@@ -51,7 +51,7 @@ export function ComplaintFilters({
       value,
       label: value ? t(`complaints.status.${value}`) : t('common.all'),
     })),
-    onChange: value => go.setParams({status: value}),
+    onChange: value => router.setParams({status: value}),
   };
 
   return (
@@ -65,7 +65,7 @@ export function ComplaintFilters({
             label={t('complaints.overdue')}
             chosen={isOverdueOnly}
             onPress={() =>
-              go.setParams({overdue: isOverdueOnly ? undefined : 'true'})
+              router.setParams({overdue: isOverdueOnly ? undefined : 'true'})
             }
           />
         </>

@@ -1,6 +1,6 @@
 import {findComplaintError, MAX_COMPLAINT_PHOTOS} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {dotted, FormScreen, SummaryCard, TextField} from '../../../shared';
 import {PhotoPicker} from '../../media';
@@ -12,7 +12,7 @@ import {OpenComplaintWarning} from './OpenComplaintWarning';
 export function ComplaintForm(
   params: ScreenParams['ComplaintForm'],
 ): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {serial, queuedId} = params;
   const profile = useProfile();
   const isCustomer = profile.role === 'customer';

@@ -1,6 +1,6 @@
 import type {Complaint} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {CallButton, dotted, SummaryCard} from '../../../shared';
 
 interface ContactCardProps {
@@ -8,7 +8,7 @@ interface ContactCardProps {
 }
 
 export function CustomerCard({complaint}: ContactCardProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const name = complaint.customerName ?? t('common.role.customer');
   return (
     <SummaryCard
@@ -23,7 +23,7 @@ export function CustomerCard({complaint}: ContactCardProps): ReactElement {
 export function StationCard({
   complaint: {stationName, stationMobile},
 }: ContactCardProps): ReactElement | null {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return stationName && stationMobile ? (
     <SummaryCard
       icon="storefront-outline"

@@ -1,7 +1,7 @@
 import {FAULT_CATEGORIES, type FaultCategory} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   Icon,
@@ -23,7 +23,7 @@ interface FaultFieldProps {
 }
 
 export function FaultField({form, onSelect}: FaultFieldProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {field, error} = useField(form, 'category');
   const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const label = t('complaints.chooseFault');

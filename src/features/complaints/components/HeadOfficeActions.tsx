@@ -1,7 +1,7 @@
 import {canTransition, type Complaint} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
-import {Button, LookupSheet, useAction, useGo} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {Button, LookupSheet, useAction, useRouter} from '../../../shared';
 import {useAssignment} from '../hooks/useAssignment';
 import {useStationLookup} from '../hooks/useStationLookup';
 
@@ -10,7 +10,7 @@ interface HeadOfficeActionsProps {
 }
 
 function AssignButton({complaint}: HeadOfficeActionsProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const lookup = useStationLookup(complaint.id);
   const assignment = useAction(useAssignment(complaint));
@@ -39,15 +39,17 @@ function AssignButton({complaint}: HeadOfficeActionsProps): ReactElement {
 export function HeadOfficeActions({
   complaint,
 }: HeadOfficeActionsProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const params = {id: complaint.id, q: complaint.number};
 
   if (canTransition(complaint, 'approve_estimate')) {
     return (
       <Button
         label={t('complaints.reviewEstimate')}
-        onPress={() => go.to('ApprovalReview', {...params, queue: 'estimates'})}
+        onPress={() =>
+          router.openScreen('ApprovalReview', {...params, queue: 'estimates'})
+        }
       />
     );
   }
@@ -55,7 +57,9 @@ export function HeadOfficeActions({
     return (
       <Button
         label={t('complaints.reviewInvoice')}
-        onPress={() => go.to('ApprovalReview', {...params, queue: 'invoices'})}
+        onPress={() =>
+          router.openScreen('ApprovalReview', {...params, queue: 'invoices'})
+        }
       />
     );
   }

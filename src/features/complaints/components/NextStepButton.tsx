@@ -6,14 +6,14 @@ import {
   type Invoice,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
 import {invoicesApi} from '../../../services/api/endpoints/invoices.api';
 import {
   Button,
   showToast,
   useAction,
-  useGo,
+  useRouter,
   type ButtonProps,
 } from '../../../shared';
 
@@ -33,8 +33,8 @@ export function NextStepButton({
   complaint,
   ...buttonProps
 }: NextStepButtonProps): ReactElement | null {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const {id, number} = complaint;
   const acceptance = useAction(async () => {
     await complaintsApi.accept({params: {id}});
@@ -42,7 +42,7 @@ export function NextStepButton({
   });
   const invoiceAction = useAction(async () => {
     const invoice = await findOrCreateInvoice(id);
-    go.to('Invoice', {id: invoice.id});
+    router.openScreen('Invoice', {id: invoice.id});
   });
 
   if (canTransition(complaint, 'accept')) {
@@ -60,7 +60,7 @@ export function NextStepButton({
       <Button
         {...buttonProps}
         label={t('complaints.openJobCard')}
-        onPress={() => go.to('JobCard', {complaintId: id})}
+        onPress={() => router.openScreen('JobCard', {complaintId: id})}
       />
     );
   }

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
-import {Callout, useGo} from '../../../shared';
+import {Callout, useRouter} from '../../../shared';
 
 interface OpenComplaintWarningProps {
   serial: string;
@@ -11,8 +11,8 @@ interface OpenComplaintWarningProps {
 export function OpenComplaintWarning({
   serial,
 }: OpenComplaintWarningProps): ReactElement | null {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   // A cached response could report a complaint that has since closed.
   const {data} = useRecord(
     complaintsApi.findOpen,
@@ -32,7 +32,7 @@ export function OpenComplaintWarning({
         complaint
           ? {
               label: t('complaints.view', {number: complaint.number}),
-              onPress: () => go.to('Complaint', {id: complaint.id}),
+              onPress: () => router.openScreen('Complaint', {id: complaint.id}),
             }
           : undefined
       }

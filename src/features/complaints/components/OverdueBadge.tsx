@@ -1,6 +1,6 @@
 import {can, type ComplaintRow} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {Badge} from '../../../shared';
 
@@ -12,7 +12,7 @@ interface OverdueBadgeProps {
 export function OverdueBadge({
   complaint,
 }: OverdueBadgeProps): ReactElement | null {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {role} = useProfile();
   return complaint.overdue && can(role, 'readJobInternals') ? (
     <Badge tone="red" label={t('complaints.overdue')} />

@@ -4,7 +4,7 @@ import {
   type Complaint,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording, type Translate} from '../../../i18n';
+import {useTranslator, type Translate} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {Callout} from '../../../shared';
 import {formatRepairProgress} from '../../pumps';
@@ -36,7 +36,7 @@ interface ProgressCalloutProps {
 export function ProgressCallout({
   complaint,
 }: ProgressCalloutProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const isCustomer = useProfile().role === 'customer';
   if (complaint.status === 'cancelled') {
     return (

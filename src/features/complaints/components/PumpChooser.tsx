@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
 import {useProfile} from '../../../services/session';
@@ -12,15 +12,15 @@ import {
   SearchBox,
   SectionTitle,
   SummaryCard,
-  useGo,
+  useRouter,
   useSearch,
 } from '../../../shared';
 import {Colors} from '../../../theme';
 
 /** Lists known pumps first, since an installed pump's QR label is usually out of reach. */
 export function PumpChooser(): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const isCustomer = useProfile().role === 'customer';
   const search = useSearch();
   const {q} = search;
@@ -37,13 +37,15 @@ export function PumpChooser(): ReactElement {
           kind="outline"
           icon="scan-outline"
           label={t('complaints.scanPump')}
-          onPress={() => go.instead('ScanFor', {purpose: 'complaint'})}
+          onPress={() =>
+            router.replaceScreen('ScanFor', {purpose: 'complaint'})
+          }
         />
       }>
       <RecordList
         rows={pumps}
         keyOf={pump => pump.serial}
-        onOpen={({serial}) => go.instead('ComplaintForm', {serial})}
+        onOpen={({serial}) => router.replaceScreen('ComplaintForm', {serial})}
         controls={
           <>
             <SectionTitle title={t('complaints.choosePump')} />

@@ -2,7 +2,7 @@ import {MAX_RATING, type Complaint} from '@pumpsetu/domain';
 import {range} from 'lodash-es';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
 import {useProfile} from '../../../services/session';
 import {
@@ -25,7 +25,7 @@ interface RatingPanelProps {
 export function RatingPanel({
   complaint: {id, rating},
 }: RatingPanelProps): ReactElement | null {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const isCustomer = useProfile().role === 'customer';
   const submission = useAction(async (value: number) => {
     await complaintsApi.rate({params: {id}, body: {rating: value}});

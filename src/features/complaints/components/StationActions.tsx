@@ -1,8 +1,8 @@
 import type {Complaint} from '@pumpsetu/domain';
 import {noop} from 'lodash-es';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
-import {Button, Callout, Row, useGo} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {Button, Callout, Row, useRouter} from '../../../shared';
 import {NextStepButton} from './NextStepButton';
 
 interface StationActionsProps {
@@ -10,8 +10,8 @@ interface StationActionsProps {
 }
 
 export function StationActions({complaint}: StationActionsProps): ReactElement {
-  const {t, problemText} = useWording();
-  const go = useGo();
+  const {t, problemText} = useTranslator();
+  const router = useRouter();
   const {id, status, jobCard} = complaint;
   const isAwaitingApproval = status === 'estimate_pending';
   const canOrderSpares =
@@ -33,7 +33,9 @@ export function StationActions({complaint}: StationActionsProps): ReactElement {
             grow
             kind="outline"
             label={t('jobs.orderSpares')}
-            onPress={() => go.to('SpareOrderForm', {complaintId: id})}
+            onPress={() =>
+              router.openScreen('SpareOrderForm', {complaintId: id})
+            }
           />
         )}
         {isAwaitingApproval ? (

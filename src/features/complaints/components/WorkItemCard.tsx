@@ -1,7 +1,7 @@
 import {dayInIndia, type WorkItem} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   CallButton,
@@ -11,7 +11,7 @@ import {
   Row,
   Summary,
   Tappable,
-  useGo,
+  useRouter,
   useIsWide,
 } from '../../../shared';
 import {Spacing} from '../../../theme';
@@ -25,8 +25,8 @@ interface WorkItemCardProps {
 }
 
 export function WorkItemCard({item}: WorkItemCardProps): ReactElement {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   const isWide = useIsWide();
   const customerName = item.customerName ?? item.contact;
   const nextStep = (
@@ -37,7 +37,7 @@ export function WorkItemCard({item}: WorkItemCardProps): ReactElement {
     <Panel>
       <Row gap="md" style={!isWide && styles.alignTop}>
         <Tappable
-          onPress={() => go.to('Complaint', {id: item.id})}
+          onPress={() => router.openScreen('Complaint', {id: item.id})}
           style={styles.summary}>
           <Column>
             <Summary

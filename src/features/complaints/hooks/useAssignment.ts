@@ -1,5 +1,5 @@
 import type {ComplaintRow, StationOption} from '@pumpsetu/domain';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
 import {showToast} from '../../../shared';
 
@@ -11,7 +11,7 @@ export function useAssignment({
 }: Pick<ComplaintRow, 'id' | 'number' | 'ssId'>): (
   station: StationOption,
 ) => Promise<void> {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return async station => {
     await complaintsApi.assign({
       params: {id},

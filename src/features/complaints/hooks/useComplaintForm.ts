@@ -1,12 +1,12 @@
 import {ComplaintInput, type FaultCategory, type Pump} from '@pumpsetu/domain';
 import {useEffect} from 'react';
 import * as v from 'valibot';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {FormPhoto} from '../../../services/photos';
 import {useProfile} from '../../../services/session';
 import {
   showToast,
-  useGo,
+  useRouter,
   useSchemaForm,
   type SchemaForm,
 } from '../../../shared';
@@ -28,8 +28,8 @@ export function useComplaintForm(
   {serial = '', queuedId}: ScreenParams['ComplaintForm'],
   pump: Pump | undefined,
 ): ComplaintForm {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const {role, mobile} = useProfile();
   const {draft, send} = useQueuedForm('complaint', queuedId);
 
@@ -49,10 +49,10 @@ export function useComplaintForm(
       if (result.sent) {
         const {id, number} = result.response;
         showToast(t('complaints.sent', {number}));
-        go.instead('Complaint', {id});
+        router.replaceScreen('Complaint', {id});
       } else {
         showToast(t('complaints.queued'));
-        go.instead('Complaints');
+        router.replaceScreen('Complaints');
       }
     },
   });

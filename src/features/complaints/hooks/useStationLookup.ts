@@ -1,12 +1,12 @@
 import type {StationOption} from '@pumpsetu/domain';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
 import {dotted, type Lookup} from '../../../shared';
 
 /** The stations for a complaint: its branch's first, then by open job count. */
 export function useStationLookup(complaintId: string): Lookup<StationOption> {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return {
     useRows: q =>
       usePages(complaintsApi.listStations, {

@@ -7,7 +7,7 @@ import {
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
 import {useProfile} from '../../../services/session';
@@ -34,7 +34,7 @@ function renderFooter(role: Role, complaint: Complaint): ReactElement | null {
 }
 
 export function ComplaintScreen({id}: ScreenParams['Complaint']): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {role} = useProfile();
   const source = useRecord(complaintsApi.get, {params: {id}});
   const complaint = source.data;

@@ -6,7 +6,7 @@ import {
   type ComplaintRow,
 } from '@pumpsetu/domain';
 import {useEffect, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
 import {useProfile} from '../../../services/session';
@@ -20,7 +20,7 @@ import {
   Screen,
   SearchBox,
   SummaryCard,
-  useGo,
+  useRouter,
   useSearch,
 } from '../../../shared';
 import {ExportButton} from '../../exports';
@@ -35,8 +35,8 @@ const QUEUED_KINDS = ['complaint'] as const;
 export function ComplaintsScreen(
   params: ScreenParams['Complaints'],
 ): ReactElement {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   const {role} = useProfile();
   const search = useSearch();
   const {ssId, modelId, mfgMonth, partId, from, to, branchId} = params;
@@ -77,7 +77,7 @@ export function ComplaintsScreen(
   const raiseAction = can(role, 'raiseComplaint')
     ? {
         label: t('complaints.raise'),
-        onPress: (): void => go.to('ComplaintForm'),
+        onPress: (): void => router.openScreen('ComplaintForm'),
       }
     : undefined;
   const formatDate = (complaint: ComplaintRow): string =>
@@ -96,7 +96,7 @@ export function ComplaintsScreen(
       <RecordList
         rows={complaints}
         keyOf={complaint => complaint.id}
-        onOpen={({id}) => go.to('Complaint', {id})}
+        onOpen={({id}) => router.openScreen('Complaint', {id})}
         controls={
           <>
             <SearchBox search={search} placeholder={t('complaints.search')} />

@@ -1,7 +1,7 @@
 import {getNextActor, NEXT_ACTORS, type WorkItem} from '@pumpsetu/domain';
 import {uniqBy} from 'lodash-es';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
 import {
@@ -13,7 +13,7 @@ import {
   Screen,
   SearchBox,
   SectionTitle,
-  useGo,
+  useRouter,
   useSearch,
 } from '../../../shared';
 import {WorkItemCard} from '../components/WorkItemCard';
@@ -21,8 +21,8 @@ import {WorkItemCard} from '../components/WorkItemCard';
 export function WorkQueueScreen(
   params: ScreenParams['WorkQueue'],
 ): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const search = useSearch();
   const nextActor = NEXT_ACTORS.find(value => value === params.nextActor);
   const jobs = usePages(complaintsApi.listWorkQueue, {
@@ -52,7 +52,7 @@ export function WorkQueueScreen(
           kind="plain"
           icon="time-outline"
           label={t('complaints.allJobs')}
-          onPress={() => go.to('Complaints')}
+          onPress={() => router.openScreen('Complaints')}
         />
       }>
       <RecordList
@@ -72,7 +72,7 @@ export function WorkQueueScreen(
                     label: `${t(`complaints.nextActor.${value}`)} ${counts?.[value] ?? ''}`,
                   })),
                 ]}
-                onChange={value => go.setParams({nextActor: value})}
+                onChange={value => router.setParams({nextActor: value})}
               />
             </ChipStrip>
           </>

@@ -1,6 +1,6 @@
 import {MissedSale, type Pump} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {correctionsApi} from '../../../services/api/endpoints/corrections.api';
 import {LookupField, TextField} from '../../../shared';
 import {SaleFields} from '../../sales';
@@ -15,7 +15,7 @@ interface AddSaleFormProps {
 }
 
 export function AddSaleForm({pump}: AddSaleFormProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const form = useCorrectionForm(MissedSale, {
     correction: 'addSale',
     pump,

@@ -1,6 +1,6 @@
 import {dayInIndia, WarrantyChange, type Pump} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {correctionsApi} from '../../../services/api/endpoints/corrections.api';
 import {DayField, TextField} from '../../../shared';
 import {useCorrectionForm} from '../hooks/useCorrectionForm';
@@ -15,7 +15,7 @@ export function ChangeWarrantyForm({
   pump,
   warranty: {id, startDate, endDate, location},
 }: ChangeWarrantyFormProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const form = useCorrectionForm(WarrantyChange, {
     correction: 'changeWarranty',
     pump,

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import type {Path} from 'react-hook-form';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   Callout,
   dotted,
@@ -20,7 +20,7 @@ export function CorrectionLayout<Input extends {reason: string}>({
   form,
   children,
 }: CorrectionLayoutProps<Input>): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {correction, pump, isIrreversible} = form;
   const title = t(`corrections.title.${correction}`);
 

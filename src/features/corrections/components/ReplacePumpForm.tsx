@@ -1,6 +1,6 @@
 import {PumpReplacement, type Pump} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {correctionsApi} from '../../../services/api/endpoints/corrections.api';
 import {TextField} from '../../../shared';
 import {useCorrectionForm} from '../hooks/useCorrectionForm';
@@ -11,7 +11,7 @@ interface ReplacePumpFormProps {
 }
 
 export function ReplacePumpForm({pump}: ReplacePumpFormProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const form = useCorrectionForm(PumpReplacement, {
     correction: 'replacePump',
     pump,

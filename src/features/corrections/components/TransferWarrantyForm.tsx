@@ -1,6 +1,6 @@
 import {WarrantyTransfer, type Pump} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {correctionsApi} from '../../../services/api/endpoints/corrections.api';
 import {TextField} from '../../../shared';
 import {CustomerFields} from '../../pumps';
@@ -16,7 +16,7 @@ export function TransferWarrantyForm({
   pump,
   warrantyId,
 }: TransferWarrantyFormProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const form = useCorrectionForm(WarrantyTransfer, {
     correction: 'transferWarranty',
     pump,

@@ -1,11 +1,11 @@
 import type {Correction, Pump} from '@pumpsetu/domain';
 import type {DefaultValues, FieldValues} from 'react-hook-form';
 import type {GenericSchema} from 'valibot';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   askFirst,
   showToast,
-  useGo,
+  useRouter,
   useSchemaForm,
   type SchemaForm,
 } from '../../../shared';
@@ -38,15 +38,15 @@ export function useCorrectionForm<Input extends FieldValues, Output>(
   schema: GenericSchema<Input, Output>,
   {correction, pump, defaults, sendRequest}: CorrectionOptions<Input, Output>,
 ): CorrectionForm<Input> {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const isIrreversible = IRREVERSIBLE_CORRECTIONS.includes(correction);
   const form = useSchemaForm(schema, {
     defaults,
     async onSubmit(body) {
       await sendRequest(body);
       showToast(t('corrections.saved'));
-      go.back();
+      router.goBack();
     },
   });
 

@@ -1,11 +1,11 @@
 import {listCorrections, type Correction, type Pump} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {amcApi} from '../../../services/api/endpoints/amc.api';
 import {correctionsApi} from '../../../services/api/endpoints/corrections.api';
 import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
-import {BlankState, LoadFirst, Screen, useGo} from '../../../shared';
+import {BlankState, LoadFirst, Screen, useRouter} from '../../../shared';
 import {AddSaleForm} from '../components/AddSaleForm';
 import {ChangeWarrantyForm} from '../components/ChangeWarrantyForm';
 import {EditSaleForm} from '../components/EditSaleForm';
@@ -76,8 +76,8 @@ export function CorrectionFormScreen({
   serial,
   correction,
 }: ScreenParams['CorrectionForm']): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const lookup = useRecord(pumpsApi.get, {params: {serial}}, {once: true});
   const title = t('pumps.action.correct');
 
@@ -91,7 +91,7 @@ export function CorrectionFormScreen({
               title={t('corrections.unavailable')}
               action={{
                 label: t('pumps.open'),
-                onPress: () => go.instead('Pump', {serial}),
+                onPress: () => router.replaceScreen('Pump', {serial}),
               }}
             />
           </Screen>

@@ -1,11 +1,11 @@
 import {listCorrections, type Correction} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   BlankState,
   Screen,
   SummaryCard,
-  useGo,
+  useRouter,
   WhenLoaded,
   type IconName,
 } from '../../../shared';
@@ -27,8 +27,8 @@ const ICONS: Record<Correction, {icon: IconName; tone: Tone}> = {
 export function CorrectionsScreen({
   serial,
 }: ScreenParams['Corrections']): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const lookup = usePump(serial);
   const [isDispatchOpen, setIsDispatchOpen] = useState(false);
   const corrections = lookup.data && listCorrections(lookup.data);
@@ -37,13 +37,13 @@ export function CorrectionsScreen({
     if (correction === 'dispatch') {
       setIsDispatchOpen(true);
     } else {
-      go.instead('CorrectionForm', {serial, correction});
+      router.replaceScreen('CorrectionForm', {serial, correction});
     }
   }
 
   function handleSent(): void {
     setIsDispatchOpen(false);
-    go.back();
+    router.goBack();
   }
 
   return (

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {documentsApi} from '../../../services/api/endpoints/documents.api';
 import {DocumentButton} from './DocumentButton';
 
@@ -13,7 +13,7 @@ export function CertificateButton({
   kind,
   id,
 }: CertificateButtonProps): ReactElement {
-  const {t, language} = useWording();
+  const {t, language} = useTranslator();
   const getCertificate =
     kind === 'warranty'
       ? documentsApi.getWarrantyCertificate

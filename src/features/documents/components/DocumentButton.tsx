@@ -1,7 +1,7 @@
 import type {FileReply} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {Platform} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {services} from '../../../services/services';
 import {Button, useAction} from '../../../shared';
 
@@ -15,7 +15,7 @@ export function DocumentButton({
   label,
   fetchDocument,
 }: DocumentButtonProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {run, busy} = useAction(async () =>
     services().files.deliver(await fetchDocument()),
   );

@@ -1,6 +1,6 @@
 import type {InvoiceRow} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {documentsApi} from '../../../services/api/endpoints/documents.api';
 import {DocumentButton} from './DocumentButton';
 
@@ -12,7 +12,7 @@ interface InvoicePdfButtonProps {
 export function InvoicePdfButton({
   invoice: {id, status},
 }: InvoicePdfButtonProps): ReactElement | null {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return status === 'approved' ? (
     <DocumentButton
       label={t('documents.invoice')}

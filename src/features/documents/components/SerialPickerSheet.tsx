@@ -1,6 +1,6 @@
 import {difference} from 'lodash-es';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
 import {
@@ -25,7 +25,7 @@ export function SerialPickerSheet({
   onChange,
   onClose,
 }: SerialPickerSheetProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const search = useSearch();
   const pumps = usePages(pumpsApi.list, {query: {q: search.q}});
   const loadedSerials = pumps.data?.map(pump => pump.serial);

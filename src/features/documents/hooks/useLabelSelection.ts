@@ -1,16 +1,16 @@
 import {useEffect} from 'react';
 import {create} from 'zustand';
-import {useGo} from '../../../shared';
+import {useRouter} from '../../../shared';
 
 // Screen params live in the URL, which cannot hold hundreds of serials.
 const useSelectionStore = create<{serials: string[]}>(() => ({serials: []}));
 
 /** Returns a function that opens the Labels screen prefilled with `serials`. */
 export function useOpenLabels(): (serials: string[]) => void {
-  const go = useGo();
+  const router = useRouter();
   return serials => {
     useSelectionStore.setState({serials});
-    go.to('Labels');
+    router.openScreen('Labels');
   };
 }
 

@@ -8,7 +8,7 @@ import {
 } from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
 import * as v from 'valibot';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {documentsApi} from '../../../services/api/endpoints/documents.api';
 import {services} from '../../../services/services';
 import {
@@ -26,7 +26,7 @@ import {useLabelSelection} from '../hooks/useLabelSelection';
 const LabelValues = v.object({serials: v.pipe(SerialLines, LabelSerials)});
 
 export function LabelsScreen(): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const initialSerials = useLabelSelection();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const form = useSchemaForm(LabelValues, {

@@ -5,7 +5,7 @@ import {
   type RequestOf,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {exportsApi} from '../../../services/api/endpoints/exports.api';
 import type {CallOptions} from '../../../services/api/transport';
 import {services} from '../../../services/services';
@@ -39,7 +39,7 @@ export function ExportButton<Name extends ExportName>({
   name,
   request,
 }: ExportButtonProps<Name>): ReactElement | null {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {role} = useProfile();
   const isWide = useIsWide();
   const download = useAction(async () => {

@@ -1,6 +1,6 @@
 import {dayInIndia, type Flag} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, Badge, dotted, SummaryCard} from '../../../shared';
 
 interface FlagCardProps {
@@ -14,7 +14,7 @@ export function FlagCard({
   selected,
   onPress,
 }: FlagCardProps): ReactElement {
-  const {t, dayText} = useWording();
+  const {t, dayText} = useTranslator();
   return (
     <SummaryCard
       title={flag.serial}

@@ -1,6 +1,6 @@
 import type {Flag} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {flagsApi} from '../../../services/api/endpoints/flags.api';
 import {
   Button,
@@ -13,7 +13,7 @@ import {
   SectionTitle,
   showToast,
   SummaryCard,
-  useGo,
+  useRouter,
   WhenLoaded,
 } from '../../../shared';
 import {PumpDetails, usePump} from '../../pumps';
@@ -25,8 +25,8 @@ interface FlagReviewProps {
 
 /** Head office's detail pane for an open flag. */
 export function FlagReview({flag, onDecided}: FlagReviewProps): ReactElement {
-  const {t, timeText} = useWording();
-  const go = useGo();
+  const {t, timeText} = useTranslator();
+  const router = useRouter();
   const {id, serial, enteredByName} = flag;
   const lookup = usePump(serial);
 
@@ -68,18 +68,18 @@ export function FlagReview({flag, onDecided}: FlagReviewProps): ReactElement {
           <Button
             kind="outline"
             label={t('flags.openComplaint')}
-            onPress={() => go.to('Complaint', {id: flag.recordId})}
+            onPress={() => router.openScreen('Complaint', {id: flag.recordId})}
           />
         )}
         <Button
           kind="outline"
           label={t('pumps.action.correct')}
-          onPress={() => go.to('Corrections', {serial})}
+          onPress={() => router.openScreen('Corrections', {serial})}
         />
         <Button
           kind="outline"
           label={t('pumps.history')}
-          onPress={() => go.to('Pump', {serial})}
+          onPress={() => router.openScreen('Pump', {serial})}
         />
       </Row>
       <WhenLoaded source={lookup}>

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   Column,
@@ -20,7 +20,7 @@ interface GuideCardProps {
 }
 
 export function GuideCard({guide}: GuideCardProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const [isExpanded, setIsExpanded] = useState(false);
   const destination = GUIDE_DESTINATIONS[guide];
   const steps = t(`help.${guide}.steps`).split('\n');

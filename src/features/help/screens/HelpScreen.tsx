@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {helpApi} from '../../../services/api/endpoints/help.api';
 import {useProfile} from '../../../services/session';
@@ -9,7 +9,7 @@ import {GuideCard} from '../components/GuideCard';
 import {GUIDES_BY_ROLE} from '../guides';
 
 export function HelpScreen(): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const profile = useProfile();
   const {data: contacts, error, reload} = useRecord(helpApi.contacts, {});
   const branch = contacts?.branch ?? profile.branch;

@@ -7,25 +7,26 @@ import {
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
-import {AppText, Tappable, useGo, type Go} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {AppText, Tappable, useRouter, type Router} from '../../../shared';
 import {Colors, Radius, Spacing} from '../../../theme';
 
 type FigureName = HomeFigure['name'];
 
-const FIGURE_LINKS: Record<FigureName, (go: Go) => void> = {
-  points: go => go.to('Rewards'),
-  inStock: go => go.to('Stock', {status: 'with_dealer'}),
-  toReceive: go => go.to('Stock', {status: 'dispatched'}),
-  salesThisMonth: go =>
-    go.to('Sales', daysOfMonth(dayInIndia(new Date()).slice(0, 7))),
-  payoutDue: go => go.to('Payouts'),
-  jobsToDo: go => go.to('WorkQueue', {nextActor: 'station'}),
-  jobsAwaitingApproval: go => go.to('WorkQueue', {nextActor: 'ho'}),
-  overdueJobs: go => go.to('Complaints', {overdue: 'true'}),
-  unpaidInvoices: go => go.to('Statements'),
-  toApprove: go => go.to('Approvals'),
-  toAssign: go => go.to('Approvals', {queue: 'assign'}),
+const FIGURE_LINKS: Record<FigureName, (router: Router) => void> = {
+  points: router => router.openScreen('Rewards'),
+  inStock: router => router.openScreen('Stock', {status: 'with_dealer'}),
+  toReceive: router => router.openScreen('Stock', {status: 'dispatched'}),
+  salesThisMonth: router =>
+    router.openScreen('Sales', daysOfMonth(dayInIndia(new Date()).slice(0, 7))),
+  payoutDue: router => router.openScreen('Payouts'),
+  jobsToDo: router => router.openScreen('WorkQueue', {nextActor: 'station'}),
+  jobsAwaitingApproval: router =>
+    router.openScreen('WorkQueue', {nextActor: 'ho'}),
+  overdueJobs: router => router.openScreen('Complaints', {overdue: 'true'}),
+  unpaidInvoices: router => router.openScreen('Statements'),
+  toApprove: router => router.openScreen('Approvals'),
+  toAssign: router => router.openScreen('Approvals', {queue: 'assign'}),
 };
 
 const RUPEE_FIGURES: FigureName[] = ['payoutDue', 'unpaidInvoices'];
@@ -36,8 +37,8 @@ interface FigureStripProps {
 }
 
 export function FigureStrip({figures}: FigureStripProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
 
   return (
     <View testID="figures" style={styles.strip}>
@@ -47,7 +48,7 @@ export function FigureStrip({figures}: FigureStripProps): ReactElement {
           key={name}
           role="link"
           style={styles.figure}
-          onPress={() => FIGURE_LINKS[name](go)}>
+          onPress={() => FIGURE_LINKS[name](router)}>
           <AppText size="lg" bold color={Colors.onPrimary}>
             {RUPEE_FIGURES.includes(name)
               ? formatRupees(value)

@@ -1,6 +1,6 @@
 import {MIN_SEARCH_LENGTH} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {SearchBox, useIsWide, useSearch} from '../../../shared';
 import {NewsFeed} from '../../news';
 import {QueueCounts} from './QueueCounts';
@@ -9,7 +9,7 @@ import {SetupChecklist} from './SetupChecklist';
 import {TileGrid} from './TileGrid';
 
 export function HeadOfficeHome(): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const isWide = useIsWide();
   const search = useSearch();
   return (

@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {homeApi} from '../../../services/api/endpoints/home.api';
 import {useProfile} from '../../../services/session';
@@ -25,7 +25,7 @@ function LightStatusBar(): ReactElement | null {
 }
 
 export function HomeHeader(): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {name, role, branch} = useProfile();
   const summary = useRecord(homeApi.getSummary, {}).data;
   const {top} = useSafeAreaInsets();

@@ -4,7 +4,7 @@ import {
   type ApprovalQueue,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {approvalsApi} from '../../../services/api/endpoints/approvals.api';
 import {
@@ -12,7 +12,7 @@ import {
   Column,
   SectionTitle,
   SummaryCard,
-  useGo,
+  useRouter,
   type IconName,
 } from '../../../shared';
 import {CardGrid} from './CardGrid';
@@ -28,8 +28,8 @@ const QUEUE_ICONS: Record<ApprovalQueue, IconName> = {
 
 /** A link to each approval queue, with its count. Renders nothing while all are empty. */
 export function QueueCounts(): ReactElement | null {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const counts = useRecord(approvalsApi.getCounts, {}).data;
   if (!counts || APPROVAL_QUEUES.every(queue => counts[queue] === 0)) {
     return null;
@@ -49,7 +49,7 @@ export function QueueCounts(): ReactElement | null {
                 {formatCount(counts[queue])}
               </AppText>
             }
-            onPress={() => go.to('Approvals', {queue})}
+            onPress={() => router.openScreen('Approvals', {queue})}
           />
         ))}
       </CardGrid>

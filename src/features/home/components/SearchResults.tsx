@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
 import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
@@ -13,7 +13,7 @@ import {
   Placeholder,
   SectionTitle,
   SummaryCard,
-  useGo,
+  useRouter,
   type LoadingRows,
 } from '../../../shared';
 import {ComplaintBadge, formatHeadline} from '../../complaints';
@@ -33,7 +33,7 @@ function ResultGroup<Item>({
   rows,
   renderCard,
 }: ResultGroupProps<Item>): ReactElement | null {
-  const {t} = useWording();
+  const {t} = useTranslator();
   if (!rows.data?.length) {
     return null;
   }
@@ -58,8 +58,8 @@ interface SearchResultsProps {
 
 /** The complaints, pumps and users that match `q`. */
 export function SearchResults({q}: SearchResultsProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const request = {query: {q, size: PAGE_SIZE}};
   const complaints = usePages(complaintsApi.list, request);
   const pumps = usePages(pumpsApi.list, request);
@@ -100,7 +100,7 @@ export function SearchResults({q}: SearchResultsProps): ReactElement {
               complaint.stationName,
             )}
             trailing={<ComplaintBadge complaint={complaint} />}
-            onPress={() => go.to('Complaint', {id: complaint.id})}
+            onPress={() => router.openScreen('Complaint', {id: complaint.id})}
           />
         )}
       />
@@ -117,7 +117,7 @@ export function SearchResults({q}: SearchResultsProps): ReactElement {
               pump.holder?.mobile,
             )}
             trailing={<PumpBadge pump={pump} />}
-            onPress={() => go.to('Pump', {serial: pump.serial})}
+            onPress={() => router.openScreen('Pump', {serial: pump.serial})}
           />
         )}
       />
@@ -133,7 +133,7 @@ export function SearchResults({q}: SearchResultsProps): ReactElement {
               user.branchName,
               user.mobile,
             )}
-            onPress={() => go.to('User', {id: user.id})}
+            onPress={() => router.openScreen('User', {id: user.id})}
           />
         )}
       />

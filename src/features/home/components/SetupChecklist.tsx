@@ -1,6 +1,6 @@
 import {SETUP_STEPS, type SetupStep} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {homeApi} from '../../../services/api/endpoints/home.api';
 import {
@@ -8,9 +8,9 @@ import {
   Column,
   SectionTitle,
   SummaryCard,
-  useGo,
+  useRouter,
   useIsWide,
-  type Go,
+  type Router,
   type IconName,
 } from '../../../shared';
 import {CardGrid} from './CardGrid';
@@ -19,37 +19,46 @@ const MAX_STEPS_ON_PHONE = 2;
 
 const STEP_LINKS: Record<
   SetupStep,
-  {icon: IconName; openScreen(go: Go): void}
+  {icon: IconName; openScreen(router: Router): void}
 > = {
-  company: {icon: 'business-outline', openScreen: go => go.to('Settings')},
+  company: {
+    icon: 'business-outline',
+    openScreen: router => router.openScreen('Settings'),
+  },
   dealers: {
     icon: 'storefront-outline',
-    openScreen: go => go.to('Users', {role: 'dealer'}),
+    openScreen: router => router.openScreen('Users', {role: 'dealer'}),
   },
   stations: {
     icon: 'construct-outline',
-    openScreen: go => go.to('Users', {role: 'ss'}),
+    openScreen: router => router.openScreen('Users', {role: 'ss'}),
   },
   models: {
     icon: 'water-outline',
-    openScreen: go => go.to('Imports', {kind: 'models'}),
+    openScreen: router => router.openScreen('Imports', {kind: 'models'}),
   },
   parts: {
     icon: 'cog-outline',
-    openScreen: go => go.to('Imports', {kind: 'parts'}),
+    openScreen: router => router.openScreen('Imports', {kind: 'parts'}),
   },
   serials: {
     icon: 'barcode-outline',
-    openScreen: go => go.to('Imports', {kind: 'serials'}),
+    openScreen: router => router.openScreen('Imports', {kind: 'serials'}),
   },
-  rewardRules: {icon: 'ribbon-outline', openScreen: go => go.to('RewardRules')},
-  amcPlans: {icon: 'pricetags-outline', openScreen: go => go.to('AmcPlans')},
+  rewardRules: {
+    icon: 'ribbon-outline',
+    openScreen: router => router.openScreen('RewardRules'),
+  },
+  amcPlans: {
+    icon: 'pricetags-outline',
+    openScreen: router => router.openScreen('AmcPlans'),
+  },
 };
 
 /** Links to the pending set-up steps. Renders nothing once all are complete. */
 export function SetupChecklist(): ReactElement | null {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const isWide = useIsWide();
   const steps = useRecord(homeApi.getSummary, {}).data?.pendingSetupSteps ?? [];
   if (steps.length === 0) {
@@ -77,7 +86,7 @@ export function SetupChecklist(): ReactElement | null {
             selected={index === 0}
             title={t(`home.setup.${step}`)}
             subtitle={t(`home.setupHint.${step}`)}
-            onPress={() => STEP_LINKS[step].openScreen(go)}
+            onPress={() => STEP_LINKS[step].openScreen(router)}
           />
         ))}
       </CardGrid>

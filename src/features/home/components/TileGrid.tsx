@@ -2,7 +2,7 @@ import type {Profile, Role} from '@pumpsetu/domain';
 import {clamp} from 'lodash-es';
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {
   AppText,
@@ -11,7 +11,7 @@ import {
   outlineIcon,
   Tappable,
   TintedIcon,
-  useGo,
+  useRouter,
   useIsWide,
   type Destination,
 } from '../../../shared';
@@ -58,8 +58,8 @@ function listTiles({role, dealerId}: Profile): Destination[] {
 }
 
 export function TileGrid(): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const wide = useIsWide();
   const {width, fontScale} = useWindowDimensions();
   const maxColumnCount = clamp(
@@ -79,7 +79,7 @@ export function TileGrid(): ReactElement {
           key={tile}
           style={[styles.slot, {width: `${100 / columnCount}%`}]}>
           <Tappable
-            onPress={() => openDestination(go, tile)}
+            onPress={() => openDestination(router, tile)}
             style={styles.tile}>
             <TintedIcon
               name={outlineIcon(tile)}

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Column, MenuRow, Screen, SectionTitle} from '../../../shared';
 import {CardGrid} from '../components/CardGrid';
 
@@ -22,7 +22,7 @@ const SECTIONS = [
 ] as const;
 
 export function AdminMenuScreen(): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <Screen title={t('nav.Admin')} layout="page">
       {SECTIONS.map(({name, rows}) => (

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
-import {Callout, Screen, useGo} from '../../../shared';
+import {Callout, Screen, useRouter} from '../../../shared';
 import {NewsFeed} from '../../news';
 import {OwnPumps} from '../../pumps';
 import {HeadOfficeHome} from '../components/HeadOfficeHome';
@@ -9,8 +9,8 @@ import {HomeHeader} from '../components/HomeHeader';
 import {TileGrid} from '../components/TileGrid';
 
 export function HomeScreen(): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const profile = useProfile();
 
   return (
@@ -26,7 +26,7 @@ export function HomeScreen(): ReactElement {
           message={t('home.passwordAdvice')}
           action={{
             label: t('home.changeIt'),
-            onPress: () => go.to('ChangePassword'),
+            onPress: () => router.openScreen('ChangePassword'),
           }}
         />
       )}

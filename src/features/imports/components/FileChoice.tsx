@@ -8,7 +8,7 @@ import {
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {importsApi} from '../../../services/api/endpoints/imports.api';
 import {services} from '../../../services/services';
 import {
@@ -24,7 +24,7 @@ import {
   Summary,
   TintedIcon,
   useAction,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {Spacing} from '../../../theme';
 
@@ -34,8 +34,8 @@ interface FileChoiceProps {
 }
 
 export function FileChoice({kind, onChoose}: FileChoiceProps): ReactElement {
-  const {t, language} = useWording();
-  const go = useGo();
+  const {t, language} = useTranslator();
+  const router = useRouter();
   const downloadTemplate = useAction(async () =>
     services().files.deliver(
       await importsApi.downloadTemplate({params: {kind}}),
@@ -52,7 +52,7 @@ export function FileChoice({kind, onChoose}: FileChoiceProps): ReactElement {
             label: t(`imports.kind_${value}`),
           }))}
           value={kind}
-          onChange={value => go.setParams({kind: value})}
+          onChange={value => router.setParams({kind: value})}
         />
       </ChipStrip>
       <Panel style={styles.picker}>

@@ -1,6 +1,6 @@
 import type {ImportResult} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {askFirst, Button} from '../../../shared';
 
 interface ImportButtonProps {
@@ -12,7 +12,7 @@ export function ImportButton({
   result: {created, updated, refused},
   onConfirm,
 }: ImportButtonProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const count = created + updated;
   const importLabel = t('imports.importRows', {count});
   if (!refused) {

@@ -2,7 +2,7 @@ import type {ImportKind} from '@pumpsetu/domain';
 import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {importsApi} from '../../../services/api/endpoints/imports.api';
 import {AppText, Column, Panel, Row} from '../../../shared';
 import {Colors, Radius, Spacing} from '../../../theme';
@@ -18,7 +18,7 @@ export function ImportProgressBar({
   kind,
   uploadFraction,
 }: ImportProgressBarProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {data} = useQuery({
     queryKey: ['import-progress', kind],
     queryFn: () => importsApi.getProgress({params: {kind}}),

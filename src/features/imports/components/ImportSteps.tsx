@@ -1,6 +1,6 @@
 import {isTransientError, type ImportKind} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   askFirst,
   Button,
@@ -23,7 +23,7 @@ interface ImportStepsProps {
 }
 
 export function ImportSteps({kind}: ImportStepsProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const flow = useImport(kind);
   const {attempt} = flow;
   const result = attempt?.result;

@@ -1,7 +1,7 @@
 import {formatCount, type ImportResult} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording, type Translate} from '../../../i18n';
+import {useTranslator, type Translate} from '../../../i18n';
 import {AppText, Callout, Column} from '../../../shared';
 import {Radius, Spacing, Tones} from '../../../theme';
 import {OUTCOME_TONES} from '../imports.utils';
@@ -33,7 +33,7 @@ export function ImportSummary({
   result,
   isImported,
 }: ImportSummaryProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const notes = formatNotes(result, t);
   const hasChanges = result.created + result.updated > 0;
 

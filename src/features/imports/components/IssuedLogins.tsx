@@ -1,7 +1,7 @@
 import type {ImportResult} from '@pumpsetu/domain';
 import {toByteArray} from 'base64-js';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {services} from '../../../services/services';
 import {
   AppText,
@@ -24,7 +24,7 @@ export function IssuedLogins({
   result: {passwords, passwordsWorkbook},
   onSaved,
 }: IssuedLoginsProps): ReactElement | null {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const download = useAction(async () => {
     if (passwordsWorkbook) {
       const {name, type, base64} = passwordsWorkbook;

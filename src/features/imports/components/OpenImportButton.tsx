@@ -1,7 +1,7 @@
 import type {ImportKind} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
-import {Button, useGo, useIsWide} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {Button, useRouter, useIsWide} from '../../../shared';
 
 interface OpenImportButtonProps {
   kind: ImportKind;
@@ -11,15 +11,15 @@ interface OpenImportButtonProps {
 export function OpenImportButton({
   kind,
 }: OpenImportButtonProps): ReactElement | null {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const isWide = useIsWide();
   return isWide ? (
     <Button
       kind="plain"
       icon="cloud-upload-outline"
       label={t('nav.Imports')}
-      onPress={() => go.to('Imports', {kind})}
+      onPress={() => router.openScreen('Imports', {kind})}
     />
   ) : null;
 }

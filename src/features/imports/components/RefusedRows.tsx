@@ -1,6 +1,6 @@
 import type {ImportError, ImportResult} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   Button,
@@ -25,7 +25,7 @@ export function RefusedRows({
   result: {errors},
   download,
 }: RefusedRowsProps): ReactElement | null {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const isWide = useIsWide();
   if (errors.length === 0) {
     return null;

@@ -1,6 +1,6 @@
 import type {ImportSample} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Badge, Fact, SectionTitle, SummaryCard} from '../../../shared';
 import {OUTCOME_TONES} from '../imports.utils';
 
@@ -9,7 +9,7 @@ interface SampleRowsProps {
 }
 
 export function SampleRows({samples}: SampleRowsProps): ReactElement | null {
-  const {t} = useWording();
+  const {t} = useTranslator();
   if (samples.length === 0) {
     return null;
   }

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
-import {AppText, IconButton, useGo} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {AppText, IconButton, useRouter} from '../../../shared';
 import {Colors, Radius, Spacing} from '../../../theme';
 
 const MAX_BADGE_COUNT = 99;
@@ -12,8 +12,8 @@ interface InboxBellProps {
 
 /** For Home's crimson header. */
 export function InboxBell({unreadCount}: InboxBellProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   return (
     <View>
       <IconButton
@@ -25,7 +25,7 @@ export function InboxBell({unreadCount}: InboxBellProps): ReactElement {
         }
         color={Colors.onPrimary}
         background={Colors.onPrimaryTint}
-        onPress={() => go.to('Inbox')}
+        onPress={() => router.openScreen('Inbox')}
       />
       {unreadCount > 0 && (
         <View aria-hidden style={styles.count}>

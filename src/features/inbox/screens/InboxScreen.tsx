@@ -1,7 +1,7 @@
 import type {Notice} from '@pumpsetu/domain';
 import {noop} from 'lodash-es';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {inboxApi} from '../../../services/api/endpoints/inbox.api';
 import {
@@ -13,13 +13,13 @@ import {
   Screen,
   SummaryCard,
   useAction,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {getNoticeTarget} from '../noticeTargets';
 
 export function InboxScreen(): ReactElement {
-  const {t, timeText} = useWording();
-  const go = useGo();
+  const {t, timeText} = useTranslator();
+  const router = useRouter();
   const notices = usePages(inboxApi.list, {query: {}});
   const markAll = useAction(() => inboxApi.markAllRead({}));
 
@@ -28,7 +28,7 @@ export function InboxScreen(): ReactElement {
       // If the request fails offline, the record still opens and `readAt` stays null.
       inboxApi.markRead({params: {id: notice.id}}).catch(noop);
     }
-    getNoticeTarget(notice).openRecord(go, notice.targetId ?? '');
+    getNoticeTarget(notice).openRecord(router, notice.targetId ?? '');
   }
 
   return (

@@ -1,7 +1,7 @@
 import {field, formatRupees, type Invoice} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
 import * as v from 'valibot';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {invoicesApi} from '../../../services/api/endpoints/invoices.api';
 import {
   askFirst,
@@ -22,7 +22,7 @@ interface AmountSheetProps {
 }
 
 function AmountSheet({invoice, onClose}: AmountSheetProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const form = useSchemaForm(AmountForm, {
     defaults: {amount: invoice.amount},
     async onSubmit(body) {
@@ -57,7 +57,7 @@ interface InvoiceActionsProps {
 
 /** The station's buttons for a draft or rejected invoice. */
 export function InvoiceActions({invoice}: InvoiceActionsProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const submission = useAction(async () => {
     const isConfirmed = await askFirst({

@@ -1,6 +1,6 @@
 import type {InvoiceStatus} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Badge} from '../../../shared';
 import type {Tone} from '../../../theme';
 
@@ -16,7 +16,7 @@ interface InvoiceBadgeProps {
 }
 
 export function InvoiceBadge({status}: InvoiceBadgeProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <Badge tone={STATUS_TONES[status]} label={t(`invoices.status.${status}`)} />
   );

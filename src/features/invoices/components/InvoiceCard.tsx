@@ -1,7 +1,7 @@
 import {formatRupees, type InvoiceRow} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
-import {AppText, SummaryCard, useGo} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {AppText, SummaryCard, useRouter} from '../../../shared';
 import {InvoiceBadge} from './InvoiceBadge';
 
 interface InvoiceCardProps {
@@ -13,8 +13,8 @@ export function InvoiceCard({
   invoice,
   subtitle,
 }: InvoiceCardProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   return (
     <SummaryCard
       title={invoice.number ?? t('invoices.invoice')}
@@ -25,7 +25,7 @@ export function InvoiceCard({
           <InvoiceBadge status={invoice.status} />
         </>
       }
-      onPress={() => go.to('Invoice', {id: invoice.id})}
+      onPress={() => router.openScreen('Invoice', {id: invoice.id})}
     />
   );
 }

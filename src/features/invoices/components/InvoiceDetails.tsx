@@ -1,7 +1,7 @@
 import {formatRupees, type Invoice, type InvoiceParty} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, Column, Fact, Row} from '../../../shared';
 import {HeadOfficeRemark, LineTable} from '../../jobs';
 
@@ -13,7 +13,7 @@ interface PartyDetailsProps {
 }
 
 function PartyDetails({label, party}: PartyDetailsProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {name, address, gstin} = party;
   return (
     <Column style={styles.party}>
@@ -34,7 +34,7 @@ interface InvoiceDetailsProps {
 }
 
 function InvoiceTotals({invoice}: InvoiceDetailsProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const taxes = TAXES.filter(tax => invoice[`${tax}Rate`] > 0);
   return (
     <Column gap="sm">
@@ -78,7 +78,7 @@ function InvoiceTotals({invoice}: InvoiceDetailsProps): ReactElement {
 }
 
 export function InvoiceDetails({invoice}: InvoiceDetailsProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const lines = invoice.lines.map(line => ({
     ...line,
     description: line.kind === 'labour' ? t('jobs.labour') : line.description,

@@ -6,7 +6,7 @@ import {
   type Role,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {invoicesApi} from '../../../services/api/endpoints/invoices.api';
 import {useProfile} from '../../../services/session';
@@ -16,7 +16,7 @@ import {
   Icon,
   Screen,
   SummaryCard,
-  useGo,
+  useRouter,
   WhenLoaded,
 } from '../../../shared';
 import {Colors} from '../../../theme';
@@ -30,8 +30,8 @@ interface InvoiceContentProps {
 }
 
 function InvoiceContent({invoice}: InvoiceContentProps): ReactElement {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   const {issuedAt} = invoice;
   return (
     <>
@@ -51,20 +51,22 @@ function InvoiceContent({invoice}: InvoiceContentProps): ReactElement {
         title={t('complaints.title', {number: invoice.complaintNumber})}
         subtitle={dotted(invoice.serial, invoice.customerName)}
         trailing={<Icon name="chevron-forward" color={Colors.textSoft} />}
-        onPress={() => go.to('Complaint', {id: invoice.complaintId})}
+        onPress={() =>
+          router.openScreen('Complaint', {id: invoice.complaintId})
+        }
       />
     </>
   );
 }
 
 function ReviewButton({invoice}: InvoiceContentProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   return (
     <Button
       label={t('complaints.reviewInvoice')}
       onPress={() =>
-        go.to('ApprovalReview', {
+        router.openScreen('ApprovalReview', {
           queue: 'invoices',
           id: invoice.complaintId,
           q: invoice.complaintNumber,
@@ -85,7 +87,7 @@ function renderFooter(role: Role, invoice: Invoice): ReactElement | null {
 }
 
 export function InvoiceScreen({id}: ScreenParams['Invoice']): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {role} = useProfile();
   const source = useRecord(invoicesApi.get, {params: {id}});
   const invoice = source.data;

@@ -6,7 +6,7 @@ import {
   type InvoiceRow,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {invoicesApi} from '../../../services/api/endpoints/invoices.api';
 import {useProfile} from '../../../services/session';
@@ -19,7 +19,7 @@ import {
   ReportFilterChip,
   Screen,
   SearchBox,
-  useGo,
+  useRouter,
   useSearch,
 } from '../../../shared';
 import {ExportButton} from '../../exports';
@@ -27,8 +27,8 @@ import {InvoiceBadge} from '../components/InvoiceBadge';
 import {InvoiceCard} from '../components/InvoiceCard';
 
 export function InvoicesScreen(params: ScreenParams['Invoices']): ReactElement {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   const isStation = useProfile().role === 'ss';
   const search = useSearch();
   const {ssId, from, to, branchId} = params;
@@ -54,14 +54,14 @@ export function InvoicesScreen(params: ScreenParams['Invoices']): ReactElement {
             kind="plain"
             icon="document-text-outline"
             label={t('invoices.statement')}
-            onPress={() => go.to('Statements')}
+            onPress={() => router.openScreen('Statements')}
           />
         </>
       }>
       <RecordList
         rows={invoices}
         keyOf={invoice => invoice.id}
-        onOpen={({id}) => go.to('Invoice', {id})}
+        onOpen={({id}) => router.openScreen('Invoice', {id})}
         controls={
           <>
             <SearchBox search={search} placeholder={t('invoices.search')} />
@@ -77,7 +77,7 @@ export function InvoicesScreen(params: ScreenParams['Invoices']): ReactElement {
                     label: t(`invoices.status.${value}`),
                   })),
                 ]}
-                onChange={value => go.setParams({status: value})}
+                onChange={value => router.setParams({status: value})}
               />
             </ChipStrip>
           </>
@@ -121,7 +121,10 @@ export function InvoicesScreen(params: ScreenParams['Invoices']): ReactElement {
           title: t('invoices.none'),
           hint: t('invoices.noneHint'),
           action: isStation
-            ? {label: t('nav.WorkQueue'), onPress: () => go.to('WorkQueue')}
+            ? {
+                label: t('nav.WorkQueue'),
+                onPress: () => router.openScreen('WorkQueue'),
+              }
             : undefined,
         }}
       />

@@ -1,6 +1,6 @@
 import type {Complaint} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Badge} from '../../../shared';
 
 interface CoverBadgeProps {
@@ -13,7 +13,7 @@ export function CoverBadge({
   complaint: {coveredBy, coveredUntil},
   showsEndDate,
 }: CoverBadgeProps): ReactElement {
-  const {t, dayText} = useWording();
+  const {t, dayText} = useTranslator();
   const label =
     showsEndDate && coveredBy && coveredUntil
       ? t(`jobs.coverUntil.${coveredBy}`, {date: dayText(coveredUntil)})

@@ -1,6 +1,6 @@
 import {formatRupees, type JobCard} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Column, Fact} from '../../../shared';
 import {LineTable} from './LineTable';
 
@@ -13,7 +13,7 @@ export function EstimateLines({
   jobCard,
   showsListPrice,
 }: EstimateLinesProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <LineTable
       lines={jobCard.lines.map(line => ({...line, code: line.partCode}))}

@@ -1,6 +1,6 @@
 import type {JobCard, JobStatus} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Badge, SummaryCard} from '../../../shared';
 import type {Tone} from '../../../theme';
 import {EstimateLines} from './EstimateLines';
@@ -19,7 +19,7 @@ interface EstimatePanelProps {
 }
 
 export function EstimatePanel({jobCard}: EstimatePanelProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {status, payer} = jobCard;
   return (
     <SummaryCard

@@ -1,6 +1,6 @@
 import type {Invoice, JobCard} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Callout} from '../../../shared';
 
 interface HeadOfficeRemarkProps {
@@ -10,7 +10,7 @@ interface HeadOfficeRemarkProps {
 export function HeadOfficeRemark({
   record,
 }: HeadOfficeRemarkProps): ReactElement | null {
-  const {t} = useWording();
+  const {t} = useTranslator();
   if (!record?.hoRemark) {
     return null;
   }

@@ -1,6 +1,6 @@
 import {formatRupees, MAX_JOB_PHOTOS, type Complaint} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   Button,
@@ -30,7 +30,7 @@ export function JobCardEditor({
   complaint,
   draft,
 }: JobCardEditorProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const confirmDiscard = useAskToDiscard();
   const {form, values, isRestored, saveJobCard, setPhotos, discardChanges} =
     useJobCardForm(complaint, draft);

@@ -2,7 +2,7 @@ import {formatRupees} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   Column,
@@ -31,7 +31,7 @@ export function JobLineCard({
   index,
   onRemove,
 }: JobLineCardProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const path = `lines.${index}` as const;
   const line = useWatch({control: form.control, name: path});
   const listPrice =

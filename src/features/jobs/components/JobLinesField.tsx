@@ -6,7 +6,7 @@ import {
 } from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
 import {useFieldArray} from 'react-hook-form';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   Button,
@@ -29,7 +29,7 @@ export function JobLinesField({
   complaint,
   onOrderSpares,
 }: JobLinesFieldProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const lines = useFieldArray({control: form.control, name: 'lines'});
   const isFull = lines.fields.length >= MAX_JOB_LINES;

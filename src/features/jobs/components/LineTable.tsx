@@ -5,7 +5,7 @@ import {
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   Badge,
@@ -33,7 +33,7 @@ interface LineTableProps {
 }
 
 function LineDescription({line}: {line: Line}): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <Row wrap style={styles.description}>
       <AppText style={styles.description}>{line.description}</AppText>
@@ -48,7 +48,7 @@ export function LineTable({
   showsListPrice,
   children,
 }: LineTableProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const isWide = useIsWide();
 
   if (!isWide) {

@@ -2,13 +2,13 @@ import {formatRupees, type Complaint, type JobCard} from '@pumpsetu/domain';
 import {isEqual} from 'lodash-es';
 import {useEffect, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {jobsApi} from '../../../services/api/endpoints/jobs.api';
 import {
   askFirst,
   showToast,
   useAction,
-  useGo,
+  useRouter,
   useSchemaForm,
   type SchemaForm,
 } from '../../../shared';
@@ -39,8 +39,8 @@ export function useJobCardForm(
   complaint: Complaint,
   draft: Draft<JobCardValues>,
 ): JobCardForm {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const complaintId = complaint.id;
   const followUpRef = useRef<FollowUp>('none');
   const [isRestored, setIsRestored] = useState(draft.value !== undefined);
@@ -92,11 +92,11 @@ export function useJobCardForm(
   async function runFollowUp(jobCard: JobCard): Promise<void> {
     const followUp = followUpRef.current;
     if (followUp === 'orderSpares') {
-      go.to('SpareOrderForm', {complaintId});
+      router.openScreen('SpareOrderForm', {complaintId});
     } else if (followUp === 'submit' && (await confirmSubmission(jobCard))) {
       await jobsApi.submit({params: {id: jobCard.id}});
       showToast(t('jobs.submitted'));
-      go.back();
+      router.goBack();
     } else {
       showToast(t('jobs.saved'));
     }

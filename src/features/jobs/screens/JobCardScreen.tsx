@@ -1,6 +1,6 @@
 import {canEditJobCard, type Complaint} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
 import {Callout, LoadFirst, Placeholder, Screen} from '../../../shared';
@@ -14,7 +14,7 @@ interface JobCardProps {
 }
 
 function ReadOnlyJobCard({complaint: {jobCard}}: JobCardProps): ReactElement {
-  const {t, problemText} = useWording();
+  const {t, problemText} = useTranslator();
   return (
     <Screen title={t('jobs.title')}>
       <Callout
@@ -30,7 +30,7 @@ function ReadOnlyJobCard({complaint: {jobCard}}: JobCardProps): ReactElement {
 }
 
 function EditableJobCard({complaint}: JobCardProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const draft = useDraft(`job-card/${complaint.id}`, JobCardDraft);
   return draft.isLoaded ? (
     <JobCardEditor complaint={complaint} draft={draft} />
@@ -44,7 +44,7 @@ function EditableJobCard({complaint}: JobCardProps): ReactElement {
 export function JobCardScreen({
   complaintId,
 }: ScreenParams['JobCard']): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const source = useRecord(complaintsApi.get, {params: {id: complaintId}});
   return (
     <LoadFirst title={t('jobs.title')} source={source}>

@@ -7,7 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import type {FormPhoto} from '../../../services/photos';
 import {Icon} from '../../../shared';
 import {Colors, Radius} from '../../../theme';
@@ -29,7 +29,7 @@ export function Photo({
   label,
   style,
 }: PhotoProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {data: uri, error} = usePhoto(url, size);
   return (
     <View style={[styles.frame, styles[size], style]}>

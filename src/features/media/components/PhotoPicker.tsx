@@ -1,7 +1,7 @@
 import {AppError} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import type {PhotoSource} from '../../../services/device/device.types';
 import type {FormPhoto} from '../../../services/photos';
 import {services} from '../../../services/services';
@@ -37,7 +37,7 @@ export function PhotoPicker({
   onChange,
   ...labels
 }: PhotoPickerProps): ReactElement {
-  const {t, errorText} = useWording();
+  const {t, errorText} = useTranslator();
   const {photos: picker, camera} = services();
   const [pickError, setPickError] = useState<unknown>();
   const remainingCount = max - photos.length;

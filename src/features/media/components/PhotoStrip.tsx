@@ -1,6 +1,6 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import type {FormPhoto} from '../../../services/photos';
 import {Icon, Row, Tappable} from '../../../shared';
 import {Colors, Radius, Size, Spacing} from '../../../theme';
@@ -20,7 +20,7 @@ export function PhotoStrip({
   onRemove,
   children,
 }: PhotoStripProps): ReactElement | null {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const [opened, setOpened] = useState<number>();
   if (urls.length === 0 && !children) {
     return null;

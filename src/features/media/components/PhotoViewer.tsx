@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {Modal, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import type {FormPhoto} from '../../../services/photos';
 import {AppText, Column, IconButton, Row} from '../../../shared';
 import {Colors, Spacing} from '../../../theme';
@@ -22,7 +22,7 @@ export function PhotoViewer({
   onTurn,
   onClose,
 }: PhotoViewerProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {top, bottom} = useSafeAreaInsets();
   const [zoomed, setZoomed] = useState(false);
   const photo = photos[index];

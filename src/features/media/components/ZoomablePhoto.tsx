@@ -6,7 +6,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import type {FormPhoto} from '../../../services/photos';
 import {ErrorCallout} from '../../../shared';
 import {Colors, Spacing} from '../../../theme';
@@ -25,7 +25,7 @@ export function ZoomablePhoto({
   photo,
   zoomed,
 }: ZoomablePhotoProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {data: uri, error, reload} = usePhoto(photo, 'full');
   const [space, setSpace] = useState({width: 0, height: 0});
   const upAndDown = useRef<ScrollView>(null);

@@ -2,7 +2,7 @@ import {ROLES, type Role} from '@pumpsetu/domain';
 import {xor} from 'lodash-es';
 import type {ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Chip, Labelled, Row, useField, type FieldProps} from '../../../shared';
 
 /** A multi-select of roles. */
@@ -11,7 +11,7 @@ export function AudienceField<Input extends FieldValues>({
   name,
   ...labels
 }: FieldProps<Input>): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {field, error} = useField(form, name);
   const selectedRoles: Role[] = field.value;
   return (

@@ -1,6 +1,6 @@
 import type {NewsPost} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {newsApi} from '../../../services/api/endpoints/news.api';
 import {
   askFirst,
@@ -17,7 +17,7 @@ interface NewsAdminActionsProps {
 }
 
 export function NewsAdminActions({post}: NewsAdminActionsProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const params = {id: post.id};
 
   const togglePin = useAction(async () => {

@@ -1,7 +1,7 @@
 import {getNewsText, type NewsPost} from '@pumpsetu/domain';
 import {truncate} from 'lodash-es';
 import type {ReactElement, ReactNode} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, Column, Panel} from '../../../shared';
 import {NewsMetadata} from './NewsMetadata';
 
@@ -19,7 +19,7 @@ export function NewsCard({
   onPress,
   children,
 }: NewsCardProps): ReactElement {
-  const {language} = useWording();
+  const {language} = useTranslator();
   const body = getNewsText(post.body, language).replace(/\s+/g, ' ');
   return (
     <Panel onPress={onPress}>

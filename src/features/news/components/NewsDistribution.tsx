@@ -1,7 +1,7 @@
 import {ROLES, type NewsPost, type NewsStatus} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   Badge,
@@ -23,14 +23,14 @@ interface PostProps {
 }
 
 export function NewsStatusBadge({post: {status}}: PostProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <Badge tone={STATUS_TONES[status]} label={t(`news.status.${status}`)} />
   );
 }
 
 export function NewsAudience({post: {roles}}: PostProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <AppText size="sm" soft>
       {roles.length === ROLES.length

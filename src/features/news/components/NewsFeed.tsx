@@ -1,23 +1,26 @@
 import {NEWS_FEED_SIZE} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {newsApi} from '../../../services/api/endpoints/news.api';
 import {
   Column,
   SectionTitle,
   SummaryCard,
-  useGo,
+  useRouter,
   WhenLoaded,
 } from '../../../shared';
 import {NewsCard} from './NewsCard';
 
 /** Home's news section: the first `NEWS_FEED_SIZE` posts, pinned first. */
 export function NewsFeed(): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const feed = useRecord(newsApi.list, {query: {size: NEWS_FEED_SIZE}});
-  const seeAll = {label: t('news.seeAll'), onPress: (): void => go.to('News')};
+  const seeAll = {
+    label: t('news.seeAll'),
+    onPress: (): void => router.openScreen('News'),
+  };
 
   return (
     <Column gap="sm" testID="news-feed">
@@ -38,7 +41,7 @@ export function NewsFeed(): ReactElement {
               <NewsCard
                 key={post.id}
                 post={post}
-                onPress={() => go.to('NewsPost', {id: post.id})}
+                onPress={() => router.openScreen('NewsPost', {id: post.id})}
               />
             ))
           )

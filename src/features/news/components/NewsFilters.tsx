@@ -1,6 +1,6 @@
 import {NEWS_TYPES, type NewsType} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {ChipChoice, ChipStrip, SearchBox, type Search} from '../../../shared';
 
 interface NewsFiltersProps {
@@ -14,7 +14,7 @@ export function NewsFilters({
   type,
   onTypeChange,
 }: NewsFiltersProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <>
       <SearchBox search={search} placeholder={t('news.search')} />

@@ -1,6 +1,6 @@
 import {dayInIndia, type NewsPost, type NewsType} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, Badge, dotted, Icon, Row} from '../../../shared';
 import {Colors, type Tone} from '../../../theme';
 
@@ -15,7 +15,7 @@ interface NewsMetadataProps {
 }
 
 export function NewsMetadata({post}: NewsMetadataProps): ReactElement {
-  const {t, dayText} = useWording();
+  const {t, dayText} = useTranslator();
   return (
     <Row wrap spread>
       <Badge tone={TYPE_TONES[post.type]} label={t(`news.type.${post.type}`)} />

@@ -1,6 +1,6 @@
 import {LANGUAGE_NAMES, LANGUAGES, type NewsInput} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Segments, Sheet} from '../../../shared';
 import {NewsArticle} from './NewsArticle';
 
@@ -21,7 +21,7 @@ export function NewsPreviewSheet({
   publishedAt = new Date().toISOString(),
   onClose,
 }: NewsPreviewSheetProps): ReactElement {
-  const {t, language: appLanguage} = useWording();
+  const {t, language: appLanguage} = useTranslator();
   const [language, setLanguage] = useState(appLanguage);
   return (
     <Sheet title={t('news.preview')} onClose={onClose}>

@@ -1,6 +1,6 @@
 import {dayInIndia, getNewsText, type NewsType} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {newsApi} from '../../../services/api/endpoints/news.api';
 import {
@@ -8,7 +8,7 @@ import {
   dotted,
   RecordList,
   Screen,
-  useGo,
+  useRouter,
   useSearch,
 } from '../../../shared';
 import {NewsCard} from '../components/NewsCard';
@@ -20,14 +20,14 @@ import {
 import {NewsFilters} from '../components/NewsFilters';
 
 export function NewsDeskScreen(): ReactElement {
-  const {t, language, dayText} = useWording();
-  const go = useGo();
+  const {t, language, dayText} = useTranslator();
+  const router = useRouter();
   const search = useSearch();
   const [type, setType] = useState<NewsType>();
   const posts = usePages(newsApi.list, {query: {q: search.q, type, all: true}});
   const writeAction = {
     label: t('news.write'),
-    onPress: (): void => go.to('NewsForm'),
+    onPress: (): void => router.openScreen('NewsForm'),
   };
 
   return (
@@ -38,7 +38,7 @@ export function NewsDeskScreen(): ReactElement {
       <RecordList
         rows={posts}
         keyOf={post => post.id}
-        onOpen={({id}) => go.to('NewsPost', {id})}
+        onOpen={({id}) => router.openScreen('NewsPost', {id})}
         controls={
           <NewsFilters search={search} type={type} onTypeChange={setType} />
         }

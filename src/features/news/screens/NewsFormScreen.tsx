@@ -7,7 +7,7 @@ import {
 } from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
 import * as v from 'valibot';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useEditedRecord} from '../../../services/api';
 import {newsApi} from '../../../services/api/endpoints/news.api';
 import {
@@ -20,7 +20,7 @@ import {
   showToast,
   SwitchField,
   TextField,
-  useGo,
+  useRouter,
   useSchemaForm,
   type SchemaForm,
 } from '../../../shared';
@@ -39,7 +39,7 @@ function TranslationFields({
   form,
   language,
 }: TranslationFieldsProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const optional = language !== 'en';
   return (
     <>
@@ -65,8 +65,8 @@ interface NewsFormProps {
 }
 
 function NewsForm({post}: NewsFormProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const idempotencyKey = useIdempotencyKey();
   const [previewDraft, setPreviewDraft] = useState<NewsInput>();
   const form = useSchemaForm(NewsInput, {
@@ -82,7 +82,7 @@ function NewsForm({post}: NewsFormProps): ReactElement {
         ? newsApi.update({params: {id: post.id}, body})
         : newsApi.create({body, idempotencyKey}));
       showToast(t(post ? 'news.savedToast' : 'news.publishedToast'));
-      go.back();
+      router.goBack();
     },
   });
 
@@ -141,7 +141,7 @@ function NewsForm({post}: NewsFormProps): ReactElement {
 }
 
 export function NewsFormScreen({id}: ScreenParams['NewsForm']): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const source = useEditedRecord(newsApi.get, id);
   return (
     <LoadFirst title={t('news.edit')} source={source}>

@@ -1,16 +1,16 @@
 import {can} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {newsApi} from '../../../services/api/endpoints/news.api';
 import {useProfile} from '../../../services/session';
-import {Button, Screen, useGo, WhenLoaded} from '../../../shared';
+import {Button, Screen, useRouter, WhenLoaded} from '../../../shared';
 import {NewsAdminActions} from '../components/NewsAdminActions';
 import {NewsArticle} from '../components/NewsArticle';
 
 export function NewsPostScreen({id}: ScreenParams['NewsPost']): ReactElement {
-  const {t, language} = useWording();
-  const go = useGo();
+  const {t, language} = useTranslator();
+  const router = useRouter();
   const canEdit = can(useProfile().role, 'administer');
   const source = useRecord(newsApi.get, {params: {id}});
 
@@ -25,7 +25,7 @@ export function NewsPostScreen({id}: ScreenParams['NewsPost']): ReactElement {
             kind="plain"
             icon="create-outline"
             label={t('common.edit')}
-            onPress={() => go.to('NewsForm', {id})}
+            onPress={() => router.openScreen('NewsForm', {id})}
           />
         )
       }>

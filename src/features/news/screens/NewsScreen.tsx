@@ -1,16 +1,22 @@
 import {can, type NewsType} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {newsApi} from '../../../services/api/endpoints/news.api';
 import {useProfile} from '../../../services/session';
-import {Button, RecordList, Screen, useGo, useSearch} from '../../../shared';
+import {
+  Button,
+  RecordList,
+  Screen,
+  useRouter,
+  useSearch,
+} from '../../../shared';
 import {NewsCard} from '../components/NewsCard';
 import {NewsFilters} from '../components/NewsFilters';
 
 export function NewsScreen(): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const {role} = useProfile();
   const search = useSearch();
   const [type, setType] = useState<NewsType>();
@@ -26,14 +32,14 @@ export function NewsScreen(): ReactElement {
             kind="plain"
             icon="add"
             label={t('news.write')}
-            onPress={() => go.to('NewsForm')}
+            onPress={() => router.openScreen('NewsForm')}
           />
         )
       }>
       <RecordList
         rows={posts}
         keyOf={post => post.id}
-        onOpen={({id}) => go.to('NewsPost', {id})}
+        onOpen={({id}) => router.openScreen('NewsPost', {id})}
         controls={
           <NewsFilters search={search} type={type} onTypeChange={setType} />
         }

@@ -5,7 +5,7 @@ import {
   type Rupees,
 } from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   DayField,
@@ -32,7 +32,7 @@ export function BankPaymentSheet({
   onClose,
   ...transfer
 }: BankPaymentSheetProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   // Captured on mount, so that a refetch cannot add lines to a transfer that was already made.
   const [{ids, amount, description}] = useState(transfer);
   const today = dayInIndia(new Date());

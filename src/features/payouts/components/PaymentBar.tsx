@@ -9,7 +9,7 @@ import {
 } from '@pumpsetu/domain';
 import {uniqBy} from 'lodash-es';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {payoutsApi} from '../../../services/api/endpoints/payouts.api';
 import {
   AppText,
@@ -34,7 +34,7 @@ export function PaymentBar({
   selectedRows,
   onPaid,
 }: PaymentBarProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const payoutIds = selectedRows.flatMap(row => row.ids);
   const amount = sumRupees(selectedRows.map(row => row.amount));

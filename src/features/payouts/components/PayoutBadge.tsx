@@ -1,6 +1,6 @@
 import type {Payout, PayoutStatus} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Badge} from '../../../shared';
 import type {Tone} from '../../../theme';
 
@@ -17,7 +17,7 @@ interface PayoutBadgeProps {
 export function PayoutBadge({
   payout: {status, amount},
 }: PayoutBadgeProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   if (amount < 0) {
     return (
       <Badge

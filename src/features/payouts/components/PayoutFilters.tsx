@@ -1,6 +1,11 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
-import {ChipChoice, ChipStrip, ReportFilterChip, useGo} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {
+  ChipChoice,
+  ChipStrip,
+  ReportFilterChip,
+  useRouter,
+} from '../../../shared';
 
 interface PayoutFiltersProps {
   params: ScreenParams['Payouts'];
@@ -12,8 +17,8 @@ export function PayoutFilters({
   params: {status, from, to, branchId},
   groupsByPartner,
 }: PayoutFiltersProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   return (
     <ChipStrip>
       <ReportFilterChip params={{from, to, branchId}} />
@@ -28,7 +33,7 @@ export function PayoutFilters({
           {value: 'due', label: t('payouts.status.due')},
           {value: 'paid', label: t('payouts.status.paid')},
         ]}
-        onChange={value => go.setParams({status: value})}
+        onChange={value => router.setParams({status: value})}
       />
     </ChipStrip>
   );

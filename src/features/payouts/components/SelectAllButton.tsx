@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Button, useAction, type Selection} from '../../../shared';
 
 interface SelectAllButtonProps<Item> {
@@ -14,7 +14,7 @@ export function SelectAllButton<Item>({
   hasMore,
   loadAllItems,
 }: SelectAllButtonProps<Item>): ReactElement | null {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {selectableCount, selectedItems} = selection;
   const selectAll = useAction(async () =>
     selection.selectItems(await loadAllItems()),

@@ -1,6 +1,6 @@
 import {formatRupees, type PartnerDue} from '@pumpsetu/domain';
 import type {ReactElement, ReactNode} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {payoutsApi} from '../../../services/api/endpoints/payouts.api';
 import {
@@ -16,7 +16,7 @@ import {
   SearchBox,
   Summary,
   Tappable,
-  useGo,
+  useRouter,
   useSearch,
   useSelection,
 } from '../../../shared';
@@ -38,8 +38,8 @@ export function PartnerDuesScreen({
   branchId,
   filters,
 }: PartnerDuesScreenProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const search = useSearch();
   const query = {q: search.q, branchId};
   const dues = usePages(payoutsApi.dueByPartner, {query});
@@ -49,7 +49,7 @@ export function PartnerDuesScreen({
   );
 
   function openPartner({partnerId}: PartnerDue): void {
-    go.to('Payouts', {partnerId, status: 'due'});
+    router.openScreen('Payouts', {partnerId, status: 'due'});
   }
 
   function formatPayoutCount(due: PartnerDue): string {

@@ -7,7 +7,7 @@ import {
 } from '@pumpsetu/domain';
 import {compact} from 'lodash-es';
 import type {ReactElement, ReactNode} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages, useRecord} from '../../../services/api';
 import {payoutsApi} from '../../../services/api/endpoints/payouts.api';
 import {useProfile} from '../../../services/session';
@@ -40,7 +40,7 @@ export function PayoutLinesScreen({
   params,
   filters,
 }: PayoutLinesScreenProps): ReactElement {
-  const translator = useWording();
+  const translator = useTranslator();
   const {t, dayText} = translator;
   const profile = useProfile();
   const isHeadOffice = can(profile.role, 'administer');

@@ -1,19 +1,19 @@
 import {PasswordChange} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {profileApi} from '../../../services/api/endpoints/profile.api';
 import {updateSessionProfile, useProfile} from '../../../services/session';
 import {
   FormScreen,
   showToast,
   TextField,
-  useGo,
+  useRouter,
   useSchemaForm,
 } from '../../../shared';
 
 export function ChangePasswordScreen(): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const profile = useProfile();
   const form = useSchemaForm(PasswordChange, {
     defaults: {currentPassword: '', newPassword: ''},
@@ -21,7 +21,7 @@ export function ChangePasswordScreen(): ReactElement {
       await profileApi.changePassword({body});
       await updateSessionProfile({...profile, passwordIssued: false});
       showToast(t('profile.passwordChanged'));
-      go.back();
+      router.goBack();
     },
   });
 

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   changeProfileLanguage,
   signOut,
@@ -20,7 +20,7 @@ import {LanguageSwitch} from '../../auth';
 import {formatQueueSummary, usePendingItems} from '../../sync';
 
 export function ProfileScreen(): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const profile = useProfile();
   const queuedItems = usePendingItems();
   const leave = useAction(async () => {

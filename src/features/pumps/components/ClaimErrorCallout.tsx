@@ -5,7 +5,7 @@ import {
   type Pump,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Callout, dotted} from '../../../shared';
 
 interface ClaimErrorCalloutProps {
@@ -17,7 +17,7 @@ export function ClaimErrorCallout({
   code,
   pump: {holder, replacedBy},
 }: ClaimErrorCalloutProps): ReactElement {
-  const {problemText} = useWording();
+  const {problemText} = useTranslator();
   const message = problemText({code, details: {serial: replacedBy}});
   return code === 'already_registered' && holder ? (
     <Callout

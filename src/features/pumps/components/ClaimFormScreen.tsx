@@ -1,7 +1,7 @@
 import {findClaimError, type ClaimPurpose} from '@pumpsetu/domain';
 import type {ReactElement, ReactNode} from 'react';
 import type {Path} from 'react-hook-form';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {
   Callout,
@@ -9,7 +9,7 @@ import {
   Screen,
   SummaryCard,
   TextField,
-  useGo,
+  useRouter,
   type SchemaForm,
 } from '../../../shared';
 import {usePendingItems} from '../../sync';
@@ -41,8 +41,8 @@ export function ClaimFormScreen<Input extends {serial: string}>({
   isEditingQueuedItem,
   children,
 }: ClaimFormScreenProps<Input>): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const profile = useProfile();
   const serialField = 'serial' as Path<Input>;
   const isSerialEdited = form.watch(serialField) !== serial;
@@ -53,7 +53,7 @@ export function ClaimFormScreen<Input extends {serial: string}>({
   const isAlreadyQueued = usePendingItems([purpose]).some(
     item => item.body.serial === serial,
   );
-  const openScanner = (): void => go.instead('ScanFor', {purpose});
+  const openScanner = (): void => router.replaceScreen('ScanFor', {purpose});
 
   if (!hasInput && isUnknownSerialError(error)) {
     return (
@@ -90,7 +90,10 @@ export function ClaimFormScreen<Input extends {serial: string}>({
           tone="amber"
           icon="time-outline"
           message={t('sync.alreadyQueued')}
-          action={{label: t('nav.Sync'), onPress: () => go.to('Sync')}}
+          action={{
+            label: t('nav.Sync'),
+            onPress: () => router.openScreen('Sync'),
+          }}
         />
       )}
       {pump && <PumpCard pump={pump} />}

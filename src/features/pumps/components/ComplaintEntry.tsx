@@ -1,6 +1,6 @@
 import {dayInIndia, type PumpHistoryEntry} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   Column,
@@ -8,7 +8,7 @@ import {
   Icon,
   Row,
   Tappable,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {Colors} from '../../../theme';
 
@@ -21,10 +21,11 @@ export function ComplaintEntry({
   complaint,
   stationName,
 }: ComplaintEntryProps): ReactElement {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   return (
-    <Tappable onPress={() => go.to('Complaint', {id: complaint.id})}>
+    <Tappable
+      onPress={() => router.openScreen('Complaint', {id: complaint.id})}>
       <Column gap="xs">
         <Row>
           <Column grow>

@@ -1,14 +1,14 @@
 import {coverStatus, dayInIndia, shareLeft, type Cover} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, Column, Row} from '../../../shared';
 import {Colors, Radius} from '../../../theme';
 import {formatCoverPeriod} from '../pumps.utils';
 import {CoverStatusBadge} from './CoverStatusBadge';
 
 export function CoverMeter({kind, period}: Cover): ReactElement {
-  const i18n = useWording();
+  const i18n = useTranslator();
   const today = dayInIndia(new Date());
   const status = coverStatus(period, today);
   const remainingPercent = shareLeft(period, today) * 100;

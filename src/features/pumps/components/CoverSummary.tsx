@@ -1,6 +1,6 @@
 import type {Pump} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, Column} from '../../../shared';
 import {CoverMeter} from './CoverMeter';
 
@@ -11,7 +11,7 @@ interface CoverSummaryProps {
 export function CoverSummary({
   pump: {warranty, amc},
 }: CoverSummaryProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <Column gap="md">
       {warranty && <CoverMeter kind="warranty" period={warranty} />}

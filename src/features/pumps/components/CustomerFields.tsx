@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import type {Path} from 'react-hook-form';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {TextField, type SchemaForm} from '../../../shared';
 
 interface CustomerValues {
@@ -15,7 +15,7 @@ interface CustomerFieldsProps<Input extends CustomerValues> {
 export function CustomerFields<Input extends CustomerValues>({
   form,
 }: CustomerFieldsProps<Input>): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <>
       <TextField

@@ -1,7 +1,7 @@
 import {DispatchInput, field, SerialLines} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import * as v from 'valibot';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {stockApi} from '../../../services/api/endpoints/stock.api';
 import {
   FormSheet,
@@ -41,7 +41,7 @@ export function DispatchSheet({
   onSent,
   onClose,
 }: DispatchSheetProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const form = useSchemaForm(DispatchValues, {
     defaults: {destination: 'dealer', serials: serials.join('\n'), reason: ''},
     async onSubmit(values) {

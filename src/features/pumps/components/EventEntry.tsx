@@ -1,6 +1,6 @@
 import type {PumpEventKind, PumpHistoryEntry} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, dotted} from '../../../shared';
 
 const FIELD_FORMATS = {
@@ -19,7 +19,7 @@ interface EventEntryProps {
 }
 
 export function EventEntry({kind, entry}: EventEntryProps): ReactElement {
-  const {t, dayText, timeText} = useWording();
+  const {t, dayText, timeText} = useTranslator();
   const {subject, reason} = entry;
   const isReturn = kind === 'moved' && subject === null;
 

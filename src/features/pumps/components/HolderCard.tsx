@@ -1,6 +1,6 @@
 import type {Holder, Pump} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {AppText, CallButton, dotted, Fact, SummaryCard} from '../../../shared';
 import {PhotoStrip} from '../../media';
@@ -14,7 +14,7 @@ export function HolderCard({
   pump: {warranty, holderShown},
   holder,
 }: HolderCardProps): ReactElement {
-  const {t, dayText} = useWording();
+  const {t, dayText} = useTranslator();
   const {role} = useProfile();
   const canCall = holderShown && role !== 'customer';
 

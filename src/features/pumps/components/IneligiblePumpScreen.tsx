@@ -5,8 +5,8 @@ import type {
   Pump,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
-import {Button, Screen, useGo} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {Button, Screen, useRouter} from '../../../shared';
 import {ClaimErrorCallout} from './ClaimErrorCallout';
 import {PumpCard} from './PumpCard';
 
@@ -22,8 +22,8 @@ export function IneligiblePumpScreen({
   pump,
   errorCode,
 }: IneligiblePumpScreenProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   return (
     <Screen
       title={t(`pumps.action.${purpose}`)}
@@ -31,7 +31,7 @@ export function IneligiblePumpScreen({
       footer={
         <Button
           label={t('pumps.scanAnother')}
-          onPress={() => go.instead('ScanFor', {purpose})}
+          onPress={() => router.replaceScreen('ScanFor', {purpose})}
         />
       }>
       <ClaimErrorCallout code={errorCode} pump={pump} />
@@ -39,7 +39,7 @@ export function IneligiblePumpScreen({
       <Button
         kind="outline"
         label={t('pumps.open')}
-        onPress={() => go.instead('Pump', {serial: pump.serial})}
+        onPress={() => router.replaceScreen('Pump', {serial: pump.serial})}
       />
     </Screen>
   );

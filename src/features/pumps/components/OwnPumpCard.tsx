@@ -6,7 +6,7 @@ import {
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   Button,
   Column,
@@ -15,7 +15,7 @@ import {
   Row,
   Summary,
   Tappable,
-  useGo,
+  useRouter,
   useIsWide,
 } from '../../../shared';
 import {Colors, Size, Spacing} from '../../../theme';
@@ -37,16 +37,16 @@ export function OwnPumpCard({
   openComplaint,
   isCompact,
 }: OwnPumpCardProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const isWide = useIsWide();
   const {serial} = pump;
   const repairStatus = useRepairStatus(serial, openComplaint);
   const repairLink = repairStatus && <RepairStatusLink {...repairStatus} />;
-  const openPump = (): void => go.to('Pump', {serial});
+  const openPump = (): void => router.openScreen('Pump', {serial});
   const complaintButton = {
     label: t('pumps.action.complaint'),
-    onPress: (): void => go.to('ComplaintForm', {serial}),
+    onPress: (): void => router.openScreen('ComplaintForm', {serial}),
   };
   const summary = (
     <Summary

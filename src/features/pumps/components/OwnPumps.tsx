@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   Button,
   Column,
   ErrorCallout,
   Placeholder,
   SummaryCard,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {PendingCards} from '../../sync';
 import {useOwnPumps} from '../hooks/useOwnPumps';
@@ -18,8 +18,8 @@ const MIN_HEIGHT_FOR_THREE_CARDS = 720;
 
 /** The customer's first pumps for Home, each with its complaint button or repair status. */
 export function OwnPumps(): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const {height} = useWindowDimensions();
   const maxCardCount = height < MIN_HEIGHT_FOR_THREE_CARDS ? 2 : 3;
   const {pumps, findOpenComplaint, emptyState} = useOwnPumps();
@@ -56,7 +56,7 @@ export function OwnPumps(): ReactElement {
         <Button
           kind="plain"
           label={t('pumps.seeAll')}
-          onPress={() => go.to('MyProducts')}
+          onPress={() => router.openScreen('MyProducts')}
         />
       )}
     </Column>

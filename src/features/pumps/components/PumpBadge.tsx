@@ -1,6 +1,6 @@
 import {type Pump, type Whereabouts} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {Badge} from '../../../shared';
 import type {Tone} from '../../../theme';
@@ -19,7 +19,7 @@ interface PumpBadgeProps {
 
 /** The `whereabouts` of `pump`, with separate labels for a dealer's own stock. */
 export function PumpBadge({pump}: PumpBadgeProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {id: userId} = useProfile();
   const {whereabouts} = pump;
 

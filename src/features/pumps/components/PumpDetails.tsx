@@ -1,6 +1,6 @@
 import type {Pump} from '@pumpsetu/domain';
 import type {ReactElement, ReactNode} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {
   CallButton,
@@ -10,7 +10,7 @@ import {
   Fact,
   Panel,
   SummaryCard,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {CertificateButton} from '../../documents';
 import {CoverSummary} from './CoverSummary';
@@ -25,8 +25,8 @@ interface PumpDetailsProps {
 
 /** The model, cover, holder and sale of `pump`, as far as the server disclosed them. */
 export function PumpDetails({pump, actions}: PumpDetailsProps): ReactElement {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   const {role} = useProfile();
   const {holder, sale, warranty, amc, replacedBy} = pump;
 
@@ -39,7 +39,7 @@ export function PumpDetails({pump, actions}: PumpDetailsProps): ReactElement {
           message={t('pumps.replacedBy', {serial: replacedBy})}
           action={{
             label: t('pumps.open'),
-            onPress: () => go.to('Pump', {serial: replacedBy}),
+            onPress: () => router.openScreen('Pump', {serial: replacedBy}),
           }}
         />
       ) : null}

@@ -1,6 +1,6 @@
 import type {Pump} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
 import {
@@ -21,7 +21,7 @@ interface PumpHistoryProps {
 export function PumpHistory({
   pump: {serial, holder, holderShown},
 }: PumpHistoryProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const history = usePages(pumpsApi.history, {params: {serial}, query: {}});
   const entries = history.data;
   const isPrivate = holder !== null && !holderShown;

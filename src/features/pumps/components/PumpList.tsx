@@ -1,7 +1,7 @@
 import type {Pump} from '@pumpsetu/domain';
 import {compact} from 'lodash-es';
 import type {ReactElement, ReactNode} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   Checkbox,
   CheckboxIcon,
@@ -10,7 +10,7 @@ import {
   RecordList,
   SummaryCard,
   Tappable,
-  useGo,
+  useRouter,
   type BlankStateProps,
   type LoadingRows,
   type Selection,
@@ -36,8 +36,8 @@ export function PumpList({
   selection,
   ...listProps
 }: PumpListProps): ReactElement {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
 
   function renderCard(
     pump: Pump,
@@ -122,7 +122,11 @@ export function PumpList({
       keyOf={pump => pump.serial}
       card={renderCard}
       columns={columns}
-      onOpen={selection ? undefined : ({serial}) => go.to('Pump', {serial})}
+      onOpen={
+        selection
+          ? undefined
+          : ({serial}) => router.openScreen('Pump', {serial})
+      }
     />
   );
 }

@@ -1,7 +1,7 @@
 import {can, type ClaimPurpose} from '@pumpsetu/domain';
 import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {AccessibilityInfo} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {
   BlankState,
@@ -9,7 +9,7 @@ import {
   dotted,
   Row,
   Screen,
-  useGo,
+  useRouter,
   type ButtonProps,
 } from '../../../shared';
 
@@ -28,8 +28,8 @@ export function ReceiptScreen({
   nextAction,
   children,
 }: ReceiptScreenProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const canEarn = can(useProfile().role, 'earnRewards');
   const heading = dotted(
     t(purpose === 'sale' ? 'sales.saved' : 'warranty.saved'),
@@ -47,7 +47,7 @@ export function ReceiptScreen({
       footer={
         <Row gap="md">
           <Button grow kind="outline" {...nextAction} />
-          <Button grow label={t('common.done')} onPress={go.back} />
+          <Button grow label={t('common.done')} onPress={router.goBack} />
         </Row>
       }>
       <BlankState

@@ -1,6 +1,6 @@
 import {AppError} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {BlankState} from '../../../shared';
 
 /** True if a lookup failed because the serial is unknown or malformed. */
@@ -20,7 +20,7 @@ export function SerialNotFound({
   serial,
   onScanAnother,
 }: SerialNotFoundProps): ReactElement {
-  const {t, problemText} = useWording();
+  const {t, problemText} = useTranslator();
   return (
     <BlankState
       icon="help-circle-outline"

@@ -4,13 +4,13 @@ import {
   type ComplaintRow,
   type Pump,
 } from '@pumpsetu/domain';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
 import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
 import {
   openDestination,
-  useGo,
+  useRouter,
   type BlankStateProps,
   type LoadingRows,
 } from '../../../shared';
@@ -24,8 +24,8 @@ interface OwnPumpsState {
 }
 
 export function useOwnPumps(): OwnPumpsState {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const pumps = usePages(pumpsApi.list, {query: {}});
   const openComplaints =
     usePages(complaintsApi.list, {query: {status: 'unfinished'}}).data ?? [];
@@ -41,7 +41,7 @@ export function useOwnPumps(): OwnPumpsState {
     hint: t('pumps.noneHint'),
     action: {
       label: t('pumps.action.warranty'),
-      onPress: () => openDestination(go, 'NewWarranty'),
+      onPress: () => openDestination(router, 'NewWarranty'),
     },
   };
   return {

@@ -7,7 +7,7 @@ import {
   type Pump,
   type PumpAction,
 } from '@pumpsetu/domain';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
 import {stockApi} from '../../../services/api/endpoints/stock.api';
@@ -15,7 +15,7 @@ import {useProfile} from '../../../services/session';
 import {
   showToast,
   useAction,
-  useGo,
+  useRouter,
   type ButtonProps,
   type Loading,
 } from '../../../shared';
@@ -33,8 +33,8 @@ export function usePumpButtons(
   serial: string,
   lookup: Loading<Pump>,
 ): ButtonProps[] {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const profile = useProfile();
   // PumpHistory sends the same query, so this adds no request.
   const history = usePages(
@@ -65,10 +65,10 @@ export function usePumpButtons(
       return {
         label: t('pumps.trackRepair'),
         icon,
-        onPress: () => go.to('Complaint', {id: openComplaint.id}),
+        onPress: () => router.openScreen('Complaint', {id: openComplaint.id}),
       };
     }
-    return {label, icon, onPress: () => go.to(screen, {serial})};
+    return {label, icon, onPress: () => router.openScreen(screen, {serial})};
   }
 
   if (lookup.data) {

@@ -1,6 +1,6 @@
 import type {ComplaintRow} from '@pumpsetu/domain';
-import {useWording} from '../../../i18n';
-import {useGo, type IconName} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {useRouter, type IconName} from '../../../shared';
 import type {Tone} from '../../../theme';
 import {usePendingItems} from '../../sync';
 import {formatRepairProgress} from '../pumps.utils';
@@ -17,8 +17,8 @@ export function useRepairStatus(
   serial: string,
   openComplaint: ComplaintRow | undefined,
 ): RepairStatus | null {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const queuedItem = usePendingItems(['complaint']).find(
     item => item.body.serial === serial,
   );
@@ -28,7 +28,7 @@ export function useRepairStatus(
       icon: 'construct-outline',
       tone: 'blue',
       label: formatRepairProgress(t, openComplaint.status),
-      onPress: () => go.to('Complaint', {id: openComplaint.id}),
+      onPress: () => router.openScreen('Complaint', {id: openComplaint.id}),
     };
   }
   if (queuedItem && !queuedItem.rejection) {
@@ -36,7 +36,7 @@ export function useRepairStatus(
       icon: 'time-outline',
       tone: 'amber',
       label: t('complaints.queued'),
-      onPress: () => go.to('Sync'),
+      onPress: () => router.openScreen('Sync'),
     };
   }
   return null;

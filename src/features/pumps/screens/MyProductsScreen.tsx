@@ -1,19 +1,19 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   Button,
   openDestination,
   RecordList,
   Screen,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {PendingCards} from '../../sync';
 import {OwnPumpCard} from '../components/OwnPumpCard';
 import {useOwnPumps} from '../hooks/useOwnPumps';
 
 export function MyProductsScreen(): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const {pumps, findOpenComplaint, emptyState} = useOwnPumps();
 
   return (
@@ -25,7 +25,7 @@ export function MyProductsScreen(): ReactElement {
           kind="plain"
           icon="add"
           label={t('pumps.add')}
-          onPress={() => openDestination(go, 'NewWarranty')}
+          onPress={() => openDestination(router, 'NewWarranty')}
         />
       }>
       <RecordList

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   Button,
   ButtonBar,
   Column,
   Screen,
   SummaryCard,
-  useGo,
+  useRouter,
   useIsWide,
   WhenLoaded,
 } from '../../../shared';
@@ -21,8 +21,8 @@ import {usePump} from '../hooks/usePump';
 import {usePumpButtons} from '../hooks/usePumpButtons';
 
 export function PumpScreen({serial}: ScreenParams['Pump']): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const isWide = useIsWide();
   const lookup = usePump(serial);
   const [mainButton, ...otherButtons] = usePumpButtons(serial, lookup);
@@ -31,7 +31,10 @@ export function PumpScreen({serial}: ScreenParams['Pump']): ReactElement {
   if (isUnknownSerialError(lookup.error)) {
     return (
       <Screen title={t('pumps.title')}>
-        <SerialNotFound serial={serial} onScanAnother={() => go.to('Scan')} />
+        <SerialNotFound
+          serial={serial}
+          onScanAnother={() => router.openScreen('Scan')}
+        />
       </Screen>
     );
   }
@@ -50,7 +53,7 @@ export function PumpScreen({serial}: ScreenParams['Pump']): ReactElement {
           <Button
             kind="plain"
             label={t('pumps.modelDetails')}
-            onPress={() => go.to('Model', {id: modelId})}
+            onPress={() => router.openScreen('Model', {id: modelId})}
           />
         )
       }

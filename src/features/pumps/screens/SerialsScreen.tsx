@@ -1,6 +1,6 @@
 import {WHEREABOUTS} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
 import {
@@ -11,7 +11,7 @@ import {
   LookupChip,
   Screen,
   SearchBox,
-  useGo,
+  useRouter,
   useIsWide,
   useSearch,
   useSelection,
@@ -31,8 +31,8 @@ export function SerialsScreen({
   modelId,
   ...params
 }: ScreenParams['Serials']): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const isWide = useIsWide();
   const openLabels = useOpenLabels();
   const search = useSearch();
@@ -108,21 +108,21 @@ export function SerialsScreen({
                     label: t(`pumps.at.${value}`),
                   })),
                 ]}
-                onChange={value => go.setParams({status: value})}
+                onChange={value => router.setParams({status: value})}
               />
               <LookupChip
                 label={t('common.role.dealer')}
                 lookup={dealerLookup}
                 value={dealerId}
                 valueLabel={firstPump?.dealerName}
-                onChange={value => go.setParams({dealerId: value})}
+                onChange={value => router.setParams({dealerId: value})}
               />
               <LookupChip
                 label={t('common.model')}
                 lookup={modelLookup}
                 value={modelId}
                 valueLabel={firstPump?.model.name}
-                onChange={value => go.setParams({modelId: value})}
+                onChange={value => router.setParams({modelId: value})}
               />
             </ChipStrip>
           </>
@@ -134,7 +134,7 @@ export function SerialsScreen({
           hint: t('pumps.noSerialsHint'),
           action: {
             label: t('nav.Imports'),
-            onPress: () => go.to('Imports', {kind: 'serials'}),
+            onPress: () => router.openScreen('Imports', {kind: 'serials'}),
           },
         }}
       />

@@ -10,7 +10,7 @@ import {
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, Chip, ChipMenu, Panel, Row, useIsWide} from '../../../shared';
 import {Radius, Spacing} from '../../../theme';
 import {
@@ -27,7 +27,7 @@ import {MonthColumns} from './MonthColumns';
 const MAX_MONTH_BARS = 24;
 
 function ChartLegend({series}: {series: ChartSeries[]}): ReactElement {
-  const {language} = useWording();
+  const {language} = useTranslator();
   return (
     <View style={styles.legend}>
       {series.map(({figure, color}) => (
@@ -63,7 +63,7 @@ export function ChartPanel({
   onOrderChange,
   onOpen,
 }: ChartPanelProps): ReactElement {
-  const {t, language} = useWording();
+  const {t, language} = useTranslator();
   const isWide = useIsWide();
   const {figures, isTimeSeries} = REPORTS[report];
   const series = listSeries(report, figure);

@@ -7,7 +7,7 @@ import {
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, Tappable} from '../../../shared';
 import {Colors, Size, Tones} from '../../../theme';
 import type {OpenRecords} from '../hooks/useReport';
@@ -27,7 +27,7 @@ export function FigureLink({
   showsTitle,
   onOpen,
 }: FigureLinkProps): ReactElement {
-  const {language} = useWording();
+  const {language} = useTranslator();
   const value = row.values[figure];
   const title = FIGURES[figure][language];
   const text = formatFigure(figure, value);

@@ -6,7 +6,7 @@ import {
   type PeriodPreset,
 } from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {branchesApi} from '../../../services/api/endpoints/branches.api';
 import {
@@ -18,7 +18,7 @@ import {
   FieldPair,
   FormSheet,
   LookupChip,
-  useGo,
+  useRouter,
   useIsWide,
   useSchemaForm,
   type ChoiceProps,
@@ -35,13 +35,13 @@ function CustomPeriodSheet({
   range: {from = '', to = ''},
   onClose,
 }: CustomPeriodSheetProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const form = useSchemaForm(CustomPeriod, {
     defaults: {from, to},
     async onSubmit(range) {
       assertRangeInOrder(range);
-      go.setParams({...range, period: undefined});
+      router.setParams({...range, period: undefined});
       onClose();
     },
   });
@@ -68,8 +68,8 @@ export function ReportFilters({
   period: {preset, range},
   branchId,
 }: ReportFiltersProps): ReactElement {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   const isWide = useIsWide();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const branch = useRecord(
@@ -89,7 +89,7 @@ export function ReportFilters({
       label: t(`reports.period.${value}`),
     })),
     onChange: value =>
-      go.setParams({period: value, from: undefined, to: undefined}),
+      router.setParams({period: value, from: undefined, to: undefined}),
   };
 
   return (
@@ -100,7 +100,7 @@ export function ReportFilters({
           lookup={branchLookup}
           value={branchId}
           valueLabel={branch.data?.name}
-          onChange={value => go.setParams({branchId: value})}
+          onChange={value => router.setParams({branchId: value})}
         />
         {isWide ? (
           <ChipChoice {...presetChoice} />

@@ -1,7 +1,7 @@
 import {REPORT_NAMES, REPORT_TITLES, type ReportName} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   Icon,
@@ -33,7 +33,7 @@ export function ReportSidebar({
   value,
   onChange,
 }: ReportMenuProps): ReactElement {
-  const {t, language} = useWording();
+  const {t, language} = useTranslator();
   return (
     <ScrollView style={styles.sidebar}>
       <View
@@ -63,7 +63,7 @@ export function ReportSidebar({
 }
 
 export function ReportPicker({value, onChange}: ReportMenuProps): ReactElement {
-  const {t, language} = useWording();
+  const {t, language} = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

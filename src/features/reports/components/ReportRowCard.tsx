@@ -6,7 +6,7 @@ import {
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, Badge, Panel, Row} from '../../../shared';
 import {Spacing} from '../../../theme';
 import type {OpenRecords} from '../hooks/useReport';
@@ -17,7 +17,7 @@ interface RowHeadingProps {
 }
 
 export function RowHeading({row}: RowHeadingProps): ReactElement {
-  const {language} = useWording();
+  const {language} = useTranslator();
   const {detail, rateLevel = 'normal'} = row;
   return (
     <View style={styles.heading}>

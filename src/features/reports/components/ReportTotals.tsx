@@ -6,7 +6,7 @@ import {
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, Panel, useIsWide} from '../../../shared';
 import {Spacing} from '../../../theme';
 import type {OpenRecords} from '../hooks/useReport';
@@ -22,7 +22,7 @@ export function ReportTotals({
   totals,
   onOpen,
 }: ReportTotalsProps): ReactElement {
-  const {language} = useWording();
+  const {language} = useTranslator();
   const isWide = useIsWide();
   return (
     <View style={styles.tiles}>

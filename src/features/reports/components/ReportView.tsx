@@ -10,7 +10,7 @@ import {
 import {noop} from 'lodash-es';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   Column,
@@ -37,7 +37,7 @@ export function ReportView({
   query,
   controls,
 }: ReportViewProps): ReactElement {
-  const {t, language} = useWording();
+  const {t, language} = useTranslator();
   const {report, search, sortedRows, matchingRows, openRecords, ...ranking} =
     useReport(name, query);
   const {dimensions, figures, isTimeSeries} = REPORTS[name];

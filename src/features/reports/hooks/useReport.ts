@@ -12,7 +12,7 @@ import {
 import {useMemo, useState} from 'react';
 import {useRecord} from '../../../services/api';
 import {reportsApi} from '../../../services/api/endpoints/reports.api';
-import {useGo, useSearch, type Loading, type Search} from '../../../shared';
+import {useRouter, useSearch, type Loading, type Search} from '../../../shared';
 
 /** Opens the list behind `figure`, for `row` or for the report's totals. */
 export type OpenRecords = (figure: FigureName, row?: ReportRow) => void;
@@ -40,7 +40,7 @@ function filterRows(rows: ReportRow[], q: string): ReportRow[] {
 }
 
 export function useReport(name: ReportName, query: ReportQuery): ReportState {
-  const go = useGo();
+  const router = useRouter();
   const {figures, isTimeSeries} = REPORTS[name];
   const report = useRecord(reportsApi.get, {params: {report: name}, query});
   const [figure, setFigure] = useState(figures[0]);
@@ -60,7 +60,7 @@ export function useReport(name: ReportName, query: ReportQuery): ReportState {
     if (report.data) {
       const {today} = report.data;
       const link = buildRecordsLink(name, pressedFigure, {query, today, row});
-      go.to(link.list, link.filters);
+      router.openScreen(link.list, link.filters);
     }
   }
 

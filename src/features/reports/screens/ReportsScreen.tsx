@@ -1,8 +1,8 @@
 import {dayInIndia, REPORT_NAMES} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
-import {Screen, useGo, useIsWide} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {Screen, useRouter, useIsWide} from '../../../shared';
 import {ExportButton} from '../../exports';
 import {ReportFilters} from '../components/ReportFilters';
 import {ReportPicker, ReportSidebar} from '../components/ReportMenu';
@@ -10,8 +10,8 @@ import {ReportView} from '../components/ReportView';
 import {getSelectedPeriod} from '../reports.utils';
 
 export function ReportsScreen(params: ScreenParams['Reports']): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const isWide = useIsWide();
   const report =
     REPORT_NAMES.find(name => name === params.report) ?? REPORT_NAMES[0];
@@ -19,7 +19,7 @@ export function ReportsScreen(params: ScreenParams['Reports']): ReactElement {
   const query = {...period.range, branchId: params.branchId};
 
   function selectReport(name: string): void {
-    go.setParams({report: name});
+    router.setParams({report: name});
   }
 
   return (

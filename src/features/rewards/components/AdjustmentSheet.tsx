@@ -8,7 +8,7 @@ import {
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import * as v from 'valibot';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {rewardsApi} from '../../../services/api/endpoints/rewards.api';
 import {
   Fact,
@@ -37,7 +37,7 @@ export function AdjustmentSheet({
   summary,
   onClose,
 }: AdjustmentSheetProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const idempotencyKey = useIdempotencyKey();
   const form = useSchemaForm(AdjustmentForm, {
     defaults: {userId: summary.userId, sign: 1, points: '', note: ''},

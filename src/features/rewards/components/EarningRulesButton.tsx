@@ -1,6 +1,6 @@
 import type {RewardRule} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText, IconButton, Sheet} from '../../../shared';
 import {RuleCard} from './RuleCard';
 
@@ -12,7 +12,7 @@ interface EarningRulesButtonProps {
 export function EarningRulesButton({
   rules,
 }: EarningRulesButtonProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const [isOpen, setOpen] = useState(false);
   return (
     <>

@@ -1,7 +1,7 @@
 import {dayInIndia, type RewardEntry} from '@pumpsetu/domain';
 import {compact, union} from 'lodash-es';
 import type {ReactElement, ReactNode} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {rewardsApi} from '../../../services/api/endpoints/rewards.api';
 import {
@@ -11,7 +11,7 @@ import {
   RecordList,
   ReportFilterChip,
   SummaryCard,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {PendingCards, usePendingItems} from '../../sync';
 import {formatEntryTitle, REASON_ICONS} from '../rewards.utils';
@@ -37,8 +37,8 @@ export function Ledger({
   header,
   onReload,
 }: LedgerProps): ReactElement {
-  const {t, dayText, monthText} = useWording();
-  const go = useGo();
+  const {t, dayText, monthText} = useTranslator();
+  const router = useRouter();
   const entries = usePages(rewardsApi.ledger, {query: filters});
   const pendingItems = usePendingItems(EARNING_KINDS);
   const {userId, month, scheme, subset, from, to, branchId} = filters;
@@ -73,7 +73,7 @@ export function Ledger({
                   label: monthText(value),
                 })),
               ]}
-              onChange={value => go.setParams({month: value})}
+              onChange={value => router.setParams({month: value})}
             />
             <ChipMenu
               label={t('rewards.reason.scheme')}
@@ -85,7 +85,7 @@ export function Ledger({
                   label: value,
                 })),
               ]}
-              onChange={value => go.setParams({scheme: value})}
+              onChange={value => router.setParams({scheme: value})}
             />
           </ChipStrip>
           <PendingCards kinds={EARNING_KINDS} />

@@ -1,6 +1,6 @@
 import {can, formatPoints, type RewardSummary} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {
   AppText,
@@ -9,7 +9,7 @@ import {
   HeroCard,
   SectionTitle,
   SummaryCard,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {
   formatPointCount,
@@ -26,8 +26,8 @@ interface PointsOverviewProps {
 
 /** A partner's balance, reserved points and running schemes. */
 export function PointsOverview({summary}: PointsOverviewProps): ReactElement {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   const isHeadOffice = can(useProfile().role, 'administer');
   const [isSheetOpen, setSheetOpen] = useState(false);
   const hasSchemes = summary.runningSchemes.length > 0;
@@ -83,7 +83,7 @@ export function PointsOverview({summary}: PointsOverviewProps): ReactElement {
               </AppText>
             </>
           }
-          onPress={() => go.setParams({scheme: scheme.name})}
+          onPress={() => router.setParams({scheme: scheme.name})}
         />
       ))}
       {hasSchemes && <SectionTitle title={t('rewards.ledger')} />}

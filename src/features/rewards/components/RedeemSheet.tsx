@@ -6,7 +6,7 @@ import {
   type RewardSummary,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {rewardsApi} from '../../../services/api/endpoints/rewards.api';
 import {
   Fact,
@@ -27,7 +27,7 @@ export function RedeemSheet({
   summary,
   onClose,
 }: RedeemSheetProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const idempotencyKey = useIdempotencyKey();
   const form = useSchemaForm(RedemptionInput, {
     defaults: {points: '', note: ''},

@@ -1,6 +1,6 @@
 import type {Redemption} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Badge} from '../../../shared';
 import type {Tone} from '../../../theme';
 
@@ -13,7 +13,7 @@ const STATUS_TONES: Record<Redemption['status'], Tone> = {
 export function RedemptionBadge({
   status,
 }: Pick<Redemption, 'status'>): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <Badge
       tone={STATUS_TONES[status]}

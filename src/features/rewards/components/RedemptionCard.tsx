@@ -1,6 +1,6 @@
 import {dayInIndia, type Redemption} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {AppText, dotted, SummaryCard} from '../../../shared';
 import {formatDecisionRemark, formatPointCount} from '../rewards.utils';
@@ -17,7 +17,7 @@ export function RedemptionCard({
   selected,
   onPress,
 }: RedemptionCardProps): ReactElement {
-  const {t, dayText} = useWording();
+  const {t, dayText} = useTranslator();
   const isOwn = useProfile().id === redemption.userId;
   const remark = formatDecisionRemark(t, redemption);
 

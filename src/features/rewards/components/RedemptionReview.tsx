@@ -1,6 +1,6 @@
 import {formatCount, type Redemption} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {rewardsApi} from '../../../services/api/endpoints/rewards.api';
 import {
@@ -15,7 +15,7 @@ import {
   SectionTitle,
   showToast,
   SummaryCard,
-  useGo,
+  useRouter,
   WhenLoaded,
 } from '../../../shared';
 import {formatPointCount} from '../rewards.utils';
@@ -30,8 +30,8 @@ export function RedemptionReview({
   redemption,
   onDecided,
 }: RedemptionReviewProps): ReactElement {
-  const {t, timeText} = useWording();
-  const go = useGo();
+  const {t, timeText} = useTranslator();
+  const router = useRouter();
   const {id, userId, points} = redemption;
   const summary = useRecord(rewardsApi.summary, {query: {userId}});
 
@@ -64,7 +64,7 @@ export function RedemptionReview({
           })}
           action={{
             label: t('rewards.openLedger'),
-            onPress: () => go.to('Rewards', {userId}),
+            onPress: () => router.openScreen('Rewards', {userId}),
           }}
         />
         <AppText size="sm" soft>

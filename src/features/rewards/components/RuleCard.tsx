@@ -1,6 +1,6 @@
 import type {RewardRule} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Badge, dotted, SummaryCard} from '../../../shared';
 import {REASON_ICONS} from '../rewards.utils';
 import {SignedPoints} from './SignedPoints';
@@ -11,7 +11,7 @@ interface RuleCardProps {
 }
 
 export function RuleCard({rule, onPress}: RuleCardProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <SummaryCard
       {...REASON_ICONS[rule.event]}

@@ -1,6 +1,6 @@
 import {EARNING_ROLES, REWARD_EVENTS} from '@pumpsetu/domain';
 import {compact, union} from 'lodash-es';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import type {Option} from '../../../shared';
 import {useModelCategories} from '../../catalog';
 
@@ -14,7 +14,7 @@ interface RewardOptions {
 export function useRewardOptions(
   storedCategory: string | null | undefined,
 ): RewardOptions {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const categories = union(useModelCategories(), compact([storedCategory]));
   return {
     events: REWARD_EVENTS.map(value => ({

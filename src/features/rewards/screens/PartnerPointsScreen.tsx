@@ -1,6 +1,6 @@
 import {EARNING_ROLES, formatCount} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {rewardsApi} from '../../../services/api/endpoints/rewards.api';
 import {
@@ -14,7 +14,7 @@ import {
   Screen,
   SearchBox,
   SummaryCard,
-  useGo,
+  useRouter,
   useSearch,
 } from '../../../shared';
 
@@ -22,8 +22,8 @@ export function PartnerPointsScreen({
   role,
   branchId,
 }: ScreenParams['PartnerPoints']): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const search = useSearch();
   const partners = usePages(rewardsApi.balances, {
     query: {q: search.q, role, branchId},
@@ -38,19 +38,19 @@ export function PartnerPointsScreen({
           <Button
             kind="plain"
             label={t('rewards.ledger')}
-            onPress={() => go.to('Rewards', {branchId})}
+            onPress={() => router.openScreen('Rewards', {branchId})}
           />
           <Button
             kind="plain"
             label={t('rewards.requests')}
-            onPress={() => go.to('Redemptions')}
+            onPress={() => router.openScreen('Redemptions')}
           />
         </>
       }>
       <RecordList
         rows={partners}
         keyOf={partner => partner.userId}
-        onOpen={({userId}) => go.to('Rewards', {userId})}
+        onOpen={({userId}) => router.openScreen('Rewards', {userId})}
         controls={
           <>
             <SearchBox
@@ -69,7 +69,7 @@ export function PartnerPointsScreen({
                     label: t(`common.role.${value}`),
                   })),
                 ]}
-                onChange={value => go.setParams({role: value})}
+                onChange={value => router.setParams({role: value})}
               />
             </ChipStrip>
           </>
@@ -112,7 +112,10 @@ export function PartnerPointsScreen({
           icon: 'people-outline',
           title: t('rewards.noPartners'),
           hint: t('rewards.noPartnersHint'),
-          action: {label: t('nav.Users'), onPress: () => go.to('Users')},
+          action: {
+            label: t('nav.Users'),
+            onPress: () => router.openScreen('Users'),
+          },
         }}
       />
     </Screen>

@@ -1,7 +1,7 @@
 import {can, dayInIndia, formatCount, type Redemption} from '@pumpsetu/domain';
 import {compact} from 'lodash-es';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {rewardsApi} from '../../../services/api/endpoints/rewards.api';
 import {useProfile} from '../../../services/session';
@@ -9,7 +9,7 @@ import {
   Button,
   RecordList,
   Screen,
-  useGo,
+  useRouter,
   type TableColumn,
 } from '../../../shared';
 import {RedemptionBadge} from '../components/RedemptionBadge';
@@ -19,8 +19,8 @@ import {formatDecisionRemark} from '../rewards.utils';
 export function RedemptionsScreen({
   userId,
 }: ScreenParams['Redemptions']): ReactElement {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   const canApprove = can(useProfile().role, 'approve');
   const redemptions = usePages(rewardsApi.redemptions, {
     query: {status: 'all', userId},
@@ -35,7 +35,9 @@ export function RedemptionsScreen({
           <Button
             kind="plain"
             label={t('nav.Approvals')}
-            onPress={() => go.to('Approvals', {queue: 'redemptions'})}
+            onPress={() =>
+              router.openScreen('Approvals', {queue: 'redemptions'})
+            }
           />
         )
       }>

@@ -1,6 +1,6 @@
 import {RewardRuleInput, type RewardRule} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useEditedRecord} from '../../../services/api';
 import {rewardRulesApi} from '../../../services/api/endpoints/rewards.api';
 import {
@@ -11,7 +11,7 @@ import {
   showToast,
   SwitchField,
   TextField,
-  useGo,
+  useRouter,
   useSchemaForm,
 } from '../../../shared';
 import {useRewardOptions} from '../hooks/useRewardOptions';
@@ -21,8 +21,8 @@ interface RewardRuleFormProps {
 }
 
 function RewardRuleForm({rule}: RewardRuleFormProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const options = useRewardOptions(rule?.modelCategory);
   const form = useSchemaForm(RewardRuleInput, {
     defaults: rule ?? {
@@ -37,7 +37,7 @@ function RewardRuleForm({rule}: RewardRuleFormProps): ReactElement {
         ? rewardRulesApi.update({params: {id: rule.id}, body})
         : rewardRulesApi.create({body}));
       showToast(t('rewards.ruleSaved'));
-      go.back();
+      router.goBack();
     },
   });
 
@@ -84,7 +84,7 @@ function RewardRuleForm({rule}: RewardRuleFormProps): ReactElement {
 export function RewardRuleFormScreen({
   id,
 }: ScreenParams['RewardRuleForm']): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const source = useEditedRecord(rewardRulesApi.get, id);
   return (
     <LoadFirst title={t('rewards.editRule')} source={source}>

@@ -1,18 +1,18 @@
 import {formatCount} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {rewardRulesApi} from '../../../services/api/endpoints/rewards.api';
-import {Badge, Button, RecordList, Screen, useGo} from '../../../shared';
+import {Badge, Button, RecordList, Screen, useRouter} from '../../../shared';
 import {RuleCard} from '../components/RuleCard';
 
 export function RewardRulesScreen(): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const rules = usePages(rewardRulesApi.list, {query: {}});
   const addAction = {
     label: t('rewards.addRule'),
-    onPress: (): void => go.to('RewardRuleForm'),
+    onPress: (): void => router.openScreen('RewardRuleForm'),
   };
 
   return (
@@ -23,7 +23,7 @@ export function RewardRulesScreen(): ReactElement {
       <RecordList
         rows={rules}
         keyOf={rule => rule.id}
-        onOpen={({id}) => go.to('RewardRuleForm', {id})}
+        onOpen={({id}) => router.openScreen('RewardRuleForm', {id})}
         card={(rule, open) => <RuleCard rule={rule} onPress={open} />}
         columns={[
           {

@@ -1,6 +1,6 @@
 import {can, dayInIndia, listRecentMonths} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages, useRecord} from '../../../services/api';
 import {
   rewardsApi,
@@ -12,7 +12,7 @@ import {
   ErrorCallout,
   Placeholder,
   Screen,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {ExportButton} from '../../exports';
 import {EarningRulesButton} from '../components/EarningRulesButton';
@@ -24,8 +24,8 @@ const FILTER_MONTH_COUNT = 24;
 function PartnerRewards(
   filters: ScreenParams['Rewards'] & {userId: string},
 ): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const {userId} = filters;
   const isOwn = useProfile().id === userId;
   const {
@@ -49,7 +49,9 @@ function PartnerRewards(
           <Button
             kind="plain"
             label={t('rewards.requests')}
-            onPress={() => go.to('Redemptions', isOwn ? {} : {userId})}
+            onPress={() =>
+              router.openScreen('Redemptions', isOwn ? {} : {userId})
+            }
           />
           {summary && <EarningRulesButton rules={summary.rules} />}
         </>
@@ -66,7 +68,7 @@ function PartnerRewards(
 }
 
 function AllPartnersRewards(filters: ScreenParams['Rewards']): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const schemes = usePages(schemesApi.list, {query: {}});
   return (
     <Screen

@@ -1,6 +1,6 @@
 import {dayInIndia, SchemeInput, type Scheme} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useEditedRecord} from '../../../services/api';
 import {schemesApi} from '../../../services/api/endpoints/rewards.api';
 import {
@@ -12,7 +12,7 @@ import {
   showToast,
   SwitchField,
   TextField,
-  useGo,
+  useRouter,
   useSchemaForm,
 } from '../../../shared';
 import {useRewardOptions} from '../hooks/useRewardOptions';
@@ -22,8 +22,8 @@ interface SchemeFormProps {
 }
 
 function SchemeForm({scheme}: SchemeFormProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const options = useRewardOptions(scheme?.modelCategory);
   const form = useSchemaForm(SchemeInput, {
     defaults: scheme ?? {
@@ -41,7 +41,7 @@ function SchemeForm({scheme}: SchemeFormProps): ReactElement {
         ? schemesApi.update({params: {id: scheme.id}, body})
         : schemesApi.create({body}));
       showToast(t('rewards.schemeSaved'));
-      go.back();
+      router.goBack();
     },
   });
 
@@ -99,7 +99,7 @@ function SchemeForm({scheme}: SchemeFormProps): ReactElement {
 export function SchemeFormScreen({
   id,
 }: ScreenParams['SchemeForm']): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const source = useEditedRecord(schemesApi.get, id);
   return (
     <LoadFirst title={t('rewards.editScheme')} source={source}>

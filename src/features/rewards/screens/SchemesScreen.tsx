@@ -5,7 +5,7 @@ import {
   type SchemeStatus,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {schemesApi} from '../../../services/api/endpoints/rewards.api';
 import {
@@ -17,7 +17,7 @@ import {
   Screen,
   SearchBox,
   SummaryCard,
-  useGo,
+  useRouter,
   useSearch,
 } from '../../../shared';
 import type {Tone} from '../../../theme';
@@ -31,13 +31,13 @@ const STATUS_TONES: Record<SchemeStatus, Tone> = {
 };
 
 export function SchemesScreen(): ReactElement {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   const search = useSearch();
   const schemes = usePages(schemesApi.list, {query: {q: search.q}});
   const addAction = {
     label: t('rewards.addScheme'),
-    onPress: (): void => go.to('SchemeForm'),
+    onPress: (): void => router.openScreen('SchemeForm'),
   };
 
   function formatPeriod({startDate, endDate}: Scheme): string {
@@ -66,7 +66,7 @@ export function SchemesScreen(): ReactElement {
       <RecordList
         rows={schemes}
         keyOf={scheme => scheme.id}
-        onOpen={({id}) => go.to('SchemeForm', {id})}
+        onOpen={({id}) => router.openScreen('SchemeForm', {id})}
         controls={
           <SearchBox search={search} placeholder={t('rewards.schemeName')} />
         }

@@ -1,6 +1,6 @@
 import type {ListedSale} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Badge} from '../../../shared';
 
 interface SaleBadgeProps {
@@ -8,7 +8,7 @@ interface SaleBadgeProps {
 }
 
 export function SaleBadge({sale}: SaleBadgeProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   if (sale.reversedAt) {
     return <Badge tone="red" label={t('sales.reversed')} />;
   }

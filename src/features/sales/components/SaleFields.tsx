@@ -1,7 +1,7 @@
 import {dayInIndia} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import type {Path} from 'react-hook-form';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {DayField, FieldPair, TextField, type SchemaForm} from '../../../shared';
 import {CustomerFields} from '../../pumps';
 
@@ -19,7 +19,7 @@ interface SaleFieldsProps<Input extends SaleFieldValues> {
 export function SaleFields<Input extends SaleFieldValues>({
   form,
 }: SaleFieldsProps<Input>): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <>
       <CustomerFields form={form} />

@@ -1,8 +1,8 @@
 import {can, type SaleReceipt} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
-import {Button, dotted, Fact, SummaryCard, useGo} from '../../../shared';
+import {Button, dotted, Fact, SummaryCard, useRouter} from '../../../shared';
 import {formatCoverPeriod, ReceiptScreen} from '../../pumps';
 
 interface SaleReceiptViewProps {
@@ -10,9 +10,9 @@ interface SaleReceiptViewProps {
 }
 
 export function SaleReceiptView({receipt}: SaleReceiptViewProps): ReactElement {
-  const i18n = useWording();
+  const i18n = useTranslator();
   const {t, dayText} = i18n;
-  const go = useGo();
+  const router = useRouter();
   const {role} = useProfile();
   const {serial, warranty} = receipt;
 
@@ -22,7 +22,7 @@ export function SaleReceiptView({receipt}: SaleReceiptViewProps): ReactElement {
       points={receipt.points}
       nextAction={{
         label: t('sales.next'),
-        onPress: () => go.instead('ScanFor', {purpose: 'sale'}),
+        onPress: () => router.replaceScreen('ScanFor', {purpose: 'sale'}),
       }}>
       <SummaryCard
         icon="water-outline"
@@ -46,7 +46,7 @@ export function SaleReceiptView({receipt}: SaleReceiptViewProps): ReactElement {
           kind="outline"
           icon="shield-checkmark-outline"
           label={t('pumps.action.warranty')}
-          onPress={() => go.instead('WarrantyForm', {serial})}
+          onPress={() => router.replaceScreen('WarrantyForm', {serial})}
         />
       )}
     </ReceiptScreen>

@@ -7,10 +7,10 @@ import {
 import {omit} from 'lodash-es';
 import {useState} from 'react';
 import * as v from 'valibot';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   showToast,
-  useGo,
+  useRouter,
   useSchemaForm,
   type SchemaForm,
 } from '../../../shared';
@@ -35,8 +35,8 @@ export function useSaleForm({
   serial,
   queuedId,
 }: ScreenParams['SaleForm']): SaleFormState {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const {draft, send} = useQueuedForm('sale', queuedId);
   const [receipt, setReceipt] = useState<SaleReceipt>();
 
@@ -59,7 +59,7 @@ export function useSaleForm({
         setReceipt(result.response);
       } else {
         showToast(t('sales.queued'));
-        go.instead('Sales');
+        router.replaceScreen('Sales');
       }
     },
   });

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {SwitchField, TextField} from '../../../shared';
 import {ClaimFormScreen} from '../../pumps';
@@ -8,7 +8,7 @@ import {SaleReceiptView} from '../components/SaleReceiptView';
 import {useSaleForm} from '../hooks/useSaleForm';
 
 export function SaleFormScreen(params: ScreenParams['SaleForm']): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {role} = useProfile();
   const {form, receipt, isEditingQueuedItem} = useSaleForm(params);
 

@@ -1,6 +1,6 @@
 import {can, SALE_SUBSETS} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {salesApi} from '../../../services/api/endpoints/sales.api';
 import {useProfile} from '../../../services/session';
@@ -16,7 +16,7 @@ import {
   Screen,
   SearchBox,
   SummaryCard,
-  useGo,
+  useRouter,
   useSearch,
 } from '../../../shared';
 import {ExportButton} from '../../exports';
@@ -24,8 +24,8 @@ import {PendingCards, usePendingItems} from '../../sync';
 import {SaleBadge} from '../components/SaleBadge';
 
 export function SalesScreen(params: ScreenParams['Sales']): ReactElement {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   const profile = useProfile();
   const search = useSearch();
   const {sellerId, modelId, mfgMonth, from, to, branchId} = params;
@@ -37,7 +37,7 @@ export function SalesScreen(params: ScreenParams['Sales']): ReactElement {
   const sales = usePages(salesApi.list, {query});
   const hasPendingSales = usePendingItems(['sale']).length > 0;
   const addButton = can(profile.role, 'recordSale')
-    ? {label: t('sales.add'), onPress: () => openDestination(go, 'NewSale')}
+    ? {label: t('sales.add'), onPress: () => openDestination(router, 'NewSale')}
     : undefined;
 
   return (
@@ -53,7 +53,7 @@ export function SalesScreen(params: ScreenParams['Sales']): ReactElement {
       <RecordList
         rows={sales}
         keyOf={sale => sale.id}
-        onOpen={({serial}) => go.to('Pump', {serial})}
+        onOpen={({serial}) => router.openScreen('Pump', {serial})}
         controls={
           <>
             <SearchBox search={search} placeholder={t('sales.search')} />
@@ -69,7 +69,7 @@ export function SalesScreen(params: ScreenParams['Sales']): ReactElement {
                   {value: 'unregistered', label: t('sales.unregistered')},
                   {value: 'registered', label: t('pumps.at.registered')},
                 ]}
-                onChange={value => go.setParams({subset: value})}
+                onChange={value => router.setParams({subset: value})}
               />
             </ChipStrip>
           </>

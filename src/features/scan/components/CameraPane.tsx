@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import type {CameraState} from '../../../services/device/device.types';
 import {services} from '../../../services/services';
 import {AppText, IconButton, useKeyboardHeight} from '../../../shared';
@@ -24,7 +24,7 @@ interface CameraPaneProps {
 
 /** The viewfinder with its aiming frame and torch. The camera runs only while the screen is focused. */
 export function CameraPane({onSerial}: CameraPaneProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {Viewfinder} = services().camera;
   const isFocused = useIsFocused();
   const isInForeground = useInForeground();

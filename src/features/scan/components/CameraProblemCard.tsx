@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import type {CameraProblem} from '../../../services/device/device.types';
 import {services} from '../../../services/services';
 import {Button, SummaryCard} from '../../../shared';
@@ -13,7 +13,7 @@ export function CameraProblemCard({
   problem,
   onRetry,
 }: CameraProblemCardProps): ReactElement {
-  const {t, problemText} = useWording();
+  const {t, problemText} = useTranslator();
   const {openSettings} = services().camera;
   const denied = problem === 'denied';
   const howToAllow = openSettings ? 'allowInSettings' : 'allowInBrowser';

@@ -6,7 +6,7 @@ import {
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import * as v from 'valibot';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   Column,
   SubmitButton,
@@ -30,7 +30,7 @@ export function SerialScanner({
   onSerial,
   submitLabel,
 }: SerialScannerProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const isWide = useIsWide();
 
   const form = useSchemaForm(SerialEntry, {

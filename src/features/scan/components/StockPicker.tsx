@@ -1,6 +1,6 @@
 import type {Pump} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
 import {Button, LookupSheet, type Lookup} from '../../../shared';
@@ -20,7 +20,7 @@ interface StockPickerProps {
 
 /** Selects a serial from the user's received stock, for a pump with an unreadable label. */
 export function StockPicker({onPick}: StockPickerProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

@@ -1,8 +1,8 @@
 import {can, stockKeeperOf} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
-import {Button, Screen, useGo} from '../../../shared';
+import {Button, Screen, useRouter} from '../../../shared';
 import {SerialScanner} from '../components/SerialScanner';
 import {StockPicker} from '../components/StockPicker';
 import {useSerialLookup} from '../hooks/useSerialLookup';
@@ -27,14 +27,14 @@ interface FormScannerProps {
 }
 
 function FormScanner({form}: FormScannerProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const profile = useProfile();
   const hasStock = stockKeeperOf(profile) !== null;
   const listScreen = profile.role !== 'customer' && LIST_SCREENS[form.purpose];
 
   function openForm(serial: string): void {
-    go.instead(form.screen, {serial});
+    router.replaceScreen(form.screen, {serial});
   }
   const verifyAndOpenForm = useSerialLookup(openForm);
 
@@ -47,7 +47,7 @@ function FormScanner({form}: FormScannerProps): ReactElement {
           <Button
             kind="plain"
             label={t(`nav.${listScreen}`)}
-            onPress={() => go.to(listScreen)}
+            onPress={() => router.openScreen(listScreen)}
           />
         )
       }>

@@ -1,13 +1,15 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
-import {Screen, useGo} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {Screen, useRouter} from '../../../shared';
 import {SerialScanner} from '../components/SerialScanner';
 import {useSerialLookup} from '../hooks/useSerialLookup';
 
 export function ScanScreen(): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
-  const openPump = useSerialLookup(serial => go.to('Pump', {serial}));
+  const {t} = useTranslator();
+  const router = useRouter();
+  const openPump = useSerialLookup(serial =>
+    router.openScreen('Pump', {serial}),
+  );
 
   return (
     <Screen title={t('scan.title')} layout="form">

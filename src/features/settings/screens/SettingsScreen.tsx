@@ -1,6 +1,6 @@
 import {SettingsInput, type CompanySettings} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {settingsApi} from '../../../services/api/endpoints/settings.api';
 import {
@@ -9,7 +9,7 @@ import {
   SectionTitle,
   showToast,
   TextField,
-  useGo,
+  useRouter,
   useSchemaForm,
 } from '../../../shared';
 
@@ -18,14 +18,14 @@ interface SettingsFormProps {
 }
 
 function SettingsForm({settings}: SettingsFormProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const form = useSchemaForm(SettingsInput, {
     defaults: settings,
     async onSubmit(body) {
       await settingsApi.update({body});
       showToast(t('settings.saved'));
-      go.back();
+      router.goBack();
     },
   });
 
@@ -98,7 +98,7 @@ function SettingsForm({settings}: SettingsFormProps): ReactElement {
 }
 
 export function SettingsScreen(): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const stored = useRecord(settingsApi.get, {}, {once: true});
   return (
     <LoadFirst title={t('nav.Settings')} source={stored}>

@@ -1,6 +1,6 @@
 import {SpareDispatch, type SpareOrder} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {sparesApi} from '../../../services/api/endpoints/spares.api';
 import {dotted, FormSheet, TextField, useSchemaForm} from '../../../shared';
 
@@ -15,7 +15,7 @@ export function DocketSheet({
   onDispatched,
   onClose,
 }: DocketSheetProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const form = useSchemaForm(SpareDispatch, {
     defaults: {docketNo: '', carrier: ''},
     async onSubmit(body) {

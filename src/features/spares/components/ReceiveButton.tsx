@@ -1,6 +1,6 @@
 import type {SpareOrder} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {sparesApi} from '../../../services/api/endpoints/spares.api';
 import {askFirst, Button, showToast, useAction} from '../../../shared';
 
@@ -11,7 +11,7 @@ interface ReceiveButtonProps {
 export function ReceiveButton({
   order: {id, number},
 }: ReceiveButtonProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const receiveOrder = useAction(async () => {
     const confirmed = await askFirst({
       icon: 'cube-outline',

@@ -4,7 +4,7 @@ import {
   type SpareOrderLine,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   dotted,
@@ -32,7 +32,7 @@ export function SpareLineEditor({
   line,
   onRemove,
 }: SpareLineEditorProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {error: partError} = useField(form, `lines.${index}.partId`);
   const {name, code, price} = line;
   return (

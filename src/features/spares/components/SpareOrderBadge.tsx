@@ -1,6 +1,6 @@
 import type {SpareOrderStatus} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Badge} from '../../../shared';
 import type {Tone} from '../../../theme';
 
@@ -17,7 +17,7 @@ interface SpareOrderBadgeProps {
 }
 
 export function SpareOrderBadge({status}: SpareOrderBadgeProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <Badge tone={STATUS_TONES[status]} label={t(`spares.status.${status}`)} />
   );

@@ -1,6 +1,6 @@
 import {dayInIndia, formatRupees, type SpareOrder} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {AppText, dotted, SummaryCard} from '../../../shared';
 import {formatLinesSummary} from '../spares.utils';
@@ -17,7 +17,7 @@ export function SpareOrderCard({
   selected,
   onPress,
 }: SpareOrderCardProps): ReactElement {
-  const {t, dayText} = useWording();
+  const {t, dayText} = useTranslator();
   const isOwnOrder = useProfile().id === order.ssId;
   return (
     <SummaryCard

@@ -1,6 +1,6 @@
 import type {SpareOrder} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {sparesApi} from '../../../services/api/endpoints/spares.api';
 import {DecisionBar, showToast} from '../../../shared';
 import {DocketSheet} from './DocketSheet';
@@ -16,7 +16,7 @@ export function SpareOrderDecision({
   order,
   onDecided,
 }: SpareOrderDecisionProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const params = {id: order.id};
 

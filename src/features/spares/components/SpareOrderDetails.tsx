@@ -1,6 +1,6 @@
 import type {SpareOrder} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {
   AppText,
@@ -14,7 +14,7 @@ import {
   Row,
   SummaryCard,
   Timeline,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {Colors} from '../../../theme';
 import {buildTimelineSteps} from '../spares.utils';
@@ -28,9 +28,9 @@ interface SpareOrderDetailsProps {
 export function SpareOrderDetails({
   order,
 }: SpareOrderDetailsProps): ReactElement {
-  const i18n = useWording();
+  const i18n = useTranslator();
   const {t} = i18n;
-  const go = useGo();
+  const router = useRouter();
   const isOwnOrder = useProfile().id === order.ssId;
   const isRejected = order.status === 'rejected';
   const {complaintId, complaintNumber} = order;
@@ -79,7 +79,7 @@ export function SpareOrderDetails({
           tone="red"
           title={t('spares.forComplaint', {number: complaintNumber})}
           trailing={<Icon name="chevron-forward" color={Colors.textSoft} />}
-          onPress={() => go.to('Complaint', {id: complaintId})}
+          onPress={() => router.openScreen('Complaint', {id: complaintId})}
         />
       ) : null}
       <Panel>

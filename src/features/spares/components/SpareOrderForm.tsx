@@ -8,7 +8,7 @@ import {
 } from '@pumpsetu/domain';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useFieldArray} from 'react-hook-form';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {sparesApi} from '../../../services/api/endpoints/spares.api';
 import {
   Fact,
@@ -19,7 +19,7 @@ import {
   SummaryCard,
   TextField,
   useField,
-  useGo,
+  useRouter,
   useSchemaForm,
   type SchemaForm,
 } from '../../../shared';
@@ -34,7 +34,7 @@ interface EmptyLinesCardProps {
 }
 
 function EmptyLinesCard({form, onPress}: EmptyLinesCardProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {error} = useField(form, 'lines');
   return (
     <>
@@ -65,8 +65,8 @@ export function SpareOrderForm({
   modelId,
   children,
 }: SpareOrderFormProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const idempotencyKey = useIdempotencyKey();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const form = useSchemaForm(SpareOrderDraft, {
@@ -74,7 +74,7 @@ export function SpareOrderForm({
     async onSubmit(body) {
       const {id, number} = await sparesApi.create({body, idempotencyKey});
       showToast(t('spares.toast.submitted', {number}));
-      go.instead('SpareOrder', {id});
+      router.replaceScreen('SpareOrder', {id});
     },
   });
   const lineFields = useFieldArray({control: form.control, name: 'lines'});

@@ -5,7 +5,7 @@ import {
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   dotted,
@@ -25,7 +25,7 @@ interface SpareOrderLinesProps {
 }
 
 export function SpareOrderLines({order}: SpareOrderLinesProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const isWide = useIsWide();
   const total = (
     <Fact strong label={t('spares.total')} value={formatRupees(order.total)} />

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {complaintsApi} from '../../../services/api/endpoints/complaints.api';
 import {sparesApi} from '../../../services/api/endpoints/spares.api';
@@ -13,7 +13,7 @@ interface JobCardOrderFormProps {
 }
 
 function JobCardOrderForm({complaintId}: JobCardOrderFormProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const source = useRecord(
     complaintsApi.get,
     {params: {id: complaintId}},
@@ -61,7 +61,7 @@ interface PartOrderFormProps {
 }
 
 function PartOrderForm({partId}: PartOrderFormProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const source = usePart(partId);
   return (
     <LoadFirst title={t('spares.formTitle')} source={source}>

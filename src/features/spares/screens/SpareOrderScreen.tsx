@@ -1,6 +1,6 @@
 import {can, type SpareOrder} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {sparesApi} from '../../../services/api/endpoints/spares.api';
 import {useProfile} from '../../../services/session';
@@ -24,7 +24,7 @@ function renderFooter(
 export function SpareOrderScreen({
   id,
 }: ScreenParams['SpareOrder']): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const canApprove = can(useProfile().role, 'approve');
   const source = useRecord(sparesApi.get, {params: {id}});
 

@@ -6,7 +6,7 @@ import {
   type SpareOrder,
 } from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {sparesApi} from '../../../services/api/endpoints/spares.api';
 import {useProfile} from '../../../services/session';
@@ -17,7 +17,7 @@ import {
   RecordList,
   Screen,
   SearchBox,
-  useGo,
+  useRouter,
   useSearch,
   type TableColumn,
 } from '../../../shared';
@@ -28,15 +28,15 @@ import {formatLinesSummary} from '../spares.utils';
 export function SpareOrdersScreen(
   params: ScreenParams['SpareOrders'],
 ): ReactElement {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   const isStation = can(useProfile().role, 'orderSpares');
   const search = useSearch();
   const status = SPARE_ORDER_STATUSES.find(value => value === params.status);
   const orders = usePages(sparesApi.list, {query: {q: search.q, status}});
   const newOrderAction = {
     label: t('spares.newOrder'),
-    onPress: (): void => go.to('SpareOrderForm'),
+    onPress: (): void => router.openScreen('SpareOrderForm'),
   };
 
   const columns: TableColumn<SpareOrder>[] = [
@@ -76,7 +76,7 @@ export function SpareOrdersScreen(
       <RecordList
         rows={orders}
         keyOf={order => order.id}
-        onOpen={({id}) => go.to('SpareOrder', {id})}
+        onOpen={({id}) => router.openScreen('SpareOrder', {id})}
         controls={
           <>
             <SearchBox
@@ -96,7 +96,7 @@ export function SpareOrdersScreen(
                   })),
                 ]}
                 value={status}
-                onChange={value => go.setParams({status: value})}
+                onChange={value => router.setParams({status: value})}
               />
             </ChipStrip>
           </>

@@ -1,8 +1,8 @@
 import {addMonths, dayInIndia, daysOfMonth, toMonth} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
-import {AppText, Column, IconButton, Row, useGo} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {AppText, Column, IconButton, Row, useRouter} from '../../../shared';
 
 interface MonthStepperProps {
   month: string;
@@ -10,11 +10,13 @@ interface MonthStepperProps {
 
 /** Changes the screen's `month` param, up to the current month. */
 export function MonthStepper({month}: MonthStepperProps): ReactElement {
-  const {t, monthText} = useWording();
-  const go = useGo();
+  const {t, monthText} = useTranslator();
+  const router = useRouter();
 
   function shiftMonth(offset: number): void {
-    go.setParams({month: toMonth(addMonths(daysOfMonth(month).from, offset))});
+    router.setParams({
+      month: toMonth(addMonths(daysOfMonth(month).from, offset)),
+    });
   }
 
   return (

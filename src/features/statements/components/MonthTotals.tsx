@@ -1,6 +1,6 @@
 import {can, formatRupees, type Statement} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {statementsApi} from '../../../services/api/endpoints/statements.api';
 import {useProfile} from '../../../services/session';
 import {Button, dotted, SummaryCard} from '../../../shared';
@@ -14,7 +14,7 @@ interface MonthTotalsProps {
 export function MonthTotals({
   statement: {billed, paid, owed, unpaidIds, ssName},
 }: MonthTotalsProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const canPay = can(useProfile().role, 'administer') && unpaidIds.length > 0;
 

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Badge} from '../../../shared';
 
 interface PaymentStatusProps {
@@ -7,7 +7,7 @@ interface PaymentStatusProps {
 }
 
 export function PaymentStatus({isPaid}: PaymentStatusProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <Badge
       tone={isPaid ? 'green' : 'amber'}

@@ -1,6 +1,6 @@
 import {formatRupees, sumRupees, type Statement} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   AppText,
   Chip,
@@ -8,7 +8,7 @@ import {
   Column,
   dotted,
   HeroCard,
-  useGo,
+  useRouter,
 } from '../../../shared';
 
 interface StatementOverviewProps {
@@ -19,8 +19,8 @@ interface StatementOverviewProps {
 export function StatementOverview({
   statement: {owed, otherUnpaidMonths},
 }: StatementOverviewProps): ReactElement {
-  const {t, monthText} = useWording();
-  const go = useGo();
+  const {t, monthText} = useTranslator();
+  const router = useRouter();
   const totalOwed = sumRupees([
     owed,
     ...otherUnpaidMonths.map(row => row.owed),
@@ -40,7 +40,7 @@ export function StatementOverview({
                 key={row.month}
                 chosen={false}
                 label={dotted(monthText(row.month), formatRupees(row.owed))}
-                onPress={() => go.setParams({month: row.month})}
+                onPress={() => router.setParams({month: row.month})}
               />
             ))}
           </ChipStrip>

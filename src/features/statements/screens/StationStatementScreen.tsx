@@ -1,6 +1,6 @@
 import {dayInIndia, formatRupees, type StatementLine} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {statementsApi} from '../../../services/api/endpoints/statements.api';
 import {useProfile} from '../../../services/session';
@@ -10,7 +10,7 @@ import {
   RecordList,
   Screen,
   SummaryCard,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {formatPayment} from '../../payouts';
 import {MonthStepper} from '../components/MonthStepper';
@@ -27,9 +27,9 @@ export function StationStatementScreen({
   month,
   ssId,
 }: StationStatementScreenProps): ReactElement {
-  const translator = useWording();
+  const translator = useTranslator();
   const {t, dayText} = translator;
-  const go = useGo();
+  const router = useRouter();
   const isOwn = useProfile().id === ssId;
   const lines = usePages(statementsApi.get, {params: {month}, query: {ssId}});
   const {firstPage: statement, outdated} = lines;
@@ -46,7 +46,7 @@ export function StationStatementScreen({
         // The previous month's amounts must not appear under the new month's name.
         rows={outdated ? {...lines, data: undefined} : lines}
         keyOf={line => line.invoiceId}
-        onOpen={line => go.to('Invoice', {id: line.invoiceId})}
+        onOpen={line => router.openScreen('Invoice', {id: line.invoiceId})}
         header={
           <>
             {statement && <StatementOverview statement={statement} />}

@@ -1,6 +1,6 @@
 import {formatRupees} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {statementsApi} from '../../../services/api/endpoints/statements.api';
 import {
@@ -11,7 +11,7 @@ import {
   Screen,
   SearchBox,
   SummaryCard,
-  useGo,
+  useRouter,
   useSearch,
 } from '../../../shared';
 import {MonthStepper} from '../components/MonthStepper';
@@ -24,8 +24,8 @@ interface StationTotalsScreenProps {
 export function StationTotalsScreen({
   month,
 }: StationTotalsScreenProps): ReactElement {
-  const {t, monthText} = useWording();
-  const go = useGo();
+  const {t, monthText} = useTranslator();
+  const router = useRouter();
   const search = useSearch();
   const stations = usePages(statementsApi.stations, {
     params: {month},
@@ -38,7 +38,7 @@ export function StationTotalsScreen({
       <RecordList
         rows={stations}
         keyOf={station => station.ssId}
-        onOpen={({ssId}) => go.to('Statements', {month, ssId})}
+        onOpen={({ssId}) => router.openScreen('Statements', {month, ssId})}
         controls={
           <>
             <SearchBox
@@ -60,7 +60,7 @@ export function StationTotalsScreen({
               })}
               action={{
                 label: t('statements.showMonth'),
-                onPress: () => go.setParams({month: previousMonth.month}),
+                onPress: () => router.setParams({month: previousMonth.month}),
               }}
             />
           )

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {stockApi} from '../../../services/api/endpoints/stock.api';
 import {
   askFirst,
   ButtonBar,
   showToast,
   useAction,
-  useGo,
+  useRouter,
 } from '../../../shared';
 
 interface ReceiveBarProps {
@@ -21,8 +21,8 @@ export function ReceiveBar({
   dispatchedCount,
   onReceived,
 }: ReceiveBarProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const hasSelection = selectedSerials.length > 0;
 
   function confirmReceiveAll(): Promise<boolean> {
@@ -49,7 +49,10 @@ export function ReceiveBar({
   return (
     <ButtonBar
       buttons={[
-        {label: t('stock.scanTitle'), onPress: () => go.to('ReceiveByScan')},
+        {
+          label: t('stock.scanTitle'),
+          onPress: () => router.openScreen('ReceiveByScan'),
+        },
         {
           label: hasSelection
             ? t('stock.receiveCount', {count: selectedSerials.length})

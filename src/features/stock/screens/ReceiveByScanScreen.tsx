@@ -1,6 +1,6 @@
 import {formatCount} from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {stockApi} from '../../../services/api/endpoints/stock.api';
 import {
@@ -10,7 +10,7 @@ import {
   dotted,
   Screen,
   Summary,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {SerialScanner} from '../../scan';
 
@@ -21,8 +21,8 @@ interface ScanResult {
 
 /** Receives each scanned pump at once and keeps the camera open for the next. */
 export function ReceiveByScanScreen(): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const counts = useRecord(stockApi.counts, {}).data;
   const [receivedCount, setReceivedCount] = useState(0);
   const [lastResult, setLastResult] = useState<ScanResult>();
@@ -38,7 +38,7 @@ export function ReceiveByScanScreen(): ReactElement {
       title={t('stock.scanTitle')}
       layout="form"
       actions={
-        <Button kind="plain" label={t('common.done')} onPress={go.back} />
+        <Button kind="plain" label={t('common.done')} onPress={router.goBack} />
       }
       footer={
         lastResult && (

@@ -1,6 +1,6 @@
 import {can, formatCount} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages, useRecord} from '../../../services/api';
 import {pumpsApi} from '../../../services/api/endpoints/pumps.api';
 import {stockApi} from '../../../services/api/endpoints/stock.api';
@@ -12,7 +12,7 @@ import {
   Screen,
   SearchBox,
   Segments,
-  useGo,
+  useRouter,
   useSearch,
   useSelection,
 } from '../../../shared';
@@ -23,8 +23,8 @@ import {ReceiveBar} from '../components/ReceiveBar';
 const STOCK_STATUSES = ['dispatched', 'with_dealer'] as const;
 
 export function StockScreen(params: ScreenParams['Stock']): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const canReceive = can(useProfile().role, 'receiveStock');
   const search = useSearch();
   const {data: counts, reload: reloadCounts} = useRecord(stockApi.counts, {});
@@ -49,7 +49,7 @@ export function StockScreen(params: ScreenParams['Stock']): ReactElement {
           kind="plain"
           icon="cart-outline"
           label={t('nav.Sales')}
-          onPress={() => go.to('Sales')}
+          onPress={() => router.openScreen('Sales')}
         />
       }
       footer={
@@ -90,7 +90,7 @@ export function StockScreen(params: ScreenParams['Stock']): ReactElement {
                   ),
                 },
               ]}
-              onChange={value => go.setParams({status: value})}
+              onChange={value => router.setParams({status: value})}
             />
           </Column>
         }
@@ -103,7 +103,7 @@ export function StockScreen(params: ScreenParams['Stock']): ReactElement {
           action: {
             kind: 'outline',
             label: t('stock.contactBranch'),
-            onPress: () => go.to('Help'),
+            onPress: () => router.openScreen('Help'),
           },
         }}
       />

@@ -2,13 +2,13 @@ import {useRoute} from '@react-navigation/native';
 import {findKey} from 'lodash-es';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import type {QueuedKind} from '../../../services/outbox';
 import {
   AppText,
   Icon,
   Tappable,
-  useGo,
+  useRouter,
   useIsWide,
   type IconName,
 } from '../../../shared';
@@ -27,7 +27,7 @@ interface Notice {
 const OFFLINE = {tone: 'amber', icon: 'cloud-offline-outline'} as const;
 
 function useNotice(): Notice | undefined {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const screen = useRoute().name;
   const isOnline = useOnline();
   const items = usePendingItems();
@@ -57,7 +57,7 @@ function useNotice(): Notice | undefined {
 
 /** Shows the connection state and the queue size under every header. */
 export function ConnectionBanner(): ReactElement | null {
-  const go = useGo();
+  const router = useRouter();
   const isWide = useIsWide();
   const notice = useNotice();
   if (!notice) {
@@ -86,7 +86,7 @@ export function ConnectionBanner(): ReactElement | null {
       {notice.opensSync ? (
         <Tappable
           style={[bannerStyle, styles.target]}
-          onPress={() => go.to('Sync')}>
+          onPress={() => router.openScreen('Sync')}>
           {content}
           <Icon name="chevron-forward" color={ink} />
         </Tappable>

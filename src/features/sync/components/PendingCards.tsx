@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import type {QueuedKind} from '../../../services/outbox';
-import {Button, Column, useGo} from '../../../shared';
+import {Button, Column, useRouter} from '../../../shared';
 import {usePendingItems} from '../hooks/usePendingItems';
 import {QueuedCard} from './QueuedCard';
 
@@ -14,10 +14,10 @@ interface PendingCardsProps {
 
 /** Queued items of `kinds`, newest first, for the header of their list. */
 export function PendingCards({kinds}: PendingCardsProps): ReactElement | null {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const items = usePendingItems(kinds);
-  const openSync = (): void => go.to('Sync');
+  const openSync = (): void => router.openScreen('Sync');
 
   return items.length > 0 ? (
     <Column gap="sm">

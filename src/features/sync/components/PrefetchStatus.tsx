@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePrefetchStatus} from '../../../services/offline/prefetch.service';
 import {useProfile} from '../../../services/session';
 import {Callout} from '../../../shared';
@@ -7,7 +7,7 @@ import {useOnline} from '../hooks/useOnline';
 
 /** Shows whether the user's records are cached. Head office's lists never are. */
 export function PrefetchStatus(): ReactElement | null {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {role} = useProfile();
   const isOnline = useOnline();
   const {isComplete} = usePrefetchStatus();

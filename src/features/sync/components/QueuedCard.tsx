@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import type {QueuedItem} from '../../../services/outbox';
 import {Badge, Callout, dotted, SummaryCard} from '../../../shared';
 
@@ -17,7 +17,7 @@ export function QueuedCard({
   onPress,
   children,
 }: QueuedCardProps): ReactElement {
-  const {t, problemText} = useWording();
+  const {t, problemText} = useTranslator();
   const tone = rejection ? 'red' : 'amber';
 
   return (

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import type {QueuedItem} from '../../../services/outbox';
 import {
   AppText,
@@ -8,7 +8,7 @@ import {
   ButtonBar,
   dotted,
   useAction,
-  useGo,
+  useRouter,
 } from '../../../shared';
 import {useOutbox} from '../hooks/useOutbox';
 import {FORM_SCREENS} from '../sync.utils';
@@ -28,8 +28,8 @@ interface SyncCardProps {
 }
 
 export function SyncCard({item, isBlocked}: SyncCardProps): ReactElement {
-  const {t, timeText} = useWording();
-  const go = useGo();
+  const {t, timeText} = useTranslator();
+  const router = useRouter();
   const outbox = useOutbox();
   const {id, kind, body, photos, rejection} = item;
   const {serial} = body;
@@ -71,7 +71,8 @@ export function SyncCard({item, isBlocked}: SyncCardProps): ReactElement {
             {label: t('common.retry'), onPress: retry.run},
             {
               label: t('common.edit'),
-              onPress: () => go.to(FORM_SCREENS[kind], {serial, queuedId: id}),
+              onPress: () =>
+                router.openScreen(FORM_SCREENS[kind], {serial, queuedId: id}),
             },
           ]}
         />

@@ -1,7 +1,7 @@
 import {noop} from 'lodash-es';
 import {useEffect, useMemo, useState} from 'react';
 import type {GenericSchema} from 'valibot';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {runExclusive} from '../../../services/storage/mutex';
 import {createStoredValue} from '../../../services/storage/storage.service';
@@ -22,7 +22,7 @@ export function useDraft<Value>(
   name: string,
   schema: GenericSchema<unknown, Value>,
 ): Draft<Value> {
-  const {errorText} = useWording();
+  const {errorText} = useTranslator();
   const key = `drafts/${useProfile().id}/${name}`;
   const stored = useMemo(() => createStoredValue(key, schema), [key, schema]);
   const [loaded, setLoaded] = useState<{key: string; value?: Value}>();

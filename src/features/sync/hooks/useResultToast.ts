@@ -1,5 +1,5 @@
 import {useRef} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import type {ItemResult} from '../../../services/outbox';
 import {dotted, showToast} from '../../../shared';
 
@@ -9,7 +9,7 @@ const EMPTY_BATCH = {updatedAt: 0, sentCount: 0, points: 0};
 
 /** Returns a function that shows the result of a queued item, with its points. */
 export function useResultToast(): (result: ItemResult) => void {
-  const {t, errorText} = useWording();
+  const {t, errorText} = useTranslator();
   const batch = useRef(EMPTY_BATCH);
 
   return result => {

@@ -1,7 +1,7 @@
 import {sortBy} from 'lodash-es';
 import {useMemo, type ReactElement} from 'react';
 import {useStore} from 'zustand';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {isBlocked, isSendable} from '../../../services/outbox';
 import {Button, ErrorCallout, RecordList, Screen} from '../../../shared';
 import {PrefetchStatus} from '../components/PrefetchStatus';
@@ -11,7 +11,7 @@ import {useOutbox} from '../hooks/useOutbox';
 import {usePendingItems} from '../hooks/usePendingItems';
 
 export function SyncScreen(): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const isOnline = useOnline();
   const outbox = useOutbox();
   const {isSending, flushError} = useStore(outbox.store);

@@ -1,6 +1,6 @@
 import type {User} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usersApi} from '../../../services/api/endpoints/users.api';
 import {askFirst, Button, showToast, useAction} from '../../../shared';
 
@@ -11,7 +11,7 @@ interface ActivationButtonProps {
 export function ActivationButton({
   user: {id, name, active},
 }: ActivationButtonProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const deactivateUser = useAction(async () => {
     const isConfirmed = await askFirst({
       icon: 'ban-outline',

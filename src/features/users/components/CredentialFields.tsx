@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usersApi} from '../../../services/api/endpoints/users.api';
 import {
   Button,
@@ -19,7 +19,7 @@ type CredentialFieldProps<Input extends FieldValues> = Pick<
 export function LoginIdField<Input extends FieldValues>(
   props: CredentialFieldProps<Input>,
 ): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <TextField
       {...props}
@@ -34,7 +34,7 @@ export function IssuedPasswordField<Input extends FieldValues>({
   form,
   name,
 }: CredentialFieldProps<Input>): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {field} = useField(form, name);
   const generatePassword = useAction(async () => {
     const {password} = await usersApi.suggestPassword({});

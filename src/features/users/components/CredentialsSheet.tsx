@@ -1,7 +1,7 @@
 import {UserInput, type Credentials, type User} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import * as v from 'valibot';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usersApi} from '../../../services/api/endpoints/users.api';
 import {AppText, FormSheet, useSchemaForm} from '../../../shared';
 import {IssuedPasswordField, LoginIdField} from './CredentialFields';
@@ -20,7 +20,7 @@ export function CredentialsSheet({
   onIssued,
   onClose,
 }: CredentialsSheetProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const form = useSchemaForm(CredentialsInput, {
     defaults: {loginId: user.loginId ?? user.mobile, password: ''},
     async onSubmit(body) {

@@ -1,7 +1,7 @@
 import type {Credentials} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {Platform, Share} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   Button,
   Callout,
@@ -25,7 +25,7 @@ export function IssuedCredentials({
   password,
   onDone,
 }: IssuedCredentialsProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const shareCredentials = useAction(() =>
     Share.share({message: t('users.shareMessage', {loginId, password})}),
   );

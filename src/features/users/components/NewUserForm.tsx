@@ -1,9 +1,14 @@
 import {ROLES, UserInput, type Role} from '@pumpsetu/domain';
 import {useEffect, useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usersApi} from '../../../services/api/endpoints/users.api';
 import {useProfile} from '../../../services/session';
-import {FormScreen, SelectField, useGo, useSchemaForm} from '../../../shared';
+import {
+  FormScreen,
+  SelectField,
+  useRouter,
+  useSchemaForm,
+} from '../../../shared';
 import {hasGstinField} from '../users.utils';
 import {IssuedPasswordField, LoginIdField} from './CredentialFields';
 import {IssuedCredentials} from './IssuedCredentials';
@@ -14,8 +19,8 @@ interface NewUserFormProps {
 }
 
 export function NewUserForm({initialRole}: NewUserFormProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const profile = useProfile();
   const [savedInput, setSavedInput] = useState<UserInput>();
   const form = useSchemaForm(UserInput, {
@@ -55,7 +60,7 @@ export function NewUserForm({initialRole}: NewUserFormProps): ReactElement {
         name={savedInput.name}
         loginId={savedInput.loginId}
         password={savedInput.password}
-        onDone={go.back}
+        onDone={router.goBack}
       />
     );
   }

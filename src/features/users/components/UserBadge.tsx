@@ -1,6 +1,6 @@
 import type {User} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Badge} from '../../../shared';
 
 interface UserBadgeProps {
@@ -8,7 +8,7 @@ interface UserBadgeProps {
 }
 
 export function UserBadge({user}: UserBadgeProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   if (!user.active) {
     return <Badge tone="red" label={t('users.deactivated')} />;
   }

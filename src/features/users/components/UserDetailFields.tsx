@@ -1,7 +1,7 @@
 import type {Role, UserDetails} from '@pumpsetu/domain';
 import type {ReactElement, ReactNode} from 'react';
 import type {FieldValues, Path} from 'react-hook-form';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {
   LookupField,
   SectionTitle,
@@ -34,7 +34,7 @@ export function UserDetailFields<Input extends FieldValues>({
   dealerName,
   children,
 }: UserDetailFieldsProps<Input>): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
 
   function bindField(
     name: keyof UserDetails,

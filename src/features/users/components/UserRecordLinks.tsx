@@ -1,6 +1,6 @@
 import type {User} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {MenuRow, useGo} from '../../../shared';
+import {MenuRow, useRouter} from '../../../shared';
 
 interface UserRecordLinksProps {
   user: User;
@@ -10,33 +10,38 @@ interface UserRecordLinksProps {
 export function UserRecordLinks({
   user: {id, role, name},
 }: UserRecordLinksProps): ReactElement {
-  const go = useGo();
+  const router = useRouter();
   return (
     <>
       {role === 'dealer' && (
         <MenuRow
           to="Serials"
-          onPress={() => go.to('Serials', {dealerId: id})}
+          onPress={() => router.openScreen('Serials', {dealerId: id})}
         />
       )}
       {(role === 'dealer' || role === 'mechanic') && (
-        <MenuRow to="Rewards" onPress={() => go.to('Rewards', {userId: id})} />
+        <MenuRow
+          to="Rewards"
+          onPress={() => router.openScreen('Rewards', {userId: id})}
+        />
       )}
       {role === 'ss' && (
         <MenuRow
           to="Statements"
-          onPress={() => go.to('Statements', {ssId: id})}
+          onPress={() => router.openScreen('Statements', {ssId: id})}
         />
       )}
       {(role === 'dealer' || role === 'ss') && (
         <MenuRow
           to="Payouts"
-          onPress={() => go.to('Payouts', {partnerId: id})}
+          onPress={() => router.openScreen('Payouts', {partnerId: id})}
         />
       )}
       <MenuRow
         to="ChangeLog"
-        onPress={() => go.to('ChangeLog', {subject: 'user', q: name})}
+        onPress={() =>
+          router.openScreen('ChangeLog', {subject: 'user', q: name})
+        }
       />
     </>
   );

@@ -1,13 +1,13 @@
 import {UserDetails, type User} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useEditedRecord} from '../../../services/api';
 import {usersApi} from '../../../services/api/endpoints/users.api';
 import {
   FormScreen,
   LoadFirst,
   showToast,
-  useGo,
+  useRouter,
   useSchemaForm,
 } from '../../../shared';
 import {LoginIdField} from '../components/CredentialFields';
@@ -20,14 +20,14 @@ interface EditUserFormProps {
 }
 
 function EditUserForm({user}: EditUserFormProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const form = useSchemaForm(UserDetails, {
     defaults: {...user, loginId: user.loginId ?? undefined},
     async onSubmit(body) {
       await usersApi.update({params: {id: user.id}, body});
       showToast(t('users.saved'));
-      go.back();
+      router.goBack();
     },
   });
 
@@ -51,7 +51,7 @@ export function UserFormScreen({
   id,
   role,
 }: ScreenParams['UserForm']): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const source = useEditedRecord(usersApi.get, id);
   return (
     <LoadFirst title={t('users.edit')} source={source}>

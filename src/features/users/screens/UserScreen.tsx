@@ -5,7 +5,7 @@ import {
   type User,
 } from '@pumpsetu/domain';
 import {useState, type ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useRecord} from '../../../services/api';
 import {usersApi} from '../../../services/api/endpoints/users.api';
 import {
@@ -13,7 +13,7 @@ import {
   Fact,
   Screen,
   SummaryCard,
-  useGo,
+  useRouter,
   WhenLoaded,
 } from '../../../shared';
 import {ActivationButton} from '../components/ActivationButton';
@@ -28,7 +28,7 @@ interface UserFactsProps {
 }
 
 function UserFacts({user}: UserFactsProps): ReactElement {
-  const {t, dayText} = useWording();
+  const {t, dayText} = useTranslator();
   return (
     <SummaryCard
       {...ROLE_ICONS[user.role]}
@@ -55,8 +55,8 @@ function UserFacts({user}: UserFactsProps): ReactElement {
 }
 
 export function UserScreen({id}: ScreenParams['User']): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const userQuery = useRecord(usersApi.get, {params: {id}});
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [issuedCredentials, setIssuedCredentials] = useState<
@@ -83,7 +83,7 @@ export function UserScreen({id}: ScreenParams['User']): ReactElement {
             kind="plain"
             icon="create-outline"
             label={t('common.edit')}
-            onPress={() => go.to('UserForm', {id})}
+            onPress={() => router.openScreen('UserForm', {id})}
           />
         )
       }>

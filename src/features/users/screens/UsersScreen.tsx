@@ -1,6 +1,6 @@
 import {ROLES} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {usersApi} from '../../../services/api/endpoints/users.api';
 import {
@@ -13,7 +13,7 @@ import {
   Screen,
   SearchBox,
   SummaryCard,
-  useGo,
+  useRouter,
   useSearch,
 } from '../../../shared';
 import {OpenImportButton} from '../../imports';
@@ -21,8 +21,8 @@ import {UserBadge} from '../components/UserBadge';
 import {parseRole, ROLE_ICONS} from '../users.utils';
 
 export function UsersScreen(params: ScreenParams['Users']): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const search = useSearch();
   const role = parseRole(params.role);
   const isDeactivatedOnly = params.active === 'false';
@@ -31,7 +31,7 @@ export function UsersScreen(params: ScreenParams['Users']): ReactElement {
   });
   const addAction = {
     label: t('users.add'),
-    onPress: (): void => go.to('UserForm', {role}),
+    onPress: (): void => router.openScreen('UserForm', {role}),
   };
 
   return (
@@ -47,7 +47,7 @@ export function UsersScreen(params: ScreenParams['Users']): ReactElement {
       <RecordList
         rows={users}
         keyOf={user => user.id}
-        onOpen={({id}) => go.to('User', {id})}
+        onOpen={({id}) => router.openScreen('User', {id})}
         controls={
           <>
             <SearchBox search={search} placeholder={t('users.search')} />
@@ -62,14 +62,14 @@ export function UsersScreen(params: ScreenParams['Users']): ReactElement {
                     label: t(`common.role.${value}`),
                   })),
                 ]}
-                onChange={value => go.setParams({role: value})}
+                onChange={value => router.setParams({role: value})}
               />
               <Chip
                 role="checkbox"
                 label={t('users.deactivated')}
                 chosen={isDeactivatedOnly}
                 onPress={() =>
-                  go.setParams({
+                  router.setParams({
                     active: isDeactivatedOnly ? undefined : 'false',
                   })
                 }

@@ -1,6 +1,6 @@
 import type {WarrantyStatus} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Badge} from '../../../shared';
 import type {Tone} from '../../../theme';
 
@@ -15,6 +15,6 @@ interface WarrantyBadgeProps {
 }
 
 export function WarrantyBadge({status}: WarrantyBadgeProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return <Badge tone={TONES[status]} label={t(`warranty.status.${status}`)} />;
 }

@@ -1,7 +1,7 @@
 import type {WarrantyReceipt} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
-import {dotted, Fact, SummaryCard, useGo} from '../../../shared';
+import {useTranslator} from '../../../i18n';
+import {dotted, Fact, SummaryCard, useRouter} from '../../../shared';
 import {formatCoverPeriod, ReceiptScreen} from '../../pumps';
 import {WarrantyBadge} from './WarrantyBadge';
 
@@ -12,9 +12,9 @@ interface WarrantyReceiptViewProps {
 export function WarrantyReceiptView({
   receipt,
 }: WarrantyReceiptViewProps): ReactElement {
-  const i18n = useWording();
+  const i18n = useTranslator();
   const {t, dayText} = i18n;
-  const go = useGo();
+  const router = useRouter();
   const {serial} = receipt;
 
   return (
@@ -23,7 +23,7 @@ export function WarrantyReceiptView({
       points={receipt.points}
       nextAction={{
         label: t('pumps.open'),
-        onPress: () => go.instead('Pump', {serial}),
+        onPress: () => router.replaceScreen('Pump', {serial}),
       }}>
       <SummaryCard
         icon="water-outline"

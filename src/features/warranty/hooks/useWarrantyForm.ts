@@ -7,12 +7,12 @@ import {
 } from '@pumpsetu/domain';
 import {useEffect, useState} from 'react';
 import * as v from 'valibot';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {FormPhoto} from '../../../services/photos';
 import {useProfile} from '../../../services/session';
 import {
   showToast,
-  useGo,
+  useRouter,
   useSchemaForm,
   type SchemaForm,
 } from '../../../shared';
@@ -57,8 +57,8 @@ export function useWarrantyForm({
   serial,
   queuedId,
 }: ScreenParams['WarrantyForm']): WarrantyFormState {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const isDealer = useProfile().role === 'dealer';
   const sale = usePump(serial).data?.sale;
   const {draft, send} = useQueuedForm('warranty', queuedId);
@@ -79,7 +79,7 @@ export function useWarrantyForm({
         setReceipt(result.response);
       } else {
         showToast(t('warranty.queued'));
-        go.instead(isDealer ? 'Warranties' : 'MyProducts');
+        router.replaceScreen(isDealer ? 'Warranties' : 'MyProducts');
       }
     },
   });

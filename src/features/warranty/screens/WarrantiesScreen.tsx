@@ -1,6 +1,6 @@
 import {can, WARRANTY_STATUSES} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {usePages} from '../../../services/api';
 import {warrantyApi} from '../../../services/api/endpoints/warranty.api';
 import {useProfile} from '../../../services/session';
@@ -16,7 +16,7 @@ import {
   Screen,
   SearchBox,
   SummaryCard,
-  useGo,
+  useRouter,
   useSearch,
 } from '../../../shared';
 import {ExportButton} from '../../exports';
@@ -29,8 +29,8 @@ export function WarrantiesScreen({
   branchId,
   ...params
 }: ScreenParams['Warranties']): ReactElement {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   const {role} = useProfile();
   const search = useSearch();
   const status = WARRANTY_STATUSES.find(value => value === params.status);
@@ -40,7 +40,7 @@ export function WarrantiesScreen({
   const addButton = can(role, 'registerWarranty')
     ? {
         label: t('pumps.action.warranty'),
-        onPress: () => openDestination(go, 'NewWarranty'),
+        onPress: () => openDestination(router, 'NewWarranty'),
       }
     : undefined;
 
@@ -64,7 +64,7 @@ export function WarrantiesScreen({
       <RecordList
         rows={warranties}
         keyOf={warranty => warranty.id}
-        onOpen={({serial}) => go.to('Pump', {serial})}
+        onOpen={({serial}) => router.openScreen('Pump', {serial})}
         controls={
           <>
             <SearchBox search={search} placeholder={t('pumps.search')} />
@@ -80,7 +80,7 @@ export function WarrantiesScreen({
                     label: t(`warranty.status.${value}`),
                   })),
                 ]}
-                onChange={value => go.setParams({status: value})}
+                onChange={value => router.setParams({status: value})}
               />
             </ChipStrip>
           </>

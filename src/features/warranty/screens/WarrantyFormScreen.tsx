@@ -1,6 +1,6 @@
 import {addMonths, dayInIndia, isDay} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useProfile} from '../../../services/session';
 import {DayField, TextField} from '../../../shared';
 import {PhotoPicker} from '../../media';
@@ -11,7 +11,7 @@ import {useWarrantyForm} from '../hooks/useWarrantyForm';
 export function WarrantyFormScreen(
   params: ScreenParams['WarrantyForm'],
 ): ReactElement {
-  const {t, dayText} = useWording();
+  const {t, dayText} = useTranslator();
   const {role} = useProfile();
   const {form, receipt, isEditingQueuedItem} = useWarrantyForm(params);
   const [purchaseDate, photos] = form.watch(['purchaseDate', 'photos']);

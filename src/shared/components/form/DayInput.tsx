@@ -5,7 +5,7 @@ import DateTimePicker, {
 import moment from 'moment';
 import {useState, type ReactElement} from 'react';
 import {Platform} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Colors} from '../../../theme';
 import {Button} from '../ui/Button';
 import {Sheet} from '../ui/Sheet';
@@ -25,7 +25,7 @@ export function DayInput({
   max,
   invalid,
 }: DayInputProps): ReactElement {
-  const {t, dayText, language} = useWording();
+  const {t, dayText, language} = useTranslator();
   const [open, setOpen] = useState(false);
   const shown = value || dayInIndia(new Date());
 

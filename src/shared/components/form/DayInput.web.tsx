@@ -1,7 +1,7 @@
 import {isDay} from '@pumpsetu/domain';
 import {useState, type CSSProperties, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Column} from '../layout/Flex';
 import {AppText} from '../ui/AppText';
 import {Icon} from '../ui/Icon';
@@ -27,7 +27,7 @@ export function DayInput({
   max,
   invalid,
 }: DayInputProps): ReactElement {
-  const {t, dayText} = useWording();
+  const {t, dayText} = useTranslator();
   const [focused, setFocused] = useState(false);
   return (
     <View

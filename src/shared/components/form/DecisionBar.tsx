@@ -12,7 +12,7 @@ import {
   type TextInput,
   type TextInputKeyPressEvent,
 } from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Colors} from '../../../theme';
 import {useAction} from '../../hooks/useAction';
 import {useInputDelay} from '../../hooks/useInputDelay';
@@ -55,7 +55,7 @@ export function DecisionBar({
   remarkLabel,
   children,
 }: DecisionBarProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const isWide = useIsWide();
   const isInQueue = useContext(ApprovalQueueContext);
   const isPointerEnabled = useInputDelay();

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Tones} from '../../../theme';
 import {Column, Row} from '../layout/Flex';
 import {AppText} from '../ui/AppText';
@@ -47,7 +47,7 @@ export function Labelled({
   hint,
   children,
 }: LabelledProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <Column gap="xs">
       <AppText size="sm">

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Column, Row} from '../layout/Flex';
 import {IconButton} from '../ui/IconButton';
 import {LookupSheet, type Lookup} from '../ui/LookupSheet';
@@ -26,7 +26,7 @@ export function LookupField<Input extends FieldValues, Item>({
   initialText,
   ...labels
 }: LookupFieldProps<Input, Item>): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {field, error} = useField(form, name);
   const [open, setOpen] = useState(false);
   const [picked, setPicked] = useState<Option<string>>();

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Column} from '../layout/Flex';
 import {AppText} from '../ui/AppText';
 import {Icon, type IconName} from '../ui/Icon';
@@ -22,7 +22,7 @@ export function PickedValue({
   invalid,
   onPress,
 }: PickedValueProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const shown = text || t('common.choose');
   return (
     <Tappable

@@ -2,7 +2,7 @@ import {readNumber} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Spacing} from '../../../theme';
 import {IconButton} from '../ui/IconButton';
 import {InputBox} from '../ui/InputBox';
@@ -15,7 +15,7 @@ export function QuantityField<Input extends FieldValues>({
   name,
   label,
 }: FieldProps<Input>): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {field, error} = useField(form, name);
   const typed = String(field.value ?? '');
   const count = Math.round(readNumber(typed) ?? 0);

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {Platform, type TextInputProps} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {AppText} from '../ui/AppText';
 import {IconButton} from '../ui/IconButton';
 import {InputBox} from '../ui/InputBox';
@@ -52,7 +52,7 @@ export function TextField<Input extends FieldValues>({
   submits,
   ...labels
 }: TextFieldProps<Input>): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const {field, error} = useField(form, name);
   const [revealed, setRevealed] = useState(false);
   const secret = kind === 'password' || kind === 'newPassword';

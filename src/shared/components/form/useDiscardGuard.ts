@@ -1,11 +1,11 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {addPageUnloadPrompt} from '../../utils/browserPage';
 import {askFirst} from '../ui/Dialog';
 
 export function useAskToDiscard(): () => Promise<boolean> {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return () =>
     askFirst({
       icon: 'trash-outline',

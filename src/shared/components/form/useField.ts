@@ -6,7 +6,7 @@ import {
   type FieldValues,
   type Path,
 } from 'react-hook-form';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import type {SchemaForm} from './useSchemaForm';
 
 export interface FieldProps<Input extends FieldValues> {
@@ -26,7 +26,7 @@ export function useField<Input extends FieldValues>(
   {control, shown}: SchemaForm<Input>,
   name: Path<Input>,
 ): Field<Input> {
-  const {problemText} = useWording();
+  const {problemText} = useTranslator();
   const {field, fieldState} = useController({control, name});
 
   useEffect(() => {

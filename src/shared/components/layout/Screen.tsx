@@ -8,7 +8,7 @@ import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Colors, Size, Spacing} from '../../../theme';
 import {useIsWide} from '../../hooks/useIsWide';
-import {useIsTab, useScreenTitle} from '../../navigation/useGo';
+import {useIsTab, useScreenTitle} from '../../navigation/useRouter';
 import {QueryRefreshControl} from './QueryRefreshControl';
 import {ScreenHeader} from './ScreenHeader';
 

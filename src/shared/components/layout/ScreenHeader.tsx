@@ -2,11 +2,11 @@ import {useRoute} from '@react-navigation/native';
 import {useContext, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Colors, Spacing} from '../../../theme';
 import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useIsWide} from '../../hooks/useIsWide';
-import {TabNames, useGo} from '../../navigation/useGo';
+import {TabNames, useRouter} from '../../navigation/useRouter';
 import {AppText} from '../ui/AppText';
 import {IconButton} from '../ui/IconButton';
 import {Row} from './Flex';
@@ -22,8 +22,8 @@ export function ScreenHeader({
   actions,
   columnStyle,
 }: ScreenHeaderProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   const wide = useIsWide();
   const hasLargeText = useHasLargeText();
   const {top} = useSafeAreaInsets();
@@ -44,7 +44,7 @@ export function ScreenHeader({
               <IconButton
                 icon="arrow-back"
                 label={t('common.back')}
-                onPress={go.back}
+                onPress={router.goBack}
               />
             )}
             <AppText

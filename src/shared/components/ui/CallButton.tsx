@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Linking} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Tones} from '../../../theme';
 import {useAction} from '../../hooks/useAction';
 import {IconButton} from './IconButton';
@@ -11,7 +11,7 @@ interface CallButtonProps {
 }
 
 export function CallButton({name, number}: CallButtonProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const dial = useAction(() =>
     Linking.openURL(`tel:${number.replace(/[^\d+]/g, '')}`),
   );

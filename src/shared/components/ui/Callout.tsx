@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Radius, Size, Spacing, Tones, type Tone} from '../../../theme';
 import {AppText} from './AppText';
 import {Button, type ButtonProps} from './Button';
@@ -53,7 +53,7 @@ export function ErrorCallout({
   error,
   onRetry,
 }: ErrorCalloutProps): ReactElement | null {
-  const {t, errorText} = useWording();
+  const {t, errorText} = useTranslator();
   return error ? (
     <Callout
       tone="red"

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {create} from 'zustand';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Colors, Radius, Shadow, Spacing, type Tone} from '../../../theme';
 import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {Row} from '../layout/Flex';
@@ -42,7 +42,7 @@ export function askFirst(question: Question): Promise<boolean> {
 }
 
 export function DialogHost(): ReactElement | null {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const hasLargeText = useHasLargeText();
   const {open} = useQuestion();
   if (!open) {

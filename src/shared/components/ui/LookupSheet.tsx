@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {useIsWide} from '../../hooks/useIsWide';
 import {useSearch} from '../../hooks/useSearch';
 import type {LoadingRows} from '../../loading.types';
@@ -34,7 +34,7 @@ export function LookupSheet<Item>({
   onPick,
   onClose,
 }: LookupSheetProps<Item>): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const wide = useIsWide();
   const search = useSearch();
   const rows = useRows(search.q);

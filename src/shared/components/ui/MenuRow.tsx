@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Colors} from '../../../theme';
 import {
   DESTINATIONS,
@@ -7,7 +7,7 @@ import {
   outlineIcon,
   type Destination,
 } from '../../navigation/destinations';
-import {useGo} from '../../navigation/useGo';
+import {useRouter} from '../../navigation/useRouter';
 import {Icon} from './Icon';
 import {SummaryCard} from './Summary';
 
@@ -19,8 +19,8 @@ interface MenuRowProps {
 }
 
 export function MenuRow({to, subtitle, onPress}: MenuRowProps): ReactElement {
-  const {t} = useWording();
-  const go = useGo();
+  const {t} = useTranslator();
+  const router = useRouter();
   return (
     <SummaryCard
       title={t(`nav.${to}`)}
@@ -28,7 +28,7 @@ export function MenuRow({to, subtitle, onPress}: MenuRowProps): ReactElement {
       icon={outlineIcon(to)}
       tone={DESTINATIONS[to].tone}
       trailing={<Icon name="chevron-forward" color={Colors.textSoft} />}
-      onPress={onPress ?? (() => openDestination(go, to))}
+      onPress={onPress ?? (() => openDestination(router, to))}
     />
   );
 }

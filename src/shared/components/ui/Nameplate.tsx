@@ -1,7 +1,7 @@
 import type {Model} from '@pumpsetu/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Colors, Spacing} from '../../../theme';
 import {Column, Row} from '../layout/Flex';
 import {AppText} from './AppText';
@@ -14,7 +14,7 @@ interface NameplateProps {
 
 /** A model's HP, stage and phase in three columns. */
 export function Nameplate({model}: NameplateProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <Row style={styles.nameplate}>
       {FIELDS.map(name => (

@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Spacing} from '../../../theme';
 import {useAction} from '../../hooks/useAction';
 import {useIsWide} from '../../hooks/useIsWide';
@@ -62,7 +62,7 @@ export function RecordList<Item>({
   drawDistance,
   selectedIndex,
 }: RecordListProps<Item>): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const table = useIsWide() ? columns : undefined;
   const refresh = useAction(rows.reload);
   const blank: BlankStateProps | null = filtered

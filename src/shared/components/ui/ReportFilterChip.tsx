@@ -1,7 +1,7 @@
 import {mapValues} from 'lodash-es';
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
-import {useGo} from '../../navigation/useGo';
+import {useTranslator} from '../../../i18n';
+import {useRouter} from '../../navigation/useRouter';
 import {Chip} from './Chips';
 
 interface ReportFilterChipProps {
@@ -13,8 +13,8 @@ interface ReportFilterChipProps {
 export function ReportFilterChip({
   params,
 }: ReportFilterChipProps): ReactElement | null {
-  const {t, dayText} = useWording();
-  const go = useGo();
+  const {t, dayText} = useTranslator();
+  const router = useRouter();
   const {from, to} = params;
   if (!Object.values(params).some(Boolean)) {
     return null;
@@ -28,7 +28,7 @@ export function ReportFilterChip({
           ? `${dayText(from)} – ${dayText(to)}`
           : t('common.reportFilter')
       }
-      onPress={() => go.setParams(mapValues(params, () => undefined))}
+      onPress={() => router.setParams(mapValues(params, () => undefined))}
     />
   );
 }

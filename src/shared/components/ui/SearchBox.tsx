@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Colors} from '../../../theme';
 import {useSearchText, type Search} from '../../hooks/useSearch';
 import {Icon} from './Icon';
@@ -14,7 +14,7 @@ interface SearchBoxProps {
 }
 
 export function SearchBox({search, ...rest}: SearchBoxProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const text = useSearchText(search);
   return (
     <InputBox

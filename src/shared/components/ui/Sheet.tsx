@@ -9,7 +9,7 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Colors, Radius, Shadow, Size, Spacing} from '../../../theme';
 import {useIsWide} from '../../hooks/useIsWide';
 import {Column, Row} from '../layout/Flex';
@@ -32,7 +32,7 @@ export function Sheet({
   list,
   children,
 }: SheetProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   const wide = useIsWide();
   const {bottom} = useSafeAreaInsets();
   // A browser's Back can leave a tab while its sheet is still mounted.

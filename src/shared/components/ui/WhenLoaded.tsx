@@ -1,7 +1,7 @@
 import {AppError} from '@pumpsetu/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWording} from '../../../i18n';
+import {useTranslator} from '../../../i18n';
 import {Colors, Radius, Spacing} from '../../../theme';
 import type {Loading} from '../../loading.types';
 import {Column, Row} from '../layout/Flex';
@@ -14,7 +14,7 @@ interface PlaceholderProps {
 }
 
 export function Placeholder({rows = 4}: PlaceholderProps): ReactElement {
-  const {t} = useWording();
+  const {t} = useTranslator();
   return (
     <View
       role="progressbar"
@@ -43,7 +43,7 @@ interface SourceProps {
 export function NotLoaded({
   source: {error, reload},
 }: SourceProps): ReactElement {
-  const {t, errorText} = useWording();
+  const {t, errorText} = useTranslator();
   if (!error) {
     return <Placeholder />;
   }
@@ -63,7 +63,7 @@ export function NotLoaded({
 export function StaleNotice({
   source: {data, error, updatedAt, reload},
 }: SourceProps): ReactElement | null {
-  const {t, timeText} = useWording();
+  const {t, timeText} = useTranslator();
   return error && data !== undefined ? (
     <Callout
       tone="gray"

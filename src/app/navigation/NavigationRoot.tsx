@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {Platform} from 'react-native';
-import {useWording} from '../../i18n';
+import {useTranslator} from '../../i18n';
 import {setPageLanguage} from '../../shared';
 import {Colors} from '../../theme';
 
@@ -22,14 +22,17 @@ const IN_BROWSER = Platform.OS === 'web';
 
 export type Addresses = NonNullable<LinkingOptions<ParamListBase>['config']>;
 
-interface AddressedProps {
+interface NavigationRootProps {
   addresses: Addresses;
   children: ReactNode;
 }
 
 /** Holds a navigator and, in a browser, synchronizes the URL and the page's language. */
-export function Addressed({addresses, children}: AddressedProps): ReactElement {
-  const {language} = useWording();
+export function NavigationRoot({
+  addresses,
+  children,
+}: NavigationRootProps): ReactElement {
+  const {language} = useTranslator();
 
   useEffect(() => setPageLanguage(language), [language]);
 

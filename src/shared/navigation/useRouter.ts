@@ -6,7 +6,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {createContext, useCallback, useContext, useMemo} from 'react';
-import {useWording} from '../../i18n';
+import {useTranslator} from '../../i18n';
 import {setPageTitle} from '../utils/browserPage';
 import {dotted} from '../utils/text.utils';
 import type {NoParams, ScreenName} from './screens';
@@ -26,11 +26,11 @@ type Open = <Name extends ScreenName>(
     : [ScreenParams[Name]]
 ) => void;
 
-export interface Go {
-  to: Open;
+export interface Router {
+  openScreen: Open;
   /** Opens a screen in place of this one, so that Back skips it. */
-  instead: Open;
-  back(): void;
+  replaceScreen: Open;
+  goBack(): void;
   /** Changes this screen's params, such as a filter that should survive a reload. */
   setParams(params: Record<string, string | undefined>): void;
 }
@@ -47,7 +47,7 @@ export function useIsTab(): boolean {
 }
 
 /** Opens any screen by name, whether or not it is one of this user's tabs. */
-export function useGo(): Go {
+export function useRouter(): Router {
   const navigation = useNavigation();
   const tabs = useContext(TabNames).all;
   const onTab = useIsTab();
@@ -67,9 +67,11 @@ export function useGo(): Go {
       }
     }
     return {
-      to: pushIfFocused as Open,
-      instead: opener(onTab ? StackActions.push : StackActions.replace) as Open,
-      back: () =>
+      openScreen: pushIfFocused as Open,
+      replaceScreen: opener(
+        onTab ? StackActions.push : StackActions.replace,
+      ) as Open,
+      goBack: () =>
         navigation.dispatch(
           navigation.canGoBack() ? CommonActions.goBack() : openTab('Home'),
         ),
@@ -80,7 +82,7 @@ export function useGo(): Go {
 
 /** Sets the browser's page title while the screen is focused. */
 export function useScreenTitle(title: string): void {
-  const appName = useWording().t('common.appName');
+  const appName = useTranslator().t('common.appName');
   const pageTitle = dotted(title !== appName && title, appName);
   useFocusEffect(useCallback(() => setPageTitle(pageTitle), [pageTitle]));
 }
