@@ -6,7 +6,7 @@ import {databaseNameOf, withDatabaseName} from '../../dev/server/localDatabase';
 import {addHeadOfficeLogin} from '../../dev/server/testLogins';
 import {connectClient} from '../../server/src/db/connect';
 import {fromRoot} from '../../server/src/paths';
-import {caller, ok} from '../support/caller';
+import {createApiClient, ok} from '../support/caller';
 import {createCluster} from './support/cluster';
 
 const ADMIN_ARGS = [
@@ -52,7 +52,7 @@ test('admin:create makes a working head office login in an empty database', asyn
   assert.equal(runCreateAdmin(cluster.databaseUrl, 'first password').status, 0);
   const {url} = await cluster.startServer();
   const {profile} = await ok(
-    caller(url).post('/auth/login', {
+    createApiClient(url).post('/auth/login', {
       loginId: 'admin',
       password: 'first password',
     }),
@@ -143,7 +143,7 @@ test('serve reports a failed migration in one line', async context => {
 
 test('serve rejects a database that contains test logins', async context => {
   const cluster = await createCluster(context);
-  const {db} = await cluster.openWorld((await cluster.startServer()).url);
+  const {db} = await cluster.openBackend((await cluster.startServer()).url);
   await addHeadOfficeLogin(db, new Date().toISOString());
   assertOneLineError(
     runServe({DATABASE_URL: cluster.databaseUrl}),

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import {readdir} from 'node:fs/promises';
 import {test} from 'node:test';
 import {fromRoot} from '../../server/src/paths';
-import {caller, ok, refused} from '../support/caller';
+import {createApiClient, ok, refused} from '../support/caller';
 import {runWithDatabaseUnavailable} from '../support/databaseFaults';
 import {buildSaleInput} from '../support/pumpRecords';
 import {waitUntil} from '../support/waitUntil';
@@ -17,13 +17,13 @@ async function startTwoServers(context) {
     cluster.startServer(),
   ]);
   const urls = servers.map(({url}) => url);
-  return {cluster, servers, urls, world: await cluster.openWorld(urls[0])};
+  return {cluster, servers, urls, backend: await cluster.openBackend(urls[0])};
 }
 
 test('two servers that start together on an empty database apply each migration once', async context => {
-  const {world} = await startTwoServers(context);
+  const {backend} = await startTwoServers(context);
   const fileNames = await readdir(fromRoot('server/migrations'));
-  const {rowCount} = await world.db.execute(
+  const {rowCount} = await backend.db.execute(
     sql`select from drizzle.__drizzle_migrations`,
   );
   assert.equal(
@@ -33,19 +33,22 @@ test('two servers that start together on an empty database apply each migration 
 });
 
 test('a sign-out on one server applies on the other', async context => {
-  const {world, urls} = await startTwoServers(context);
-  const {accessToken, refreshToken} = await world.user('dealer');
-  const secondServer = caller(urls[1], accessToken);
+  const {backend, urls} = await startTwoServers(context);
+  const {accessToken, refreshToken} = await backend.createUser('dealer');
+  const secondServer = createApiClient(urls[1], accessToken);
   await ok(secondServer.get('/me'));
-  await ok(world.anonymous.post('/auth/logout', {refreshToken}));
+  await ok(backend.anonymous.post('/auth/logout', {refreshToken}));
   await refused(secondServer.get('/me'), 401, 'not_signed_in');
 });
 
 test('failed sign-ins are counted across servers', async context => {
-  const {world, urls} = await startTwoServers(context);
-  const {loginId} = await world.user('dealer');
+  const {backend, urls} = await startTwoServers(context);
+  const {loginId} = await backend.createUser('dealer');
   const signIn = url =>
-    caller(url).post('/auth/login', {loginId, password: 'wrong password'});
+    createApiClient(url).post('/auth/login', {
+      loginId,
+      password: 'wrong password',
+    });
   for (let attempt = 0; attempt < 5; attempt++) {
     await refused(signIn(urls[attempt % 2]), 401, 'invalid_login');
   }
@@ -53,15 +56,19 @@ test('failed sign-ins are counted across servers', async context => {
 });
 
 test('one idempotency key sent to both servers at once stores one sale', async context => {
-  const {world, urls} = await startTwoServers(context);
-  const dealer = await world.user('dealer');
-  const {serial} = await world.pump({dealerId: dealer.id});
+  const {backend, urls} = await startTwoServers(context);
+  const dealer = await backend.createUser('dealer');
+  const {serial} = await backend.createPump({dealerId: dealer.id});
   const [firstSale, secondSale] = await Promise.all(
     urls.map(url =>
       ok(
-        caller(url, dealer.accessToken).post('/sales', buildSaleInput(serial), {
-          'idempotency-key': 'key-1',
-        }),
+        createApiClient(url, dealer.accessToken).post(
+          '/sales',
+          buildSaleInput(serial),
+          {
+            'idempotency-key': 'key-1',
+          },
+        ),
       ),
     ),
   );
@@ -70,19 +77,19 @@ test('one idempotency key sent to both servers at once stores one sale', async c
 });
 
 test('SIGKILL of one server under load loses and duplicates no sale', async context => {
-  const {world, servers, urls} = await startTwoServers(context);
-  const load = await startSalesLoad(world, urls);
+  const {backend, servers, urls} = await startTwoServers(context);
+  const load = await startSalesLoad(backend, urls);
   await waitUntil(() => load.acknowledgedIds.length >= 100);
   await servers[0].stop('SIGKILL');
 
   await load.completion;
   assert.ok(load.getRetryCount() > 0);
-  await assertSalesStoredOnce(world, load.acknowledgedIds);
+  await assertSalesStoredOnce(backend, load.acknowledgedIds);
 });
 
 test('three database outages under load lose and duplicate no sale', async context => {
-  const {cluster, world, urls} = await startTwoServers(context);
-  const load = await startSalesLoad(world, urls);
+  const {cluster, backend, urls} = await startTwoServers(context);
+  const load = await startSalesLoad(backend, urls);
   for (const saleCount of [50, 150, 250]) {
     await waitUntil(() => load.acknowledgedIds.length >= saleCount);
     const previousRetryCount = load.getRetryCount();
@@ -92,6 +99,6 @@ test('three database outages under load lose and duplicate no sale', async conte
   }
 
   await load.completion;
-  await Promise.all(urls.map(url => ok(caller(url).get('/health'))));
-  await assertSalesStoredOnce(world, load.acknowledgedIds);
+  await Promise.all(urls.map(url => ok(createApiClient(url).get('/health'))));
+  await assertSalesStoredOnce(backend, load.acknowledgedIds);
 });

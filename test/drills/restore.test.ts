@@ -3,7 +3,7 @@ import {execFileSync} from 'node:child_process';
 import {test} from 'node:test';
 import sharp from 'sharp';
 import {connectClient} from '../../server/src/db/connect';
-import {caller, ok} from '../support/caller';
+import {createApiClient, ok} from '../support/caller';
 import {
   advanceComplaint,
   buildComplaintInput,
@@ -17,12 +17,12 @@ import {
 import {createCluster} from './support/cluster';
 
 /** Creates a sold and registered pump with a closed, invoiced complaint that has a photo. */
-async function seedRecords(world) {
-  const ho = await world.user('ho');
-  const dealer = await world.user('dealer');
-  const customer = await world.user('customer');
-  const station = await world.user('ss');
-  const {serial} = await world.pump({dealerId: dealer.id});
+async function seedRecords(backend) {
+  const ho = await backend.createUser('ho');
+  const dealer = await backend.createUser('dealer');
+  const customer = await backend.createUser('customer');
+  const station = await backend.createUser('ss');
+  const {serial} = await backend.createPump({dealerId: dealer.id});
   const jpeg = await sharp({
     create: {width: 640, height: 480, channels: 3, background: 'teal'},
   })
@@ -32,7 +32,7 @@ async function seedRecords(world) {
   await createTestRewardRules(ho);
   await createTestSale(dealer, serial, {customerMobile: customer.mobile});
   await createTestWarranty(customer, serial);
-  const complaint = await createComplaintAt(world, 'closed', {
+  const complaint = await createComplaintAt(backend, 'closed', {
     ho,
     station,
     raiser: customer,
@@ -61,7 +61,7 @@ test('a database restored from pg_dump', async context => {
   const source = await createCluster(context);
   const sourceServer = await source.startServer();
   const {ho, station, serial, photo, complaint} = await seedRecords(
-    await source.openWorld(sourceServer.url),
+    await source.openBackend(sourceServer.url),
   );
 
   const target = await createCluster(context);
@@ -76,8 +76,11 @@ test('a database restored from pg_dump', async context => {
     {input: dump},
   );
   const {url} = await target.startServer();
-  const restoredHo = {...ho, ...caller(url, ho.accessToken)};
-  const restoredStation = {...station, ...caller(url, station.accessToken)};
+  const restoredHo = {...ho, ...createApiClient(url, ho.accessToken)};
+  const restoredStation = {
+    ...station,
+    ...createApiClient(url, station.accessToken),
+  };
 
   await context.test('has identical rows in every table', async () => {
     const expected = await readAllTables(source.databaseUrl);

@@ -15,17 +15,17 @@ const isRefusingConnections = client =>
 test('SIGTERM completes the in-flight request, then exits with code 0', async context => {
   const cluster = await createCluster(context);
   const server = await cluster.startServer();
-  const world = await cluster.openWorld(server.url);
-  const dealer = await world.user('dealer');
-  const {serial} = await world.pump({dealerId: dealer.id});
+  const backend = await cluster.openBackend(server.url);
+  const dealer = await backend.createUser('dealer');
+  const {serial} = await backend.createPump({dealerId: dealer.id});
 
   // A table lock keeps the sale in flight until the server has stopped listening.
   const lockClient = await connectClient(cluster.databaseUrl);
   await lockClient.query('begin; lock table sales');
   const sale = createTestSale(dealer, serial);
-  await waitForBlockedQueries(world.db, 1);
+  await waitForBlockedQueries(backend.db, 1);
   const exit = server.stop('SIGTERM');
-  await waitUntil(() => isRefusingConnections(world.anonymous));
+  await waitUntil(() => isRefusingConnections(backend.anonymous));
   await lockClient.end();
 
   assert.equal((await sale).serial, serial);
@@ -38,14 +38,14 @@ test('SIGTERM under load drains keep-alive connections without losing a sale', a
     cluster.startServer(),
     cluster.startServer(),
   ]);
-  const world = await cluster.openWorld(servers[0].url);
+  const backend = await cluster.openBackend(servers[0].url);
   const load = await startSalesLoad(
-    world,
+    backend,
     servers.map(({url}) => url),
   );
   await waitUntil(() => load.acknowledgedIds.length >= 100);
 
   assert.deepEqual(await servers[0].stop('SIGTERM'), [0, null]);
   await load.completion;
-  await assertSalesStoredOnce(world, load.acknowledgedIds);
+  await assertSalesStoredOnce(backend, load.acknowledgedIds);
 });

@@ -21,13 +21,13 @@ import {
 
 test('acceptance 9: a 12-month contract priced 2,000 at 10% shows its end date and a payout of 200 due', async ({
   page,
-  world,
+  backend,
 }) => {
-  const dealer = await world.user('dealer');
-  const {serial} = await world.pump({dealerId: dealer.id});
+  const dealer = await backend.createUser('dealer');
+  const {serial} = await backend.createPump({dealerId: dealer.id});
   await createTestSale(dealer, serial);
 
-  await signIn(page, await world.user('ho'));
+  await signIn(page, await backend.createUser('ho'));
   await tile(page, 'Admin').click();
   await button(page, 'AMC plans').click();
   await button(page, 'Add plan').first().click();
@@ -67,12 +67,12 @@ test('acceptance 9: a 12-month contract priced 2,000 at 10% shows its end date a
 
 test('a lead opens a prefilled extended warranty that starts after the warranty', async ({
   page,
-  world,
+  backend,
 }) => {
-  const dealer = await world.user('dealer');
-  const owner = await world.user('customer');
-  await createTestAmcPlan(await world.user('ho'));
-  const {serial} = await world.pump({dealerId: dealer.id});
+  const dealer = await backend.createUser('dealer');
+  const owner = await backend.createUser('customer');
+  await createTestAmcPlan(await backend.createUser('ho'));
+  const {serial} = await backend.createPump({dealerId: dealer.id});
   const warranty = await createTestWarranty(owner, serial, {
     purchaseDate: addMonths(dayInIndia(new Date()), -11),
   });
@@ -97,11 +97,11 @@ test('a lead opens a prefilled extended warranty that starts after the warranty'
 
 test('a double click on Next does not skip the review of a contract', async ({
   page,
-  world,
+  backend,
 }) => {
-  const dealer = await world.user('dealer');
-  await createTestAmcPlan(await world.user('ho'));
-  const {serial} = await world.pump({dealerId: dealer.id});
+  const dealer = await backend.createUser('dealer');
+  await createTestAmcPlan(await backend.createUser('ho'));
+  const {serial} = await backend.createPump({dealerId: dealer.id});
   await createTestSale(dealer, serial);
 
   await signIn(page, dealer, `amc/new/${serial}`);
@@ -116,15 +116,15 @@ test('a double click on Next does not skip the review of a contract', async ({
 
 test('head office marks the payouts of several partners paid with one reference', async ({
   page,
-  world,
+  backend,
 }) => {
-  const ho = await world.user('ho');
-  const dealer = await world.user('dealer');
-  const station = await world.user('ss');
-  const unpaidDealer = await world.user('dealer');
+  const ho = await backend.createUser('ho');
+  const dealer = await backend.createUser('dealer');
+  const station = await backend.createUser('ss');
+  const unpaidDealer = await backend.createUser('dealer');
   const plan = await createTestAmcPlan(ho);
   for (const seller of [dealer, dealer, station, unpaidDealer]) {
-    await createTestContract(world, seller, plan.id);
+    await createTestContract(backend, seller, plan.id);
   }
 
   await page.setViewportSize(DESKTOP);
@@ -150,11 +150,11 @@ test('head office marks the payouts of several partners paid with one reference'
 
 test("a payment recorded by head office appears on the station's statement", async ({
   page,
-  world,
+  backend,
 }) => {
-  const ho = await world.user('ho');
-  const station = await world.user('ss');
-  await createPayableInvoice(world, {ho, station});
+  const ho = await backend.createUser('ho');
+  const station = await backend.createUser('ss');
+  await createPayableInvoice(backend, {ho, station});
 
   await signIn(page, ho, 'admin');
   await button(page, 'Station statements').click();

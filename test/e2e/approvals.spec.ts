@@ -1,7 +1,7 @@
 import {ok} from '../support/caller';
 import {createComplaintAt, listIds} from '../support/complaints';
 import {createTestAmcPlan, createTestContract} from '../support/partnerRecords';
-import type {World} from '../support/world';
+import type {TestBackend} from '../support/testBackend';
 import {
   button,
   DESKTOP,
@@ -14,18 +14,25 @@ import {
 
 test.use({viewport: DESKTOP});
 
-async function createStaff(world: World) {
-  return {ho: await world.user('ho'), station: await world.user('ss')};
+async function createStaff(backend: TestBackend) {
+  return {
+    ho: await backend.createUser('ho'),
+    station: await backend.createUser('ss'),
+  };
 }
 
 test('ten key presses approve ten estimates, oldest first', async ({
   page,
-  world,
+  backend,
 }) => {
-  const staff = await createStaff(world);
+  const staff = await createStaff(backend);
   const numbers: string[] = [];
   for (let index = 0; index < 10; index++) {
-    const complaint = await createComplaintAt(world, 'estimate_pending', staff);
+    const complaint = await createComplaintAt(
+      backend,
+      'estimate_pending',
+      staff,
+    );
     numbers.push(complaint.number);
   }
 
@@ -43,11 +50,11 @@ test('ten key presses approve ten estimates, oldest first', async ({
 
 test('a decision on an estimate that was decided concurrently shows an error', async ({
   page,
-  world,
+  backend,
 }) => {
-  const staff = await createStaff(world);
-  const {jobCard} = await createComplaintAt(world, 'estimate_pending', staff);
-  await signIn(page, await world.user('ho'), 'approvals');
+  const staff = await createStaff(backend);
+  const {jobCard} = await createComplaintAt(backend, 'estimate_pending', staff);
+  await signIn(page, await backend.createUser('ho'), 'approvals');
   await field(page, 'Remark').fill('Too high');
   await ok(
     staff.ho.post(`/job-cards/${jobCard.id}/approve`, {
@@ -65,10 +72,10 @@ test('a decision on an estimate that was decided concurrently shows an error', a
 
 test('approving an invoice from the keyboard asks for confirmation', async ({
   page,
-  world,
+  backend,
 }) => {
-  const staff = await createStaff(world);
-  await createComplaintAt(world, 'invoice_pending', staff);
+  const staff = await createStaff(backend);
+  await createComplaintAt(backend, 'invoice_pending', staff);
   await signIn(page, staff.ho, 'approvals?queue=invoices');
   await expect(button(page, 'Approve and open next')).toBeEnabled();
 
@@ -84,14 +91,14 @@ test('approving an invoice from the keyboard asks for confirmation', async ({
 
 test('assignment preselects a station of the same branch', async ({
   page,
-  world,
+  backend,
 }) => {
-  const staff = await createStaff(world);
-  await world.user('ss', {
+  const staff = await createStaff(backend);
+  await backend.createUser('ss', {
     name: 'Anand Pump Care',
-    branchId: (await world.branch()).id,
+    branchId: (await backend.createBranch()).id,
   });
-  const {id} = await createComplaintAt(world, 'open', staff);
+  const {id} = await createComplaintAt(backend, 'open', staff);
   await signIn(page, staff.ho, 'approvals');
 
   await button(page, 'Next: To assign 1').click();
@@ -103,11 +110,11 @@ test('assignment preselects a station of the same branch', async ({
 
 test('the keys 2 and N open the second record of the second queue', async ({
   page,
-  world,
+  backend,
 }) => {
-  const staff = await createStaff(world);
-  const first = await createComplaintAt(world, 'open', staff);
-  const second = await createComplaintAt(world, 'open', staff);
+  const staff = await createStaff(backend);
+  const first = await createComplaintAt(backend, 'open', staff);
+  const second = await createComplaintAt(backend, 'open', staff);
   await signIn(page, staff.ho, 'approvals');
 
   await page.keyboard.press('2');
@@ -119,11 +126,11 @@ test('the keys 2 and N open the second record of the second queue', async ({
 
 test('on a phone, Approve is in the viewport for a long estimate', async ({
   page,
-  world,
+  backend,
 }) => {
-  const staff = await createStaff(world);
+  const staff = await createStaff(backend);
   const lines = Array(12).fill({description: 'Rewinding', qty: 1, rate: 900});
-  await createComplaintAt(world, 'estimate_pending', {
+  await createComplaintAt(backend, 'estimate_pending', {
     ...staff,
     jobCard: {lines},
   });
@@ -136,12 +143,12 @@ test('on a phone, Approve is in the viewport for a long estimate', async ({
 
 test("an invoice to head office warns that it lacks the company's GSTIN", async ({
   page,
-  world,
+  backend,
 }) => {
-  const staff = await createStaff(world);
+  const staff = await createStaff(backend);
   const plan = await createTestAmcPlan(staff.ho);
-  const {serial} = await createTestContract(world, staff.station, plan.id);
-  const {invoice} = await createComplaintAt(world, 'invoice_pending', {
+  const {serial} = await createTestContract(backend, staff.station, plan.id);
+  const {invoice} = await createComplaintAt(backend, 'invoice_pending', {
     ...staff,
     input: {serial},
   });
@@ -154,11 +161,11 @@ test("an invoice to head office warns that it lacks the company's GSTIN", async 
   ).toBeVisible();
 });
 
-test('opening a queue refreshes the counts', async ({page, world}) => {
-  const staff = await createStaff(world);
+test('opening a queue refreshes the counts', async ({page, backend}) => {
+  const staff = await createStaff(backend);
   await signIn(page, staff.ho, 'approvals');
   await expect(page.getByRole('radio', {name: 'To assign 0'})).toBeVisible();
-  await createComplaintAt(world, 'open', staff);
+  await createComplaintAt(backend, 'open', staff);
 
   await page.getByRole('radio', {name: 'To assign'}).click();
 

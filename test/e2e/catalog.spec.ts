@@ -32,10 +32,10 @@ function measureLargestGap(list: Locator) {
 
 test('acceptance 10: "impeller" pages through 12,000 parts and scrolls without blank gaps', async ({
   page,
-  world,
+  backend,
 }) => {
-  await addDemoCatalog(world.db);
-  await signIn(page, await world.user('mechanic'));
+  await addDemoCatalog(backend.db);
+  await signIn(page, await backend.createUser('mechanic'));
   await tile(page, 'Catalog').click();
   await page.getByRole('radio', {name: 'Parts'}).click();
   await page.getByRole('searchbox').pressSequentially('impeller');
@@ -63,19 +63,23 @@ test('acceptance 10: "impeller" pages through 12,000 parts and scrolls without b
 test('search, filters and details work offline for items never opened', async ({
   page,
   context,
-  world,
+  backend,
 }) => {
-  const v4 = await world.model({
+  const v4 = await backend.createModel({
     name: 'V4 Borewell 1',
     hp: 1,
     specs: {Head: '50 m'},
     warrantyMonths: 24,
   });
-  const v6 = await world.model();
-  await world.part({name: 'Impeller, V4', price: 240, modelIds: [v4.id]});
-  await world.part({name: 'Impeller, V6', modelIds: [v6.id]});
-  await world.part({name: 'Oil seal', modelIds: [v4.id]});
-  await signIn(page, await world.user('mechanic'));
+  const v6 = await backend.createModel();
+  await backend.createPart({
+    name: 'Impeller, V4',
+    price: 240,
+    modelIds: [v4.id],
+  });
+  await backend.createPart({name: 'Impeller, V6', modelIds: [v6.id]});
+  await backend.createPart({name: 'Oil seal', modelIds: [v4.id]});
+  await signIn(page, await backend.createUser('mechanic'));
   await waitForCachedCatalog(page);
   await context.setOffline(true);
 
@@ -93,9 +97,12 @@ test('search, filters and details work offline for items never opened', async ({
   await expect(button(page, /Oil seal/)).toBeVisible();
 });
 
-test("head office edits a model's specs and picture", async ({page, world}) => {
-  const model = await world.model({specs: {Head: '90 m'}});
-  await signIn(page, await world.user('ho'), `models/${model.id}`);
+test("head office edits a model's specs and picture", async ({
+  page,
+  backend,
+}) => {
+  const model = await backend.createModel({specs: {Head: '90 m'}});
+  await signIn(page, await backend.createUser('ho'), `models/${model.id}`);
   await button(page, 'Edit').click();
   await pickFiles(page, 'Add photo', {
     name: 'pump.png',
@@ -116,13 +123,13 @@ test("head office edits a model's specs and picture", async ({page, world}) => {
   await expect(page.getByRole('img', {name: model.name})).toBeAttached();
 });
 
-test("head office edits a part's price and models", async ({page, world}) => {
+test("head office edits a part's price and models", async ({page, backend}) => {
   const [oldModel, newModel] = [
-    await world.model(),
-    await world.model({name: 'Monoblock 2'}),
+    await backend.createModel(),
+    await backend.createModel({name: 'Monoblock 2'}),
   ];
-  const part = await world.part({modelIds: [oldModel.id]});
-  await signIn(page, await world.user('ho'), `parts/${part.id}`);
+  const part = await backend.createPart({modelIds: [oldModel.id]});
+  await signIn(page, await backend.createUser('ho'), `parts/${part.id}`);
   await button(page, 'Edit').click();
   await field(page, 'List price').fill('1,250.50');
   await button(page, oldModel.code).click();
@@ -133,9 +140,9 @@ test("head office edits a part's price and models", async ({page, world}) => {
   await expect(button(page, / HP$/)).toHaveText([new RegExp(newModel.code)]);
 });
 
-test('head office retires a part', async ({page, world}) => {
-  const part = await world.part();
-  await signIn(page, await world.user('ho'), `parts/${part.id}`);
+test('head office retires a part', async ({page, backend}) => {
+  const part = await backend.createPart();
+  await signIn(page, await backend.createUser('ho'), `parts/${part.id}`);
   await button(page, 'Retire part').click();
   await confirmDialog(page, 'Retire part');
   await expect(text(page, 'This part is retired')).toBeVisible();

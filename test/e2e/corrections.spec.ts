@@ -42,11 +42,11 @@ function getLastHistoryEntry(page: Page) {
 
 test('each sale correction appears in the history with its reason', async ({
   page,
-  world,
+  backend,
 }) => {
-  const {serial} = await createDealerWithPump(world);
-  await createTestWarranty(await world.user('customer'), serial);
-  await signIn(page, await world.user('ho'), `pump/${serial}`);
+  const {serial} = await createDealerWithPump(backend);
+  await createTestWarranty(await backend.createUser('customer'), serial);
+  await signIn(page, await backend.createUser('ho'), `pump/${serial}`);
 
   await fillCorrection(page, 'Add missed sale', {
     'Invoice number': 'AM/1',
@@ -75,11 +75,11 @@ test('each sale correction appears in the history with its reason', async ({
 
 test('each cover correction appears in the history with its reason', async ({
   page,
-  world,
+  backend,
 }) => {
-  const {dealer, customer, serial} = await createRegisteredPump(world);
-  const newPump = await world.pump();
-  const ho = await world.user('ho');
+  const {dealer, customer, serial} = await createRegisteredPump(backend);
+  const newPump = await backend.createPump();
+  const ho = await backend.createUser('ho');
   await createTestAmc(ho, dealer, serial, customer);
   await signIn(page, ho, `pump/${serial}`);
 
@@ -129,11 +129,11 @@ test('each cover correction appears in the history with its reason', async ({
 
 test('a flagged sale leaves To check once it is marked checked', async ({
   page,
-  world,
+  backend,
 }) => {
-  const {serial} = await world.pump();
-  await createTestSale(await world.user('dealer'), serial);
-  await signIn(page, await world.user('ho'), 'approvals?queue=flags');
+  const {serial} = await backend.createPump();
+  await createTestSale(await backend.createUser('dealer'), serial);
+  await signIn(page, await backend.createUser('ho'), 'approvals?queue=flags');
   const flagCard = button(page, /not in this partner’s stock/);
   await expect(flagCard).toContainText(serial);
 

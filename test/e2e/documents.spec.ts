@@ -7,12 +7,12 @@ import {button, expect, field, signIn, tab, text} from './support/fixtures';
 
 test('a customer downloads the invoice of a closed complaint', async ({
   page,
-  world,
+  backend,
 }) => {
-  const customer = await world.user('customer');
-  const complaint = await createComplaintAt(world, 'closed', {
-    ho: await world.user('ho'),
-    station: await world.user('ss'),
+  const customer = await backend.createUser('customer');
+  const complaint = await createComplaintAt(backend, 'closed', {
+    ho: await backend.createUser('ho'),
+    station: await backend.createUser('ss'),
     raiser: customer,
   });
   await signIn(page, customer, `complaints/${complaint.id}`);
@@ -25,9 +25,9 @@ test('a customer downloads the invoice of a closed complaint', async ({
 test('a certificate download fails offline and succeeds after reconnecting', async ({
   page,
   context,
-  world,
+  backend,
 }) => {
-  const {customer, serial} = await createRegisteredPump(world);
+  const {customer, serial} = await createRegisteredPump(backend);
   await signIn(page, customer, `pump/${serial}`);
   await expect(button(page, 'Warranty certificate')).toBeVisible();
 
@@ -42,12 +42,12 @@ test('a certificate download fails offline and succeeds after reconnecting', asy
 
 test('a label printed from the Serials list scans back to its pump', async ({
   page,
-  world,
+  backend,
   camera,
 }) => {
-  await world.pump();
-  const {serial} = await world.pump();
-  await signIn(page, await world.user('ho'), 'serials');
+  await backend.createPump();
+  const {serial} = await backend.createPump();
+  await signIn(page, await backend.createUser('ho'), 'serials');
   await button(page, 'Select').click();
   await page.getByRole('checkbox', {name: serial}).click();
   await button(page, 'QR labels').click();
@@ -65,10 +65,10 @@ test('a label printed from the Serials list scans back to its pump', async ({
 
 test('the Labels form names the unknown serial among typed and picked ones', async ({
   page,
-  world,
+  backend,
 }) => {
-  const {serial} = await world.pump();
-  await signIn(page, await world.user('ho'), 'admin/labels');
+  const {serial} = await backend.createPump();
+  await signIn(page, await backend.createUser('ho'), 'admin/labels');
   await field(page, 'Serial numbers').fill('x1');
   await button(page, 'Pick serials').click();
   await page.getByRole('checkbox', {name: serial}).click();

@@ -23,10 +23,10 @@ async function listRenderedFonts(locator: Locator) {
 
 test('Gujarati text and input use the bundled font in the English app', async ({
   page,
-  world,
+  backend,
 }) => {
-  await world.part({name: 'ઇમ્પેલર'});
-  await signIn(page, await world.user('dealer'), 'catalog?tab=parts');
+  await backend.createPart({name: 'ઇમ્પેલર'});
+  await signIn(page, await backend.createUser('dealer'), 'catalog?tab=parts');
   const searchBox = page.getByRole('searchbox');
   await searchBox.fill('ઇમ્પેલર');
   await expect

@@ -15,8 +15,8 @@ const testWithGateway = test.extend<{
 
 testWithGateway(
   'a user sets a new password with the code from an SMS',
-  async ({page, world, gateway}) => {
-    const {loginId} = await world.user('dealer');
+  async ({page, backend, gateway}) => {
+    const {loginId} = await backend.createUser('dealer');
     await page.goto('/app/');
     await field(page, 'Login ID').fill(loginId!);
     await button(page, 'Forgot password?').click();

@@ -13,9 +13,9 @@ import {
 
 test('a wrong password is refused, and a language picked at sign-in is kept', async ({
   page,
-  world,
+  backend,
 }) => {
-  const dealer = await world.user('dealer');
+  const dealer = await backend.createUser('dealer');
   await page.goto('/');
   await field(page, 'Login ID').fill(dealer.loginId!.toUpperCase());
   await field(page, 'Password').fill('not the password');
@@ -34,10 +34,10 @@ test('a wrong password is refused, and a language picked at sign-in is kept', as
 
 test('a form shows errors beside their fields, keeps its text and asks before discarding it', async ({
   page,
-  world,
+  backend,
 }) => {
-  await world.branch({name: 'Rajkot'});
-  await signIn(page, await world.user('ho'), 'admin/branches');
+  await backend.createBranch({name: 'Rajkot'});
+  await signIn(page, await backend.createUser('ho'), 'admin/branches');
   await button(page, 'Add branch').click();
   await field(page, 'Name').fill('rajkot');
   await field(page, 'Phone').fill('12');
@@ -66,10 +66,10 @@ test('a form shows errors beside their fields, keeps its text and asks before di
 
 test('screens have addresses that survive reload and Back, and follow the role', async ({
   page,
-  world,
+  backend,
 }) => {
   await page.setViewportSize(DESKTOP);
-  await signIn(page, await world.user('ho'));
+  await signIn(page, await backend.createUser('ho'));
   await tab(page, 'Admin').click();
   await button(page, 'Company settings').click();
   await expect(page).toHaveURL(/\/app\/admin\/settings$/);
@@ -84,6 +84,6 @@ test('screens have addresses that survive reload and Back, and follow the role',
 
   await signOut(page);
   await expect(page).toHaveURL(/\/app\/?$/);
-  await signIn(page, await world.user('dealer'), 'admin/settings');
+  await signIn(page, await backend.createUser('dealer'), 'admin/settings');
   await expect(text(page, 'Not allowed')).toBeVisible();
 });

@@ -3,11 +3,14 @@ import {button, expect, signIn, tab, test, text} from './support/fixtures';
 test("Help shows the contacts and the role's guides offline", async ({
   page,
   context,
-  world,
+  backend,
 }) => {
-  const branch = await world.branch({name: 'Morbi'});
+  const branch = await backend.createBranch({name: 'Morbi'});
   const contactsResponse = page.waitForResponse('**/help/contacts');
-  await signIn(page, await world.user('mechanic', {branchId: branch.id}));
+  await signIn(
+    page,
+    await backend.createUser('mechanic', {branchId: branch.id}),
+  );
   await (await contactsResponse).finished();
   await context.setOffline(true);
 

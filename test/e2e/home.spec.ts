@@ -3,11 +3,11 @@ import {button, expect, signIn, test, tile} from './support/fixtures';
 
 test('three pumps leave the tiles in view on a small phone', async ({
   page,
-  world,
+  backend,
 }) => {
-  const customer = await world.user('customer');
+  const customer = await backend.createUser('customer');
   for (let index = 0; index < 3; index++) {
-    await createTestWarranty(customer, (await world.pump()).serial);
+    await createTestWarranty(customer, (await backend.createPump()).serial);
   }
   await page.setViewportSize({width: 320, height: 640});
   await signIn(page, customer);

@@ -5,11 +5,11 @@ import {button, DESKTOP, expect, signIn, test, text} from './support/fixtures';
 
 test('head office imports a messy workbook, then its corrected refused rows', async ({
   page,
-  world,
+  backend,
 }) => {
-  const ho = await world.user('ho');
-  await world.user('dealer', {loginId: 'ambika'});
-  await world.model({code: 'V6'});
+  const ho = await backend.createUser('ho');
+  await backend.createUser('dealer', {loginId: 'ambika'});
+  await backend.createModel({code: 'V6'});
   const workbook = await buildTestWorkbook([
     [null, 'Dispatch register, April 2026'],
     [],
@@ -65,10 +65,14 @@ test('head office imports a messy workbook, then its corrected refused rows', as
 
 test('head office issues a login from the template and downloads its password', async ({
   page,
-  world,
+  backend,
 }) => {
-  await world.branch({name: 'Rajkot'});
-  await signIn(page, await world.user('ho'), 'admin/imports?kind=users');
+  await backend.createBranch({name: 'Rajkot'});
+  await signIn(
+    page,
+    await backend.createUser('ho'),
+    'admin/imports?kind=users',
+  );
 
   const [header] = await downloadWorkbook(page, 'Download template');
   const workbook = await buildTestWorkbook([
@@ -85,5 +89,5 @@ test('head office issues a login from the template and downloads its password', 
     page,
     'Download passwords',
   );
-  await ok(world.anonymous.post('/auth/login', {loginId, password}));
+  await ok(backend.anonymous.post('/auth/login', {loginId, password}));
 });

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import type {World} from '../support/world';
+import type {TestBackend} from '../support/testBackend';
 import {button, DESKTOP, expect, signIn, tab, test} from './support/fixtures';
 
 const BRANCH_NAMES = Array.from(
@@ -12,13 +12,13 @@ test.use({viewport: DESKTOP});
 const getBranchRow = (page: Page, name: string) =>
   button(page, new RegExp(`^${name}`));
 
-async function openBranchList(page: Page, world: World) {
-  await Promise.all(BRANCH_NAMES.map(name => world.branch({name})));
-  await signIn(page, await world.user('ho'), 'admin/branches');
+async function openBranchList(page: Page, backend: TestBackend) {
+  await Promise.all(BRANCH_NAMES.map(name => backend.createBranch({name})));
+  await signIn(page, await backend.createUser('ho'), 'admin/branches');
 }
 
-test('Tab visits recycled list rows in order', async ({page, world}) => {
-  await openBranchList(page, world);
+test('Tab visits recycled list rows in order', async ({page, backend}) => {
+  await openBranchList(page, backend);
   await page.getByRole('searchbox').focus();
 
   for (const name of BRANCH_NAMES) {
@@ -28,8 +28,8 @@ test('Tab visits recycled list rows in order', async ({page, world}) => {
   }
 });
 
-test('Back refocuses the row that Enter opened', async ({page, world}) => {
-  await openBranchList(page, world);
+test('Back refocuses the row that Enter opened', async ({page, backend}) => {
+  await openBranchList(page, backend);
   await getBranchRow(page, 'Area 12').press('Enter');
   await expect(page).toHaveTitle('Edit branch · PumpSetu');
   await page.goBack();
@@ -37,8 +37,8 @@ test('Back refocuses the row that Enter opened', async ({page, world}) => {
   await expect(getBranchRow(page, 'Area 12')).toBeFocused();
 });
 
-test("Back hides a tab's open sheet", async ({page, world}) => {
-  await signIn(page, await world.user('ho'));
+test("Back hides a tab's open sheet", async ({page, backend}) => {
+  await signIn(page, await backend.createUser('ho'));
   await tab(page, 'Complaints').click();
   await button(page, 'Status').click();
   await page.getByRole('dialog').waitFor();

@@ -12,9 +12,9 @@ import {
 
 test('acceptance 12: Gujarati changes the labels and news titles, and an untranslated post stays in English', async ({
   page,
-  world,
+  backend,
 }) => {
-  const ho = await world.user('ho');
+  const ho = await backend.createUser('ho');
   for (const [title, body] of [
     [{en: 'New cable joint kit'}, {en: 'Use kit CJ-204.'}],
     [{en: 'Office closed', gu: 'ઑફિસ બંધ રહેશે'}, {en: 'We reopen on Monday.'}],
@@ -25,7 +25,7 @@ test('acceptance 12: Gujarati changes the labels and news titles, and an untrans
   ]) {
     await ok(ho.post('/news', {type: 'announcement', title, body}));
   }
-  await signIn(page, await world.user('dealer'));
+  await signIn(page, await backend.createUser('dealer'));
   const posts = page.getByTestId('news-feed').getByRole('button');
   await expect(posts).toHaveText([
     /Rabi bonus/,
@@ -46,9 +46,9 @@ test('acceptance 12: Gujarati changes the labels and news titles, and an untrans
 
 test('head office previews, publishes, edits, pins and withdraws a post', async ({
   page,
-  world,
+  backend,
 }) => {
-  await signIn(page, await world.user('ho'), 'admin/news');
+  await signIn(page, await backend.createUser('ho'), 'admin/news');
   await button(page, 'Write post').first().click();
   await field(page, 'Title in English').fill('Rabi bonus');
   await field(page, 'Text in English').fill('Every sale counts.');
@@ -77,8 +77,8 @@ test('head office previews, publishes, edits, pins and withdraws a post', async 
   await expect(button(page, /Pinned.*Kharif bonus.*Withdrawn/)).toBeVisible();
 });
 
-test('a post in the feed opens offline', async ({page, context, world}) => {
-  const ho = await world.user('ho');
+test('a post in the feed opens offline', async ({page, context, backend}) => {
+  const ho = await backend.createUser('ho');
   await ok(
     ho.post('/news', {
       type: 'bulletin',
@@ -87,7 +87,7 @@ test('a post in the feed opens offline', async ({page, context, world}) => {
     }),
   );
   const prefetchResponse = page.waitForResponse(/\/news\?page=1$/);
-  await signIn(page, await world.user('mechanic'));
+  await signIn(page, await backend.createUser('mechanic'));
   await (await prefetchResponse).finished();
   await context.setOffline(true);
   await button(page, /Cable joints/).click();

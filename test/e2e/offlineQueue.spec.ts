@@ -25,11 +25,11 @@ test.use({serviceWorkers: 'allow'});
 test('acceptance 11: an offline sale is pending, survives a reload, and earns its points on reconnect', async ({
   page,
   context,
-  world,
+  backend,
 }) => {
-  await createTestRewardRules(await world.user('ho'));
-  const dealer = await world.user('dealer');
-  const {serial} = await world.pump({dealerId: dealer.id});
+  await createTestRewardRules(await backend.createUser('ho'));
+  const dealer = await backend.createUser('dealer');
+  const {serial} = await backend.createPump({dealerId: dealer.id});
   await signIn(page, dealer);
   await disconnectNetwork(page);
 
@@ -59,10 +59,10 @@ test('acceptance 11: an offline sale is pending, survives a reload, and earns it
 test('an offline complaint with two photos survives a reload and is sent once by two tabs', async ({
   page,
   context,
-  world,
+  backend,
 }) => {
-  const customer = await world.user('customer');
-  const {serial} = await world.pump();
+  const customer = await backend.createUser('customer');
+  const {serial} = await backend.createPump();
   await createTestWarranty(customer, serial);
   const photos = await Promise.all(
     ['red', 'blue'].map(async color => ({
@@ -97,11 +97,11 @@ test('an offline complaint with two photos survives a reload and is sent once by
 test('an offline sign-out applies to every tab and revokes the cookie on reconnect', async ({
   page,
   context,
-  world,
+  backend,
 }) => {
   const hasRefreshCookie = async () =>
     (await context.cookies()).some(({name}) => name === 'pumpsetu_refresh');
-  await signIn(page, await world.user('dealer'));
+  await signIn(page, await backend.createUser('dealer'));
   await disconnectNetwork(page);
   const secondTab = await context.newPage();
   await secondTab.goto('/');

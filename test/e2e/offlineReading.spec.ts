@@ -8,22 +8,24 @@ import {
   createTestSale,
   createTestWarranty,
 } from '../support/pumpRecords';
-import type {World} from '../support/world';
+import type {TestBackend} from '../support/testBackend';
 import {button, DESKTOP, expect, signIn, test, text} from './support/fixtures';
 import {disconnectNetwork, signInAndPrefetch} from './support/offline';
 
 test.use({serviceWorkers: 'allow'});
 
 /** A pump that a dealer sold, its owner registered and a station repaired. */
-async function createRepairedPump(world: World) {
+async function createRepairedPump(backend: TestBackend) {
   const [ho, dealer, station, customer] = await Promise.all(
-    (['ho', 'dealer', 'ss', 'customer'] as const).map(role => world.user(role)),
+    (['ho', 'dealer', 'ss', 'customer'] as const).map(role =>
+      backend.createUser(role),
+    ),
   );
   await createTestRewardRules(ho);
-  const {serial} = await world.pump({dealerId: dealer.id});
+  const {serial} = await backend.createPump({dealerId: dealer.id});
   await createTestSale(dealer, serial, {customerMobile: customer.mobile});
   await createTestWarranty(customer, serial);
-  const complaint = await createComplaintAt(world, 'closed', {
+  const complaint = await createComplaintAt(backend, 'closed', {
     ho,
     station,
     raiser: customer,
@@ -47,12 +49,12 @@ async function expectCachedScreens(
 
 test("a dealer's unopened screens are readable offline", async ({
   page,
-  world,
+  backend,
 }) => {
-  const {ho, dealer, serial, complaint} = await createRepairedPump(world);
-  const stock = await world.pump({dealerId: dealer.id});
+  const {ho, dealer, serial, complaint} = await createRepairedPump(backend);
+  const stock = await backend.createPump({dealerId: dealer.id});
   const plan = await createTestAmcPlan(ho);
-  const contract = await createTestContract(world, dealer, plan.id, {serial});
+  const contract = await createTestContract(backend, dealer, plan.id, {serial});
   const month = dayInIndia(contract.createdAt).slice(0, 7);
   await signInAndPrefetch(page, dealer);
   await disconnectNetwork(page);
@@ -72,11 +74,11 @@ test("a dealer's unopened screens are readable offline", async ({
 
 test("a station's unopened screens are readable offline", async ({
   page,
-  world,
+  backend,
 }) => {
-  const {ho, station, complaint} = await createRepairedPump(world);
-  const job = await createComplaintAt(world, 'accepted', {ho, station});
-  const part = await world.part();
+  const {ho, station, complaint} = await createRepairedPump(backend);
+  const job = await createComplaintAt(backend, 'accepted', {ho, station});
+  const part = await backend.createPart();
   const order = await ok(
     station.post('/spare-orders', {lines: [{partId: part.id, qty: 2}]}),
   );
@@ -96,9 +98,9 @@ test("a station's unopened screens are readable offline", async ({
 
 test("a customer's unopened screens are readable offline", async ({
   page,
-  world,
+  backend,
 }) => {
-  const {ho, customer, serial, complaint} = await createRepairedPump(world);
+  const {ho, customer, serial, complaint} = await createRepairedPump(backend);
   const post = await ok(
     ho.post('/news', {
       type: 'bulletin',
@@ -121,10 +123,13 @@ test("a customer's unopened screens are readable offline", async ({
 
 test('an approval without a connection shows "Connection needed"', async ({
   page,
-  world,
+  backend,
 }) => {
-  const [ho, station] = await Promise.all([world.user('ho'), world.user('ss')]);
-  await createComplaintAt(world, 'estimate_pending', {ho, station});
+  const [ho, station] = await Promise.all([
+    backend.createUser('ho'),
+    backend.createUser('ss'),
+  ]);
+  await createComplaintAt(backend, 'estimate_pending', {ho, station});
   await page.setViewportSize(DESKTOP);
   await signIn(page, ho, 'approvals?queue=estimates');
   await expect(button(page, /^Approve/)).toBeVisible();

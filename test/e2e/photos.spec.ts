@@ -16,12 +16,12 @@ function createCameraPhoto(): Promise<Buffer> {
 
 test('a photo over the 5 MB upload limit is compressed, stored and shown upright', async ({
   page,
-  world,
+  backend,
 }) => {
   const photo = await createCameraPhoto();
   expect(photo.length).toBeGreaterThan(5 * 2 ** 20);
-  const {serial} = await world.pump();
-  await signIn(page, await world.user('customer'), 'scan/warranty');
+  const {serial} = await backend.createPump();
+  await signIn(page, await backend.createUser('customer'), 'scan/warranty');
   await submitSerial(page, serial);
   await field(page, 'Install location').fill('Gondal');
 

@@ -8,12 +8,12 @@ test.use({
   launchOptions: chromiumLaunchOptions([
     `--host-resolver-rules=MAP ${LAN_HOST} 127.0.0.1`,
   ]),
-  baseURL: ({world}, provide) =>
-    provide(world.url.replace('127.0.0.1', LAN_HOST)),
+  baseURL: ({backend}, provide) =>
+    provide(backend.url.replace('127.0.0.1', LAN_HOST)),
 });
 
-test('a session survives a reload over plain HTTP', async ({page, world}) => {
-  await signIn(page, await world.user('dealer'));
+test('a session survives a reload over plain HTTP', async ({page, backend}) => {
+  await signIn(page, await backend.createUser('dealer'));
   expect(await page.evaluate(() => window.isSecureContext)).toBe(false);
   const refreshResponse = page.waitForResponse('**/auth/refresh');
   await page.reload();

@@ -3,7 +3,7 @@ import {ok} from '../support/caller';
 import {createComplaintAt} from '../support/complaints';
 import {createImage} from '../support/images';
 import {createTestWarranty} from '../support/pumpRecords';
-import type {World} from '../support/world';
+import type {TestBackend} from '../support/testBackend';
 import {addPhoto, confirmDialog} from './support/actions';
 import {
   button,
@@ -15,11 +15,11 @@ import {
   text,
 } from './support/fixtures';
 
-async function createUsers(world: World) {
+async function createUsers(backend: TestBackend) {
   return {
-    ho: await world.user('ho'),
-    station: await world.user('ss'),
-    raiser: await world.user('customer'),
+    ho: await backend.createUser('ho'),
+    station: await backend.createUser('ss'),
+    raiser: await backend.createUser('customer'),
   };
 }
 
@@ -34,10 +34,10 @@ async function rejectFirstRecord(page: Page, remark: string) {
 
 test('a customer raises a complaint in three taps from Home', async ({
   page,
-  world,
+  backend,
 }) => {
-  const customer = await world.user('customer');
-  const {serial} = await world.pump();
+  const customer = await backend.createUser('customer');
+  const {serial} = await backend.createPump();
   await createTestWarranty(customer, serial, {location: 'Survey 7, Morbi'});
   await signIn(page, customer);
 
@@ -56,10 +56,10 @@ test('a customer raises a complaint in three taps from Home', async ({
 
 test('a customer cancels an open complaint that the form warns about', async ({
   page,
-  world,
+  backend,
 }) => {
-  const users = await createUsers(world);
-  const {serial, number} = await createComplaintAt(world, 'open', users);
+  const users = await createUsers(backend);
+  const {serial, number} = await createComplaintAt(backend, 'open', users);
   await signIn(page, users.raiser, `complaints/new?serial=${serial}`);
 
   await button(page, `See ${number}`).click();
@@ -70,9 +70,9 @@ test('a customer cancels an open complaint that the form warns about', async ({
   await expect(button(page, 'Cancel complaint')).toBeHidden();
 });
 
-test('a customer rates a closed repair', async ({page, world}) => {
-  const users = await createUsers(world);
-  const {id} = await createComplaintAt(world, 'closed', users);
+test('a customer rates a closed repair', async ({page, backend}) => {
+  const users = await createUsers(backend);
+  const {id} = await createComplaintAt(backend, 'closed', users);
   await signIn(page, users.raiser, `complaints/${id}`);
 
   await page.getByRole('radio', {name: '4 of 5 stars'}).click();
@@ -83,11 +83,11 @@ test('a customer rates a closed repair', async ({page, world}) => {
 
 test('an unsaved job card survives a reload, photo included', async ({
   page,
-  world,
+  backend,
 }) => {
-  const users = await createUsers(world);
-  await world.part({name: 'Impeller', price: 500});
-  const {id} = await createComplaintAt(world, 'accepted', users);
+  const users = await createUsers(backend);
+  await backend.createPart({name: 'Impeller', price: 500});
+  const {id} = await createComplaintAt(backend, 'accepted', users);
   await signIn(page, users.station, `complaints/${id}/job-card`);
   await field(page, 'Inspection notes').fill('Sand in the bowl');
   await button(page, 'Add other item').click();
@@ -110,10 +110,10 @@ test('an unsaved job card survives a reload, photo included', async ({
 
 test('a station corrects and resubmits a rejected estimate', async ({
   page,
-  world,
+  backend,
 }) => {
-  const users = await createUsers(world);
-  await createComplaintAt(world, 'estimate_pending', users);
+  const users = await createUsers(backend);
+  await createComplaintAt(backend, 'estimate_pending', users);
   await signIn(page, users.ho, 'approvals');
   await rejectFirstRecord(page, 'Labour is too high');
   await signOut(page);
@@ -136,10 +136,10 @@ test('a station corrects and resubmits a rejected estimate', async ({
 
 test('a station corrects and resubmits a rejected invoice', async ({
   page,
-  world,
+  backend,
 }) => {
-  const users = await createUsers(world);
-  await createComplaintAt(world, 'invoice_pending', users);
+  const users = await createUsers(backend);
+  await createComplaintAt(backend, 'invoice_pending', users);
   await signIn(page, users.ho, 'approvals?queue=invoices');
   await rejectFirstRecord(page, 'Apply the agreed discount');
   await signOut(page);

@@ -15,19 +15,19 @@ import {
 
 test('head office opens a report, follows a figure to its records and exports them', async ({
   page,
-  world,
+  backend,
 }) => {
-  const dealer = await world.user('dealer', {name: 'Ambika Machinery'});
+  const dealer = await backend.createUser('dealer', {name: 'Ambika Machinery'});
   for (const [serial, overrides] of [
     ['001', {warranty: {location: 'Survey 42, Gondal'}}],
     ['002', {}],
     ['003', {saleDate: '2023-01-01'}],
   ] as const) {
-    await world.pump({serial, dealerId: dealer.id});
+    await backend.createPump({serial, dealerId: dealer.id});
     await createTestSale(dealer, serial, overrides);
   }
   await page.setViewportSize(DESKTOP);
-  await signIn(page, await world.user('ho'));
+  await signIn(page, await backend.createUser('ho'));
 
   await tile(page, 'Reports').click();
   await page.getByRole('radio', {name: 'Sales by dealer'}).click();
@@ -45,10 +45,10 @@ test('head office opens a report, follows a figure to its records and exports th
 
 test('a report keeps its filters after Back, and exports with them', async ({
   page,
-  world,
+  backend,
 }) => {
-  const ho = await world.user('ho');
-  const {number} = await createTestComplaint(world, ho);
+  const ho = await backend.createUser('ho');
+  const {number} = await createTestComplaint(backend, ho);
   await signIn(page, ho, 'reports?report=models&period=all_time');
 
   await button(page, 'V6 Borewell 7.5, Complaints: 1').click();
@@ -62,10 +62,10 @@ test('a report keeps its filters after Back, and exports with them', async ({
 
 test("a figure replaces the Complaints tab's earlier search and filters", async ({
   page,
-  world,
+  backend,
 }) => {
-  const ho = await world.user('ho');
-  const {number} = await createTestComplaint(world, ho);
+  const ho = await backend.createUser('ho');
+  const {number} = await createTestComplaint(backend, ho);
   await page.setViewportSize(DESKTOP);
   await signIn(page, ho, 'complaints?status=closed');
   await page.getByPlaceholder(/Serial/).fill('no such pump');

@@ -15,10 +15,10 @@ import {
 
 test('a redemption that head office settles is deducted from the balance', async ({
   page,
-  world,
+  backend,
 }) => {
-  const ho = await world.user('ho');
-  const dealer = await world.user('dealer');
+  const ho = await backend.createUser('ho');
+  const dealer = await backend.createUser('dealer');
   await adjustPoints(ho, dealer, 500);
 
   await signIn(page, dealer);
@@ -47,10 +47,10 @@ test('a redemption that head office settles is deducted from the balance', async
 
 test('a scheme added by head office shows the dealer what they earned in it', async ({
   page,
-  world,
+  backend,
 }) => {
-  const dealer = await world.user('dealer');
-  await signIn(page, await world.user('ho'), 'admin/schemes');
+  const dealer = await backend.createUser('dealer');
+  await signIn(page, await backend.createUser('ho'), 'admin/schemes');
   await button(page, 'Add scheme').first().click();
   await field(page, 'Scheme name').fill('Rabi bonus');
   await field(page, 'Bonus points').fill('25');
@@ -61,7 +61,7 @@ test('a scheme added by head office shows the dealer what they earned in it', as
 
   await createTestSale(
     dealer,
-    (await world.pump({dealerId: dealer.id})).serial,
+    (await backend.createPump({dealerId: dealer.id})).serial,
   );
   await signIn(page, dealer, 'rewards');
   await expect(button(page, /Rabi bonus.*\+25 earned/)).toBeVisible();
@@ -69,10 +69,10 @@ test('a scheme added by head office shows the dealer what they earned in it', as
 
 test("head office deducts points from a partner's ledger", async ({
   page,
-  world,
+  backend,
 }) => {
-  const ho = await world.user('ho');
-  const mechanic = await world.user('mechanic');
+  const ho = await backend.createUser('ho');
+  const mechanic = await backend.createUser('mechanic');
   await adjustPoints(ho, mechanic, 50);
 
   await signIn(page, ho, 'admin/points');

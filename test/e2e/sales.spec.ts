@@ -20,11 +20,11 @@ import {
 
 test('a dealer records a sale with its warranty and mechanic', async ({
   page,
-  world,
+  backend,
 }) => {
-  const {dealer, serial} = await createDealerWithPump(world);
-  const mechanic = await world.user('mechanic');
-  await createTestRewardRules(await world.user('ho'));
+  const {dealer, serial} = await createDealerWithPump(backend);
+  const mechanic = await backend.createUser('mechanic');
+  await createTestRewardRules(await backend.createUser('ho'));
   await signIn(page, dealer);
 
   await tile(page, 'Sale').click();
@@ -44,15 +44,15 @@ test('a dealer records a sale with its warranty and mechanic', async ({
 
 test('a sale that loses a race shows the holder and keeps the input', async ({
   page,
-  world,
+  backend,
 }) => {
-  const {dealer, serial} = await createDealerWithPump(world);
+  const {dealer, serial} = await createDealerWithPump(backend);
   await signIn(page, dealer, `pump/${serial}/sale`);
   await field(page, 'Customer mobile').fill('9000000012');
   await field(page, 'Customer name').fill('Narmada Dairy');
   await field(page, 'Invoice number').fill('AM/1042');
 
-  await createTestSale(await world.user('mechanic'), serial);
+  await createTestSale(await backend.createUser('mechanic'), serial);
   await button(page, 'Save sale').click();
 
   await expect(text(page, 'Sample Customer · ••••••4321')).toBeVisible();
@@ -61,9 +61,9 @@ test('a sale that loses a race shows the holder and keeps the input', async ({
 
 test("a dealer registers a sold pump from the sale's details, with a bill photo", async ({
   page,
-  world,
+  backend,
 }) => {
-  const {dealer, serial} = await createDealerWithPump(world);
+  const {dealer, serial} = await createDealerWithPump(backend);
   const sale = await createTestSale(dealer, serial);
   await signIn(page, dealer, `pump/${serial}/warranty`);
 
@@ -82,9 +82,9 @@ test("a dealer registers a sold pump from the sale's details, with a bill photo"
 
 test('a future sale date is rejected offline instead of queued', async ({
   page,
-  world,
+  backend,
 }) => {
-  const {dealer, serial} = await createDealerWithPump(world);
+  const {dealer, serial} = await createDealerWithPump(backend);
   await signIn(page, dealer, `pump/${serial}/sale`);
   await field(page, 'Customer mobile').fill('9000000012');
   await field(page, 'Customer name').fill('Narmada Dairy');

@@ -7,14 +7,14 @@ const AIM_HINT = 'Point at the QR code on the pump or its box';
 
 test('a QR code in front of the camera opens that pump', async ({
   page,
-  world,
+  backend,
   camera,
 }) => {
-  const {serial} = await world.pump();
+  const {serial} = await backend.createPump();
   await camera.showImage(
     await createQrImage(`https://pumps.example/p?sn=${serial}`),
   );
-  await signIn(page, await world.user('customer'));
+  await signIn(page, await backend.createUser('customer'));
 
   await tab(page, 'Scan').click();
 
@@ -24,11 +24,11 @@ test('a QR code in front of the camera opens that pump', async ({
 
 test('the Sale tile and a scan open the sale form', async ({
   page,
-  world,
+  backend,
   camera,
 }) => {
-  const dealer = await world.user('dealer');
-  const {serial} = await world.pump({dealerId: dealer.id});
+  const dealer = await backend.createUser('dealer');
+  const {serial} = await backend.createPump({dealerId: dealer.id});
   await signIn(page, dealer);
 
   await tile(page, 'Sale').click();
@@ -41,11 +41,11 @@ test('the Sale tile and a scan open the sale form', async ({
 
 test('the camera stops when the Scan tab loses focus', async ({
   page,
-  world,
+  backend,
   camera,
 }) => {
   await camera.showImage(await createQrImage('upi://pay?pa=shop@bank'));
-  await signIn(page, await world.user('customer'), 'scan');
+  await signIn(page, await backend.createUser('customer'), 'scan');
   await expect(text(page, 'That QR code holds no serial number')).toBeVisible();
   const stream = await page
     .locator('video')
@@ -60,9 +60,9 @@ test('the camera stops when the Scan tab loses focus', async ({
 
 test('a denied camera permission shows how to allow it, above a working serial field', async ({
   page,
-  world,
+  backend,
 }) => {
-  await signIn(page, await world.user('customer'), 'scan');
+  await signIn(page, await backend.createUser('customer'), 'scan');
   await expect(
     text(page, /beside this page’s address and allow the camera/),
   ).toBeVisible();
@@ -75,9 +75,9 @@ test('a denied camera permission shows how to allow it, above a working serial f
 test('offline, a typed serial opens the form without a lookup', async ({
   page,
   context,
-  world,
+  backend,
 }) => {
-  await signIn(page, await world.user('dealer'), 'scan/sale');
+  await signIn(page, await backend.createUser('dealer'), 'scan/sale');
   await context.setOffline(true);
 
   await submitSerial(page, 'UNKNOWN1');

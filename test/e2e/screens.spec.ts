@@ -1,7 +1,7 @@
 import {test as base, expect, type Page} from '@playwright/test';
 import {LANGUAGE_NAMES, type Language, type Role} from '@pumpsetu/domain';
 import {TEST_PASSWORD} from '../../dev/server/testLogins';
-import {caller, ok} from '../support/caller';
+import {createApiClient, ok} from '../support/caller';
 import {listScreenCases} from '../support/screenCases';
 import {startDemoInstallation} from './support/demoInstallation';
 import {signIn} from './support/fixtures';
@@ -64,8 +64,10 @@ for (const [role, language, width] of PASSES) {
       loginId: role === 'ss' ? 'station' : role,
       password: TEST_PASSWORD,
     };
-    const {accessToken} = await ok(caller(demoUrl).post('/auth/login', login));
-    const api = caller(demoUrl, accessToken);
+    const {accessToken} = await ok(
+      createApiClient(demoUrl).post('/auth/login', login),
+    );
+    const api = createApiClient(demoUrl, accessToken);
     await ok(api.patch('/me', {language}));
     const paths = await Promise.all(
       listScreenCases(role).map(screen => resolveScreenPath(api, screen)),

@@ -14,11 +14,14 @@ import {
 
 test('a spare order is submitted, approved, dispatched and received', async ({
   page,
-  world,
+  backend,
 }) => {
-  const [station, ho] = [await world.user('ss'), await world.user('ho')];
-  await world.part({name: 'Impeller', price: 500});
-  await world.part({name: 'Oil seal', price: 65});
+  const [station, ho] = [
+    await backend.createUser('ss'),
+    await backend.createUser('ho'),
+  ];
+  await backend.createPart({name: 'Impeller', price: 500});
+  await backend.createPart({name: 'Oil seal', price: 65});
 
   await signIn(page, station);
   await tile(page, 'Spare Orders').click();
@@ -61,15 +64,18 @@ test('a spare order is submitted, approved, dispatched and received', async ({
 
 test("one tap fills an order with the job card's catalog parts", async ({
   page,
-  world,
+  backend,
 }) => {
-  const [station, ho] = [await world.user('ss'), await world.user('ho')];
-  const part = await world.part({name: 'Impeller'});
+  const [station, ho] = [
+    await backend.createUser('ss'),
+    await backend.createUser('ho'),
+  ];
+  const part = await backend.createPart({name: 'Impeller'});
   const lines = [
     {partId: part.id, description: part.name, qty: 2, rate: 500},
     {description: 'Rewinding', qty: 1, rate: 900},
   ];
-  const complaint = await createComplaintAt(world, 'in_repair', {
+  const complaint = await createComplaintAt(backend, 'in_repair', {
     ho,
     station,
     jobCard: {lines},

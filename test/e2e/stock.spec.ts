@@ -1,4 +1,4 @@
-import type {World} from '../support/world';
+import type {TestBackend} from '../support/testBackend';
 import {
   button,
   DESKTOP,
@@ -10,19 +10,23 @@ import {
   tile,
 } from './support/fixtures';
 
-async function createPumps(world: World, pumpCount: number, dealerId?: string) {
-  const {id: modelId} = await world.model();
+async function createPumps(
+  backend: TestBackend,
+  pumpCount: number,
+  dealerId?: string,
+) {
+  const {id: modelId} = await backend.createModel();
   const pumps = await Promise.all(
     Array.from({length: pumpCount}, () =>
-      world.pump({modelId, dealerId, status: 'in_stock'}),
+      backend.createPump({modelId, dealerId, status: 'in_stock'}),
     ),
   );
   return pumps.map(pump => pump.serial);
 }
 
-test('a dealer receives 200 pumps in three taps', async ({page, world}) => {
-  const dealer = await world.user('dealer');
-  await createPumps(world, 200, dealer.id);
+test('a dealer receives 200 pumps in three taps', async ({page, backend}) => {
+  const dealer = await backend.createUser('dealer');
+  await createPumps(backend, 200, dealer.id);
   await signIn(page, dealer);
 
   await tile(page, 'Stock').click();
@@ -34,10 +38,10 @@ test('a dealer receives 200 pumps in three taps', async ({page, world}) => {
 
 test('a dealer receives part of a delivery by selection and by scanning', async ({
   page,
-  world,
+  backend,
 }) => {
-  const dealer = await world.user('dealer');
-  const serials = await createPumps(world, 4, dealer.id);
+  const dealer = await backend.createUser('dealer');
+  const serials = await createPumps(backend, 4, dealer.id);
   await signIn(page, dealer, 'stock');
 
   await page.getByRole('checkbox', {name: serials[0]}).click();
@@ -58,12 +62,12 @@ test('a dealer receives part of a delivery by selection and by scanning', async 
 
 test('head office sends selected serials to a dealer', async ({
   page,
-  world,
+  backend,
 }) => {
-  await world.user('dealer', {name: 'Ambika Machinery'});
-  const serials = await createPumps(world, 3);
+  await backend.createUser('dealer', {name: 'Ambika Machinery'});
+  const serials = await createPumps(backend, 3);
   await page.setViewportSize(DESKTOP);
-  await signIn(page, await world.user('ho'), 'serials');
+  await signIn(page, await backend.createUser('ho'), 'serials');
 
   await button(page, 'Select').click();
   await page.getByRole('checkbox', {name: serials[0]}).click();

@@ -1,4 +1,4 @@
-import {caller, ok, refused} from '../support/caller';
+import {createApiClient, ok, refused} from '../support/caller';
 import {createTestWarranty} from '../support/pumpRecords';
 import {confirmDialog} from './support/actions';
 import {
@@ -13,10 +13,10 @@ import {
 
 test('a mechanic created with a generated password signs in attached to their dealer', async ({
   page,
-  world,
+  backend,
 }) => {
-  const dealer = await world.user('dealer', {name: 'Ambika Machinery'});
-  await signIn(page, await world.user('ho'), 'admin/users');
+  const dealer = await backend.createUser('dealer', {name: 'Ambika Machinery'});
+  await signIn(page, await backend.createUser('ho'), 'admin/users');
   await page.getByRole('radio', {name: 'Mechanic'}).click();
   await button(page, 'Add user').first().click();
   await field(page, 'Name').fill('Gondal Rewinding');
@@ -34,20 +34,20 @@ test('a mechanic created with a generated password signs in attached to their de
   await expect(text(page, 'Gondal Rewinding')).toBeVisible();
   await expect(page.getByText(password)).toHaveCount(0);
   const {profile} = await ok(
-    world.anonymous.post('/auth/login', {loginId: 'gondal1', password}),
+    backend.anonymous.post('/auth/login', {loginId: 'gondal1', password}),
   );
   expect(profile).toMatchObject({role: 'mechanic', dealerId: dealer.id});
 });
 
 test('head office deactivates, reactivates and resets a login', async ({
   page,
-  world,
+  backend,
 }) => {
-  const dealer = await world.user('dealer', {name: 'Ambika Machinery'});
+  const dealer = await backend.createUser('dealer', {name: 'Ambika Machinery'});
   const signInAsDealer = (password: string) =>
-    world.anonymous.post('/auth/login', {loginId: dealer.loginId, password});
+    backend.anonymous.post('/auth/login', {loginId: dealer.loginId, password});
   await page.setViewportSize(DESKTOP);
-  await signIn(page, await world.user('ho'), 'admin/users');
+  await signIn(page, await backend.createUser('ho'), 'admin/users');
   await page.getByRole('searchbox').fill(dealer.mobile);
   await expect(button(page, /Head office/)).toHaveCount(0);
   await text(page, dealer.name).click();
@@ -67,15 +67,19 @@ test('head office deactivates, reactivates and resets a login', async ({
 
 test('a customer entered by a dealer sees their pump after getting a login', async ({
   page,
-  world,
+  backend,
 }) => {
-  const dealer = await world.user('dealer');
-  const {serial} = await world.pump({dealerId: dealer.id});
+  const dealer = await backend.createUser('dealer');
+  const {serial} = await backend.createPump({dealerId: dealer.id});
   await createTestWarranty(dealer, serial, {
     customerName: 'Sample Customer',
     customerMobile: '9876504321',
   });
-  await signIn(page, await world.user('ho'), 'admin/users?role=customer');
+  await signIn(
+    page,
+    await backend.createUser('ho'),
+    'admin/users?role=customer',
+  );
   await text(page, 'No login').click();
   await button(page, 'Issue login').click();
   await field(page, 'Password').fill('first password');
@@ -83,21 +87,23 @@ test('a customer entered by a dealer sees their pump after getting a login', asy
   await button(page, 'Done').click();
 
   const {accessToken} = await ok(
-    world.anonymous.post('/auth/login', {
+    backend.anonymous.post('/auth/login', {
       loginId: '9876504321',
       password: 'first password',
     }),
   );
-  const {items} = await ok(caller(world.url, accessToken).get('/warranties'));
+  const {items} = await ok(
+    createApiClient(backend.url, accessToken).get('/warranties'),
+  );
   expect(items).toMatchObject([{serial}]);
 });
 
 test('an edit appears in the change log with its old and new values', async ({
   page,
-  world,
+  backend,
 }) => {
-  const ho = await world.user('ho');
-  const dealer = await world.user('dealer');
+  const ho = await backend.createUser('ho');
+  const dealer = await backend.createUser('dealer');
   await signIn(page, ho, `admin/users/${dealer.id}`);
   await button(page, 'Edit').click();
   await field(page, 'Mobile').fill('9825012345');

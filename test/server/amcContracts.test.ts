@@ -9,20 +9,20 @@ import {
 } from '../support/partnerRecords';
 import {createTestWarranty, listSerials} from '../support/pumpRecords';
 import {START_TIME, startTestServer} from '../support/testServer';
-import type {TestUser} from '../support/world';
+import type {TestUser} from '../support/testBackend';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
-const customer = await server.user('customer');
+const ho = await server.createUser('ho');
+const customer = await server.createUser('customer');
 const plan = await createTestAmcPlan(ho);
 let dealer: TestUser;
 let serial: string;
 
 beforeEach(async () => {
   server.setTime(START_TIME);
-  dealer = await server.user('dealer');
-  ({serial} = await server.pump());
+  dealer = await server.createUser('dealer');
+  ({serial} = await server.createPump());
 });
 
 function postContract(overrides?: object, headers?: object) {
@@ -95,7 +95,7 @@ test('an unknown serial is refused', async () => {
 });
 
 test('a replaced pump is refused', async () => {
-  const replacedPump = await server.pump({replacedBy: serial});
+  const replacedPump = await server.createPump({replacedBy: serial});
   await refused(
     postContract({serial: replacedPump.serial}),
     422,
@@ -206,7 +206,7 @@ test('head office finds a contract by a mobile typed with its country code', asy
 
 test("a partner cannot read another partner's contract", async () => {
   const {id} = await ok(postContract());
-  const station = await server.user('ss');
+  const station = await server.createUser('ss');
   assert.deepEqual(await listSerials(station, '/amc-contracts'), []);
   await refused(station.get(`/amc-contracts/${id}`), 403, 'not_allowed');
   await refused(
@@ -217,7 +217,7 @@ test("a partner cannot read another partner's contract", async () => {
 });
 
 test('only dealers and stations can sell a contract', async () => {
-  for (const user of [ho, customer, await server.user('mechanic')]) {
+  for (const user of [ho, customer, await server.createUser('mechanic')]) {
     await refused(
       user.post('/amc-contracts', buildContractInput(serial, plan.id)),
       403,

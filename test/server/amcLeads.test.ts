@@ -6,24 +6,24 @@ import {createComplaintAt} from '../support/complaints';
 import {createTestAmcPlan, createTestContract} from '../support/partnerRecords';
 import {createTestWarranty, listSerials} from '../support/pumpRecords';
 import {START_TIME, startTestServer} from '../support/testServer';
-import type {TestUser} from '../support/world';
+import type {TestUser} from '../support/testBackend';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
-const owner = await server.user('customer');
+const ho = await server.createUser('ho');
+const owner = await server.createUser('customer');
 const annualPlan = await createTestAmcPlan(ho);
 const oneMonthPlan = await createTestAmcPlan(ho, {months: 1});
 let dealer: TestUser;
 
 beforeEach(async () => {
   server.setTime(START_TIME);
-  dealer = await server.user('dealer');
+  dealer = await server.createUser('dealer');
 });
 
 /** Registers one of the dealer's pumps so that its warranty ends `dayOffset` days from today. */
 async function createWarrantyEndingIn(dayOffset: number) {
-  const {serial} = await server.pump({dealerId: dealer.id});
+  const {serial} = await server.createPump({dealerId: dealer.id});
   const purchaseDate = addMonths(addDays(server.today(), dayOffset), -12);
   await createTestWarranty(owner, serial, {purchaseDate});
   return serial;
@@ -78,9 +78,14 @@ test('q finds a lead by serial', async () => {
 
 test('a contract sold by any partner removes the lead', async () => {
   const serial = await createWarrantyEndingIn(10);
-  await createTestContract(server, await server.user('ss'), annualPlan.id, {
-    serial,
-  });
+  await createTestContract(
+    server,
+    await server.createUser('ss'),
+    annualPlan.id,
+    {
+      serial,
+    },
+  );
   assert.deepEqual(await listLeads(dealer), []);
 });
 
@@ -95,12 +100,12 @@ test('an active contract near its end is a lead, renewable the day after', async
 
 test("a dealer does not get another dealer's customers", async () => {
   await createWarrantyEndingIn(10);
-  assert.deepEqual(await listLeads(await server.user('dealer')), []);
+  assert.deepEqual(await listLeads(await server.createUser('dealer')), []);
 });
 
 test('a station gets the owner of a pump that it was assigned', async () => {
   const serial = await createWarrantyEndingIn(10);
-  const station = await server.user('ss');
+  const station = await server.createUser('ss');
   await createComplaintAt(server, 'assigned', {ho, station, input: {serial}});
   assert.deepEqual(
     (await listLeads(station)).map(lead => lead.customerMobile),
@@ -110,7 +115,7 @@ test('a station gets the owner of a pump that it was assigned', async () => {
 
 test("selling a contract does not reveal the registered owner's mobile", async () => {
   const serial = await createWarrantyEndingIn(10);
-  const station = await server.user('ss');
+  const station = await server.createUser('ss');
   await createTestContract(server, station, oneMonthPlan.id, {
     serial,
     customerMobile: '9000012345',

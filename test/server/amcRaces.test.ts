@@ -14,10 +14,10 @@ const server = await startTestServer();
 after(server.stop);
 
 test('a cancellation that waited for a replacement is recorded on the new pump', async () => {
-  const ho = await server.user('ho');
+  const ho = await server.createUser('ho');
   const {dealer, customer, serial} = await createRegisteredPump(server);
   const contract = await createTestAmc(ho, dealer, serial, customer);
-  const {serial: newSerial} = await server.pump();
+  const {serial: newSerial} = await server.createPump();
   const reason = 'Burnt motor';
 
   const lockHolder = await connectClient(server.databaseUrl);

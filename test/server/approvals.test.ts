@@ -12,8 +12,8 @@ import {START_TIME, startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
-const station = await server.user('ss');
+const ho = await server.createUser('ho');
+const station = await server.createUser('ss');
 const staff = {ho, station};
 beforeEach(() => server.setTime(START_TIME));
 
@@ -51,10 +51,10 @@ test('each count includes only the records that await head office', async () => 
   }
   await ok(
     station.post('/spare-orders', {
-      lines: [{partId: (await server.part()).id, qty: 1}],
+      lines: [{partId: (await server.createPart()).id, qty: 1}],
     }),
   );
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   await adjustPoints(ho, dealer, 100);
   await ok(dealer.post('/redemptions', {points: 50}));
 
@@ -103,13 +103,16 @@ test('estimates are ordered by submission time', async () => {
 });
 
 test("stations are ordered by the customer's branch, then by open job count", async () => {
-  const {id: branchId} = await server.branch();
-  const busyStation = await server.user('ss', {branchId, name: 'Ranked A'});
-  await server.user('ss', {branchId, name: 'Ranked B'});
-  await server.user('ss', {name: 'Ranked C'});
+  const {id: branchId} = await server.createBranch();
+  const busyStation = await server.createUser('ss', {
+    branchId,
+    name: 'Ranked A',
+  });
+  await server.createUser('ss', {branchId, name: 'Ranked B'});
+  await server.createUser('ss', {name: 'Ranked C'});
   await createComplaintAt(server, 'assigned', {ho, station: busyStation});
   await createComplaintAt(server, 'closed', {ho, station: busyStation});
-  const raiser = await server.user('customer', {branchId});
+  const raiser = await server.createUser('customer', {branchId});
   const {id} = await createComplaintAt(server, 'open', {...staff, raiser});
 
   const {items} = await ok(ho.get(`/complaints/${id}/stations?q=Ranked`));
@@ -124,24 +127,26 @@ test("stations are ordered by the customer's branch, then by open job count", as
 });
 
 test('a compatible part at list price gives no warning', async () => {
-  const {serial, modelId} = await server.pump();
-  const part = await server.part({
-    modelIds: [(await server.model()).id, modelId],
+  const {serial, modelId} = await server.createPump();
+  const part = await server.createPart({
+    modelIds: [(await server.createModel()).id, modelId],
   });
   assert.deepEqual(await listWarningsForEstimate(serial, part), []);
 });
 
 test('a rate above the list price gives a warning', async () => {
-  const {serial} = await server.pump();
-  const part = await server.part({price: 500});
+  const {serial} = await server.createPump();
+  const part = await server.createPart({price: 500});
   assert.deepEqual(await listWarningsForEstimate(serial, part, 500.01), [
     {kind: 'above_list_price', part: part.name, rate: 500.01, listPrice: 500},
   ]);
 });
 
 test('a part for another model gives a warning', async () => {
-  const {serial} = await server.pump();
-  const part = await server.part({modelIds: [(await server.model()).id]});
+  const {serial} = await server.createPump();
+  const part = await server.createPart({
+    modelIds: [(await server.createModel()).id],
+  });
   assert.deepEqual(await listWarningsForEstimate(serial, part), [
     {kind: 'incompatible_part', part: part.name},
   ]);
@@ -149,14 +154,15 @@ test('a part for another model gives a warning', async () => {
 
 test('an open flag on the pump gives a warning', async () => {
   const {serial} = await createComplaintAt(server, 'open', staff);
-  assert.deepEqual(await listWarningsForEstimate(serial, await server.part()), [
-    {kind: 'flag', reason: 'second_open_complaint'},
-  ]);
+  assert.deepEqual(
+    await listWarningsForEstimate(serial, await server.createPart()),
+    [{kind: 'flag', reason: 'second_open_complaint'}],
+  );
 });
 
 test('a repair closed 90 days earlier gives a warning that names the repeated part', async () => {
-  const {serial} = await server.pump();
-  const part = await server.part();
+  const {serial} = await server.createPump();
+  const part = await server.createPart();
   const earlier = await createComplaintAt(
     server,
     'closed',
@@ -177,7 +183,7 @@ test('a repair closed 91 days earlier gives no warning', async () => {
   const {serial} = await createComplaintAt(server, 'closed', staff);
   server.setTime('2027-05-31T06:30:00Z');
   assert.deepEqual(
-    await listWarningsForEstimate(serial, await server.part()),
+    await listWarningsForEstimate(serial, await server.createPart()),
     [],
   );
 });

@@ -2,7 +2,7 @@ import {eq} from 'drizzle-orm';
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {users} from '../../server/src/features/users/users.tables';
-import {caller, ok, refused} from '../support/caller';
+import {createApiClient, ok, refused} from '../support/caller';
 import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
@@ -14,7 +14,7 @@ const signIn = ({loginId, password}, extra = {}) =>
 const refresh = refreshToken => anonymous.post('/auth/refresh', {refreshToken});
 
 test('signing in gives a 15-minute token and a profile without secrets', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   const {accessToken, profile} = await ok(
     signIn({...dealer, loginId: ` ${dealer.loginId!.toUpperCase()} `}),
   );
@@ -29,7 +29,7 @@ test('signing in gives a 15-minute token and a profile without secrets', async (
 });
 
 test('"disabled" is told only after the right password, and holds from the next request', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   await server.db
     .update(users)
     .set({active: false})
@@ -46,7 +46,7 @@ test('"disabled" is told only after the right password, and holds from the next 
 });
 
 test('a refresh token works until its successor is used; after that it ends the sign-in', async () => {
-  const {refreshToken: first} = await server.user('customer');
+  const {refreshToken: first} = await server.createUser('customer');
   await ok(refresh(first));
   const second = await ok(refresh(first));
   assert.notEqual(second.refreshToken, first);
@@ -55,21 +55,23 @@ test('a refresh token works until its successor is used; after that it ends the 
   await refused(refresh(first), 401, 'not_signed_in');
   await refused(refresh(third.refreshToken), 401, 'not_signed_in');
   await refused(
-    caller(server.url, third.accessToken).get('/me'),
+    createApiClient(server.url, third.accessToken).get('/me'),
     401,
     'not_signed_in',
   );
 });
 
 test('signing out ends both tokens at once', async () => {
-  const user = await server.user('mechanic');
+  const user = await server.createUser('mechanic');
   await ok(anonymous.post('/auth/logout', {refreshToken: user.refreshToken}));
   await refused(user.get('/me'), 401, 'not_signed_in');
   await refused(refresh(user.refreshToken), 401, 'not_signed_in');
 });
 
 test('a browser gets its refresh token only as an HttpOnly cookie', async () => {
-  const {body, headers} = await signIn(await server.user('ho'), {cookie: true});
+  const {body, headers} = await signIn(await server.createUser('ho'), {
+    cookie: true,
+  });
   const cookie = headers.get('set-cookie')!;
   assert.equal(body.refreshToken, undefined);
   assert.match(cookie, /HttpOnly; SameSite=Strict/);
@@ -80,7 +82,7 @@ test('a browser gets its refresh token only as an HttpOnly cookie', async () => 
 });
 
 test('a password change ends the other sign-ins only', async () => {
-  const user = await server.user('ss');
+  const user = await server.createUser('ss');
   const other = await ok(signIn(user));
   await refused(
     user.post('/me/password', {
@@ -98,7 +100,7 @@ test('a password change ends the other sign-ins only', async () => {
   );
   await ok(user.get('/me'));
   await refused(
-    caller(server.url, other.accessToken).get('/me'),
+    createApiClient(server.url, other.accessToken).get('/me'),
     401,
     'not_signed_in',
   );

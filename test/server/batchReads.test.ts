@@ -36,9 +36,9 @@ test('a read never joins a batch that has already started', async () => {
 });
 
 test('concurrent requests are each authenticated by their own session', async () => {
-  const dealer = await server.user('dealer');
-  const signedOutUser = await server.user('ho');
-  const customer = await server.user('customer');
+  const dealer = await server.createUser('dealer');
+  const signedOutUser = await server.createUser('ho');
+  const customer = await server.createUser('customer');
   await ok(
     server.anonymous.post('/auth/logout', {
       refreshToken: signedOutUser.refreshToken,

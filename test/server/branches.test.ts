@@ -5,7 +5,7 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 
 const input = (name: string) => ({
   name,
@@ -27,7 +27,7 @@ test('head office adds, changes and finds a branch', async () => {
 });
 
 test('a taken name is refused beside its field, in the language of the user', async () => {
-  const gujarati = await server.user('ho', {language: 'gu'});
+  const gujarati = await server.createUser('ho', {language: 'gu'});
   await ok(ho.post('/admin/branches', input('Deesa')));
   const {fields} = await refused(
     gujarati.post('/admin/branches', input('DEESA')),

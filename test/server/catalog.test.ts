@@ -10,12 +10,12 @@ import {
 import {ok, refused} from '../support/caller';
 import {createImage} from '../support/images';
 import {startTestServer} from '../support/testServer';
-import type {TestUser} from '../support/world';
+import type {TestUser} from '../support/testBackend';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
-const dealer = await server.user('dealer');
+const ho = await server.createUser('ho');
+const dealer = await server.createUser('dealer');
 
 async function listCodes(user: TestUser, path: string): Promise<string[]> {
   return (await ok(user.get(path))).items.map(item => item.code);
@@ -44,14 +44,14 @@ test('an unchanged catalog responds 304', async () => {
 });
 
 test('a write that changes no value preserves the ETag', async () => {
-  const part = await server.part();
+  const part = await server.createPart();
   const headers = await buildConditionalHeaders();
   await ok(ho.patch(`/parts/${part.id}`, {price: part.price}));
   assert.equal((await dealer.get('/catalog', headers)).status, 304);
 });
 
 test('a price change invalidates the ETag', async () => {
-  const part = await server.part();
+  const part = await server.createPart();
   const headers = await buildConditionalHeaders();
   await ok(ho.patch(`/parts/${part.id}`, {price: '₹1,234.50'}));
   assert.ok(
@@ -60,8 +60,8 @@ test('a price change invalidates the ETag', async () => {
 });
 
 test('parts are filtered by the hp, phase and stage of their models', async () => {
-  const model = await server.model({hp: 1.5, phase: 1, stage: 22});
-  const part = await server.part({modelIds: [model.id]});
+  const model = await server.createModel({hp: 1.5, phase: 1, stage: 22});
+  const part = await server.createPart({modelIds: [model.id]});
   assert.deepEqual(await listCodes(dealer, '/parts?hp=1.5&phase=1&stage=22'), [
     part.code,
   ]);
@@ -76,7 +76,7 @@ test('an unknown model responds 404', async () => {
 });
 
 test('only head office lists a retired part', async () => {
-  const part = await server.part({name: 'Obsolete gland'});
+  const part = await server.createPart({name: 'Obsolete gland'});
   await ok(ho.patch(`/parts/${part.id}`, {active: false}));
   assert.deepEqual(
     await listCodes(dealer, '/parts?q=obsolete&active=false'),
@@ -86,12 +86,12 @@ test('only head office lists a retired part', async () => {
 });
 
 test('a retired part remains readable by id', async () => {
-  const part = await server.part({active: false});
+  const part = await server.createPart({active: false});
   assert.equal((await ok(dealer.get(`/parts/${part.id}`))).active, false);
 });
 
 test('a dealer cannot edit a part', async () => {
-  const part = await server.part();
+  const part = await server.createPart();
   await refused(
     dealer.patch(`/parts/${part.id}`, {price: 1}),
     403,
@@ -100,8 +100,11 @@ test('a dealer cannot edit a part', async () => {
 });
 
 test('modelIds replaces the fitted models and ignores duplicates', async () => {
-  const [oldModel, newModel] = [await server.model(), await server.model()];
-  const part = await server.part({modelIds: [oldModel.id]});
+  const [oldModel, newModel] = [
+    await server.createModel(),
+    await server.createModel(),
+  ];
+  const part = await server.createPart({modelIds: [oldModel.id]});
   await ok(
     ho.patch(`/parts/${part.id}`, {modelIds: [newModel.id, newModel.id]}),
   );
@@ -111,7 +114,7 @@ test('modelIds replaces the fitted models and ignores duplicates', async () => {
 });
 
 test('an unknown fitted model rolls back the whole edit', async () => {
-  const part = await server.part();
+  const part = await server.createPart();
   await refused(
     ho.patch(`/parts/${part.id}`, {price: 1, modelIds: [randomUUID()]}),
     422,
@@ -121,7 +124,10 @@ test('an unknown fitted model rolls back the whole edit', async () => {
 });
 
 test('a model edit preserves the omitted fields', async () => {
-  const {id} = await server.model({specs: {Head: '90 m'}, warrantyMonths: 24});
+  const {id} = await server.createModel({
+    specs: {Head: '90 m'},
+    warrantyMonths: 24,
+  });
   const original = await ok(ho.get(`/models/${id}`));
   await ok(ho.patch(`/models/${id}`, {name: 'V6 Sand Guard'}));
   assert.deepEqual(await ok(ho.get(`/models/${id}`)), {
@@ -131,7 +137,7 @@ test('a model edit preserves the omitted fields', async () => {
 });
 
 test('specs.warrantyMonths sets the warranty length', async () => {
-  const {id} = await server.model();
+  const {id} = await server.createModel();
   const model = await ok(
     ho.patch(`/models/${id}`, {specs: {warrantyMonths: 18}}),
   );
@@ -139,7 +145,7 @@ test('specs.warrantyMonths sets the warranty length', async () => {
 });
 
 test("a model's picture is readable by other users", async () => {
-  const {id} = await server.model();
+  const {id} = await server.createModel();
   const {imageUrl} = await ok(
     ho.patch(`/models/${id}`, {imageUrl: await uploadPicture(ho)}),
   );
@@ -147,7 +153,7 @@ test("a model's picture is readable by other users", async () => {
 });
 
 test("another user's upload is rejected as a picture", async () => {
-  const {id} = await server.model();
+  const {id} = await server.createModel();
   await refused(
     ho.patch(`/models/${id}`, {imageUrl: await uploadPicture(dealer)}),
     422,

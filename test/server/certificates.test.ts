@@ -16,10 +16,10 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
-const owner = await server.user('customer', {name: 'Sample Customer'});
-const station = await server.user('ss');
-const amcSeller = await server.user('ss');
+const ho = await server.createUser('ho');
+const owner = await server.createUser('customer', {name: 'Sample Customer'});
+const station = await server.createUser('ss');
+const amcSeller = await server.createUser('ss');
 const {dealer, serial} = await createDealerWithPump(server);
 const warranty = await createTestWarranty(owner, serial, {
   purchaseDate: server.today(),
@@ -70,7 +70,7 @@ for (const {kind, getPath, id} of [
 
   for (const role of ['customer', 'dealer', 'mechanic', 'ss'] as const) {
     test(`${kind}: an unrelated ${role} gets 403`, async () => {
-      const user = await server.user(role);
+      const user = await server.createUser(role);
       await refused(user.get(path), 403, 'not_allowed');
     });
   }
@@ -87,7 +87,7 @@ test("a contract's seller gets its certificate, with the plan and price", async 
 
 // Extraction garbles vowel signs, so these two tests match a word without any.
 test("a certificate defaults to the profile's language", async () => {
-  const user = await server.user('ho', {language: 'gu'});
+  const user = await server.createUser('ho', {language: 'gu'});
   assert.match(await downloadText(getWarrantyPath(warranty.id), user), /કવર/);
 });
 
@@ -113,7 +113,7 @@ test('a void warranty has no certificate', async () => {
 });
 
 test('a cancelled contract has no certificate', async () => {
-  const pump = await server.pump();
+  const pump = await server.createPump();
   const {id} = await createTestAmc(ho, amcSeller, pump.serial, owner);
   await ok(ho.post(`/amc-contracts/${id}/cancel`, {reason: 'Refunded'}));
   await refused(ho.get(getAmcPath(id)), 422, 'cover_cancelled');
@@ -133,7 +133,7 @@ test("a new owner cannot read the previous owner's AMC certificate", async () =>
 });
 
 test('a pump lookup reports who can read the AMC certificate', async () => {
-  const otherCustomer = await server.user('customer');
+  const otherCustomer = await server.createUser('customer');
   assert.equal((await getPump(owner, serial)).amc.canReadCertificate, true);
   assert.equal(
     (await getPump(otherCustomer, serial)).amc.canReadCertificate,

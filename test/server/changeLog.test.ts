@@ -6,10 +6,10 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
-const dealer = await server.user('dealer');
-const model = await server.model();
-const part = await server.part();
+const ho = await server.createUser('ho');
+const dealer = await server.createUser('dealer');
+const model = await server.createModel();
+const part = await server.createPart();
 
 const RULE = {
   event: 'sale',

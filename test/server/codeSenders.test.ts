@@ -49,14 +49,14 @@ const requestCode = ({loginId}) =>
 const waitForMail = async () => (await once(smtpServer, 'mail'))[0];
 
 test('mail is sent with the credentials of SMTP_URL and the address of MAIL_FROM', async () => {
-  const user = await server.user('dealer', {email: 'shop@example.com'});
+  const user = await server.createUser('dealer', {email: 'shop@example.com'});
   const [mail] = await Promise.all([waitForMail(), requestCode(user)]);
   assert.deepEqual(mail.credentials, {username: 'mailer', password: 'p@ss'});
   assert.deepEqual([mail.from, mail.to], ['codes@example.com', [user.email]]);
 });
 
 test('a mailed code resets the password', async () => {
-  const user = await server.user('dealer', {email: 'shop@example.com'});
+  const user = await server.createUser('dealer', {email: 'shop@example.com'});
   const [mail] = await Promise.all([waitForMail(), requestCode(user)]);
   const code = extractResetCode(mail.source.split('\r\n\r\n')[1]);
   await ok(
@@ -70,8 +70,10 @@ test('a mailed code resets the password', async () => {
 
 test('no mail is sent for a user without an email address', async () => {
   const firstMail = waitForMail();
-  await requestCode(await server.user('dealer'));
-  await requestCode(await server.user('dealer', {email: 'second@example.com'}));
+  await requestCode(await server.createUser('dealer'));
+  await requestCode(
+    await server.createUser('dealer', {email: 'second@example.com'}),
+  );
   assert.deepEqual((await firstMail).to, ['second@example.com']);
 });
 

@@ -14,18 +14,20 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
-const station = await server.user('ss');
-const owner = await server.user('customer');
-const sellingDealer = await server.user('dealer');
-const raisingDealer = await server.user('dealer');
-const otherStation = await server.user('ss');
-const otherDealer = await server.user('dealer');
-const otherCustomer = await server.user('customer');
-const mechanic = await server.user('mechanic', {dealerId: sellingDealer.id});
+const ho = await server.createUser('ho');
+const station = await server.createUser('ss');
+const owner = await server.createUser('customer');
+const sellingDealer = await server.createUser('dealer');
+const raisingDealer = await server.createUser('dealer');
+const otherStation = await server.createUser('ss');
+const otherDealer = await server.createUser('dealer');
+const otherCustomer = await server.createUser('customer');
+const mechanic = await server.createUser('mechanic', {
+  dealerId: sellingDealer.id,
+});
 
 async function createSoldPumpWarranty() {
-  const {serial} = await server.pump({dealerId: sellingDealer.id});
+  const {serial} = await server.createPump({dealerId: sellingDealer.id});
   await createTestSale(sellingDealer, serial, {customerMobile: owner.mobile});
   return createTestWarranty(owner, serial);
 }
@@ -129,7 +131,7 @@ test("the customer never receives head office's remark", async () => {
 test("a new owner cannot read the previous owner's complaint", async () => {
   const {id: warrantyId, serial} = await createSoldPumpWarranty();
   const {id} = await createTestComplaint(server, owner, {serial});
-  const newOwner = await server.user('customer');
+  const newOwner = await server.createUser('customer');
   await ok(
     ho.post(`/warranties/${warrantyId}/transfer`, {
       customerName: newOwner.name,

@@ -17,15 +17,15 @@ import {START_TIME, startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
-const dealer = await server.user('dealer');
-const customer = await server.user('customer');
+const ho = await server.createUser('ho');
+const dealer = await server.createUser('dealer');
+const customer = await server.createUser('customer');
 const plan = await createTestAmcPlan(ho);
 beforeEach(() => server.setTime(START_TIME));
 
 /** The warranty ends on 2027-03-01, the day of START_TIME. */
 async function createOwnedPump() {
-  const {serial} = await server.pump();
+  const {serial} = await server.createPump();
   await createTestWarranty(customer, serial, {purchaseDate: '2026-03-01'});
   return serial;
 }
@@ -66,7 +66,7 @@ test('the address defaults to the warranty location', async () => {
 });
 
 test("the customer name of an unregistered pump defaults to its buyer's", async () => {
-  const {serial} = await server.pump({dealerId: dealer.id});
+  const {serial} = await server.createPump({dealerId: dealer.id});
   await createTestSale(dealer, serial);
   const complaint = await createTestComplaint(server, ho, {serial});
   assert.equal(complaint.customerName, 'Sample Customer');
@@ -74,7 +74,7 @@ test("the customer name of an unregistered pump defaults to its buyer's", async 
 
 test("a customer gets 403 for another customer's pump", async () => {
   const input = buildComplaintInput(await createOwnedPump());
-  const otherCustomer = await server.user('customer');
+  const otherCustomer = await server.createUser('customer');
   await refused(
     otherCustomer.post('/complaints', input),
     403,
@@ -91,7 +91,7 @@ test('an unknown serial gets 404', async () => {
 });
 
 test('a replaced pump gets 422', async () => {
-  const {serial} = await server.pump({replacedBy: 'PS27A000001'});
+  const {serial} = await server.createPump({replacedBy: 'PS27A000001'});
   await refused(
     customer.post('/complaints', buildComplaintInput(serial)),
     422,

@@ -8,19 +8,22 @@ import {START_TIME, startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 beforeEach(() => server.setTime(START_TIME));
 
 async function createStaff() {
-  return {ho, station: await server.user('ss')};
+  return {ho, station: await server.createUser('ss')};
 }
 
 // `target` differs from every other complaint in each value that is searched or filtered.
 await createComplaintAt(server, 'invoice_pending', await createStaff());
-const branch = await server.branch();
-const pump = await server.pump({serial: 'TARGET-77', mfgDate: '2021-06-30'});
-const part = await server.part();
-const raiser = await server.user('customer', {
+const branch = await server.createBranch();
+const pump = await server.createPump({
+  serial: 'TARGET-77',
+  mfgDate: '2021-06-30',
+});
+const part = await server.createPart();
+const raiser = await server.createUser('customer', {
   name: 'અંબિકા Farms',
   branchId: branch.id,
 });

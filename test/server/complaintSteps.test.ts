@@ -13,10 +13,10 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
-const station = await server.user('ss');
-const otherStation = await server.user('ss');
-const customer = await server.user('customer');
+const ho = await server.createUser('ho');
+const station = await server.createUser('ss');
+const otherStation = await server.createUser('ss');
+const customer = await server.createUser('customer');
 const users = {ho, station, raiser: customer};
 
 function assignStation(complaintId: string, ssId: string, input: object = {}) {
@@ -78,7 +78,7 @@ test('of concurrent assignments that expect no station, one succeeds', async () 
 
 test('only an active station can be assigned', async () => {
   const {id} = await createComplaintAt(server, 'open', users);
-  const inactiveStation = await server.user('ss');
+  const inactiveStation = await server.createUser('ss');
   await ok(ho.patch(`/admin/users/${inactiveStation.id}`, {active: false}));
   await refused(assignStation(id, inactiveStation.id), 422, 'unknown_station');
   await refused(assignStation(id, customer.id), 422, 'unknown_station');
@@ -143,7 +143,7 @@ test('an unfinished repair cannot be rated', async () => {
 });
 
 test("the customer is notified of the repair's progress", async () => {
-  const raiser = await server.user('customer');
+  const raiser = await server.createUser('customer');
   await createComplaintAt(server, 'closed', {...users, raiser});
   assert.deepEqual(await listNoticeKinds(raiser), [
     'complaint_closed',
@@ -154,7 +154,7 @@ test("the customer is notified of the repair's progress", async () => {
 });
 
 test("the station is notified of head office's decisions", async () => {
-  const newStation = await server.user('ss');
+  const newStation = await server.createUser('ss');
   await createComplaintAt(server, 'closed', {...users, station: newStation});
   assert.deepEqual(await listNoticeKinds(newStation), [
     'invoice_approved',

@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {addDemoData} from '../../dev/server/demo/addDemoData';
 import {addHeadOfficeLogin, TEST_PASSWORD} from '../../dev/server/testLogins';
-import {caller, ok} from '../support/caller';
+import {createApiClient, ok} from '../support/caller';
 import {START_TIME, startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
@@ -19,7 +19,7 @@ async function signIn(loginId) {
   const {accessToken} = await ok(
     server.anonymous.post('/auth/login', {loginId, password: TEST_PASSWORD}),
   );
-  return caller(server.url, accessToken);
+  return createApiClient(server.url, accessToken);
 }
 
 async function selectValue(query) {

@@ -9,13 +9,13 @@ import {START_TIME, startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(() => server.stop());
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 
 const POINTS_COLUMN_INDEX = 2;
 
 /** Gives a new dealer entries of 1 to `entryCount` points, and returns the path of their export. */
 async function createLedger(entryCount: number) {
-  const {id} = await server.user('dealer');
+  const {id} = await server.createUser('dealer');
   await server.db.execute(sql`
     insert into reward_entries (user_id, points, reason, ref_id, created_at)
     select ${id}, points, 'sale', ${id}, ${START_TIME}

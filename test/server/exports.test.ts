@@ -93,7 +93,7 @@ test('an invoice row has the parties and each tax, with money as numbers', async
 });
 
 test("titles and status words are in the user's language", async () => {
-  const gujaratiUser = await server.user('ho', {language: 'gu'});
+  const gujaratiUser = await server.createUser('ho', {language: 'gu'});
   const [row] = await readExport('payouts?status=paid', gujaratiUser);
   assert.equal(row['સ્થિતિ'], 'ચૂકવ્યું');
 });

@@ -16,8 +16,8 @@ process.env.PGOPTIONS = '-c TimeZone=Asia/Kolkata';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
-const station = await server.user('ss', {gstin: buildGstin('24')});
+const ho = await server.createUser('ho');
+const station = await server.createUser('ss', {gstin: buildGstin('24')});
 
 test('a job card whose valid lines overflow the total is rejected', async () => {
   const {id} = await createComplaintAt(server, 'accepted', {ho, station});
@@ -43,7 +43,7 @@ test('the largest estimate is invoiced exactly at the highest GST rate', async (
 });
 
 test('the largest quantity of the most expensive part has an exact total', async () => {
-  const part = await server.part({price: MAX_RUPEES});
+  const part = await server.createPart({price: MAX_RUPEES});
   const order = await ok(
     station.post('/spare-orders', {lines: [{partId: part.id, qty: 9999}]}),
   );

@@ -6,11 +6,11 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(() => server.stop());
-const ho = await server.user('ho');
-const dealer = await server.user('dealer');
+const ho = await server.createUser('ho');
+const dealer = await server.createUser('dealer');
 
 async function createFlaggedSale() {
-  const {serial} = await server.pump();
+  const {serial} = await server.createPump();
   const sale = await createTestSale(dealer, serial);
   const {items} = await ok(ho.get(`/flags?q=${serial}`));
   return {serial, sale, flag: items[0]};

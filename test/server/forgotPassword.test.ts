@@ -20,7 +20,7 @@ const server = await startTestServer(
 after(server.stop);
 beforeEach(() => server.setTime(START_TIME));
 const {anonymous} = server;
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 
 const setElapsedSeconds = seconds =>
   server.setTime(
@@ -49,21 +49,21 @@ const requestCode = async user =>
   extractResetCode((await requestMessage(user)).text);
 
 test("the code is sent to the user's mobile as one SMS in their language", async () => {
-  const dealer = await server.user('dealer', {language: 'gu'});
+  const dealer = await server.createUser('dealer', {language: 'gu'});
   const {to, text} = await requestMessage(dealer);
   assert.equal(to, `+91${dealer.mobile}`);
   assert.match(text, /^પંપસેતુ.{1,63}$/);
 });
 
 test('the code is not stored in plain text', async () => {
-  const code = await requestCode(await server.user('dealer'));
+  const code = await requestCode(await server.createUser('dealer'));
   const rows = await server.db.select().from(resetCodes);
   assert.ok(rows.length > 0);
   assert.ok(!JSON.stringify(rows).includes(code));
 });
 
 test('a reset replaces the password and revokes every session', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   await ok(resetPassword(dealer, await requestCode(dealer)));
   await refused(dealer.get('/me'), 401, 'not_signed_in');
   await ok(
@@ -75,7 +75,7 @@ test('a reset replaces the password and revokes every session', async () => {
 });
 
 test('a code is single-use under concurrent requests', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   const code = await requestCode(dealer);
   const responses = await Promise.all(
     [1, 2, 3].map(() => resetPassword(dealer, code)),
@@ -84,7 +84,7 @@ test('a code is single-use under concurrent requests', async () => {
 });
 
 test('an unknown login ID gets the same responses and no message', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   const code = await requestCode(dealer);
   assert.equal(await requestMessage({loginId: 'unknown'}), undefined);
   assert.deepEqual(
@@ -94,7 +94,7 @@ test('an unknown login ID gets the same responses and no message', async () => {
 });
 
 test('a deactivated user can neither use nor receive a code', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   const code = await requestCode(dealer);
   await ok(ho.patch(`/admin/users/${dealer.id}`, {active: false}));
   await assertCodeRejected(dealer, code);
@@ -107,7 +107,7 @@ for (const [failureCount, expectedStatus] of [
   [5, 422],
 ]) {
   test(`the correct code returns ${expectedStatus} after ${failureCount} concurrent wrong codes`, async () => {
-    const user = await server.user('customer');
+    const user = await server.createUser('customer');
     const code = await requestCode(user);
     await Promise.all(
       Array.from({length: failureCount}, () =>
@@ -123,7 +123,7 @@ for (const [elapsedSeconds, expectedStatus] of [
   [600, 422],
 ]) {
   test(`the correct code returns ${expectedStatus} after ${elapsedSeconds} seconds`, async () => {
-    const user = await server.user('ss');
+    const user = await server.createUser('ss');
     const code = await requestCode(user);
     setElapsedSeconds(elapsedSeconds);
     assert.equal((await resetPassword(user, code)).status, expectedStatus);
@@ -131,7 +131,7 @@ for (const [elapsedSeconds, expectedStatus] of [
 }
 
 test('a code is accepted in Devanagari digits with spaces', async () => {
-  const user = await server.user('ss');
+  const user = await server.createUser('ss');
   const code = await requestCode(user);
   await ok(
     resetPassword(user, [...code].map(digit => '०१२३४५६७८९'[digit]).join(' ')),
@@ -139,14 +139,14 @@ test('a code is accepted in Devanagari digits with spaces', async () => {
 });
 
 test("changing the user's mobile invalidates the code", async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   const code = await requestCode(dealer);
   await ok(ho.patch(`/admin/users/${dealer.id}`, {mobile: '9400000001'}));
   await assertCodeRejected(dealer, code);
 });
 
 test('a second request within a minute sends nothing and leaves the code valid', async () => {
-  const user = await server.user('mechanic');
+  const user = await server.createUser('mechanic');
   const code = await requestCode(user);
   setElapsedSeconds(59);
   assert.equal(await requestMessage(user), undefined);
@@ -154,7 +154,7 @@ test('a second request within a minute sends nothing and leaves the code valid',
 });
 
 test('at most 5 codes are sent per day', async () => {
-  const user = await server.user('mechanic');
+  const user = await server.createUser('mechanic');
   for (let minute = 0; minute < 5; minute++) {
     setElapsedSeconds(minute * 60);
     assert.ok(await requestMessage(user));

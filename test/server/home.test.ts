@@ -7,7 +7,7 @@ import {START_TIME, startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 const initialSummary = await ok(ho.get('/home'));
 
 async function getFigures(user) {
@@ -18,15 +18,15 @@ async function getFigures(user) {
 const buyer = {customerName: 'Sample Customer', customerMobile: '9000000012'};
 
 async function sellNewPump(seller, dealerId, saleDate = server.today()) {
-  const {serial} = await server.pump({dealerId});
+  const {serial} = await server.createPump({dealerId});
   return ok(
     seller.post('/sales', {...buyer, serial, saleDate, invoiceNo: 'B-1'}),
   );
 }
 
 test("a dealer's figures cover only their own points, stock and payouts", async () => {
-  const dealer = await server.user('dealer');
-  const otherDealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
+  const otherDealer = await server.createUser('dealer');
   await ok(
     ho.post('/reward-rules', {event: 'sale', role: 'dealer', points: 10}),
   );
@@ -39,9 +39,9 @@ test("a dealer's figures cover only their own points, stock and payouts", async 
     }),
   );
   for (const seller of [dealer, otherDealer]) {
-    await server.pump({dealerId: seller.id});
-    await server.pump({dealerId: seller.id});
-    await server.pump({dealerId: seller.id, status: 'in_stock'});
+    await server.createPump({dealerId: seller.id});
+    await server.createPump({dealerId: seller.id});
+    await server.createPump({dealerId: seller.id, status: 'in_stock'});
     const {serial} = await sellNewPump(seller, seller.id);
     await ok(
       seller.post('/amc-contracts', {
@@ -61,7 +61,7 @@ test("a dealer's figures cover only their own points, stock and payouts", async 
 });
 
 test("a mechanic's sale count excludes earlier months and reversed sales", async () => {
-  const mechanic = await server.user('mechanic');
+  const mechanic = await server.createUser('mechanic');
   await sellNewPump(mechanic, null, '2027-02-28');
   await sellNewPump(mechanic, null, '2027-03-01');
   const reversedSale = await sellNewPump(mechanic, null, '2027-03-01');
@@ -70,7 +70,7 @@ test("a mechanic's sale count excludes earlier months and reversed sales", async
 });
 
 test('service figures count jobs by their next actor and due time', async context => {
-  const station = await server.user('ss');
+  const station = await server.createUser('ss');
   for (const status of [
     'open',
     'assigned',
@@ -106,7 +106,7 @@ test('every set-up step is pending on an empty database', () => {
 });
 
 test('the first record of a set-up step completes it', async () => {
-  await server.part();
+  await server.createPart();
   assert.equal(await isStepPending('parts'), false);
 });
 

@@ -11,7 +11,7 @@ const server = await startTestServer(
 );
 after(server.stop);
 const {anonymous} = server;
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 
 test('requests return a coded 503 only while the database is unavailable', async () => {
   const requestSenders = [
@@ -35,7 +35,7 @@ test('requests return a coded 503 only while the database is unavailable', async
 });
 
 test('gzip applies only to long responses for clients that accept it', async () => {
-  await Promise.all(Array.from({length: 30}, () => server.branch()));
+  await Promise.all(Array.from({length: 30}, () => server.createBranch()));
   async function getEncoding(path, acceptEncoding) {
     const {headers} = await ho.get(path, {'accept-encoding': acceptEncoding});
     return headers.get('content-encoding');

@@ -14,8 +14,8 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(() => server.stop());
-const ho = await server.user('ho');
-await server.model({code: 'V6'});
+const ho = await server.createUser('ho');
+await server.createModel({code: 'V6'});
 
 const PART_ROWS = [
   ['code', 'name', 'price'],

@@ -16,11 +16,11 @@ import {waitForBlockedQueries} from '../support/waitUntil';
 const server = await startTestServer();
 after(() => server.stop());
 const {db} = server;
-const ho = await server.user('ho');
-const dealer = await server.user('dealer', {loginId: 'ambika'});
-await server.user('dealer', {loginId: 'morbi'});
-const model = await server.model({code: 'V6'});
-await server.model({code: 'V4'});
+const ho = await server.createUser('ho');
+const dealer = await server.createUser('dealer', {loginId: 'ambika'});
+await server.createUser('dealer', {loginId: 'morbi'});
+const model = await server.createModel({code: 'V6'});
+await server.createModel({code: 'V4'});
 
 const HEADER = 'serial,model_code,mfg_date,dealer_login_id,status';
 
@@ -28,7 +28,7 @@ const importRows = (...rows: string[]) =>
   postImport(ho, 'serials', [HEADER, ...rows]);
 
 const createPump = (values = {}) =>
-  server.pump({modelId: model.id, mfgDate: '2026-04-03', ...values});
+  server.createPump({modelId: model.id, mfgDate: '2026-04-03', ...values});
 
 async function findPump(serial: string) {
   const [pump] = await db
@@ -77,7 +77,7 @@ test('a dispatch and its receipt are recorded in the history', async () => {
 });
 
 test('a dealer gets one notice with the count of pumps to receive', async () => {
-  const {id, loginId} = await server.user('dealer');
+  const {id, loginId} = await server.createUser('dealer');
   const rows = [
     `C1,V6,3-4-26,${loginId},`,
     `C2,V6,3-4-26,${loginId},in_stock`,
@@ -136,7 +136,7 @@ test('an import cannot mark a pump as sold', async () => {
 });
 
 test('only an active dealer can be sent pumps', async () => {
-  const {id, loginId} = await server.user('dealer');
+  const {id, loginId} = await server.createUser('dealer');
   await db.update(users).set({active: false}).where(eq(users.id, id));
   assert.deepEqual(
     await listRowErrors(

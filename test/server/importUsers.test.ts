@@ -14,8 +14,8 @@ import {START_TIME, startTestServer} from '../support/testServer';
 const server = await startTestServer();
 after(() => server.stop());
 const {db} = server;
-const ho = await server.user('ho');
-const branch = await server.branch({name: 'Rajkot'});
+const ho = await server.createUser('ho');
+const branch = await server.createBranch({name: 'Rajkot'});
 
 const HEADER = 'login_id,name,mobile,role,branch';
 
@@ -88,7 +88,7 @@ test('a second import returns no passwords', async () => {
 });
 
 test('an update retains the password and the omitted columns', async () => {
-  const {loginId} = await server.user('dealer', {
+  const {loginId} = await server.createUser('dealer', {
     language: 'gu',
     email: 'shop@example.com',
     branchId: branch.id,
@@ -133,7 +133,7 @@ test('a customer without a login gets one and remains the same user', async () =
 });
 
 test("another customer's mobile refuses the row", async () => {
-  const {mobile} = await server.user('customer');
+  const {mobile} = await server.createUser('customer');
   assert.deepEqual(
     await listRowErrors(`farm6,Sample Customer,${mobile},customer,Rajkot`),
     [[2, 'mobile', 'mobile_taken']],

@@ -20,9 +20,9 @@ import {startTestServer} from '../support/testServer';
 const server = await startTestServer();
 after(() => server.stop());
 const {db} = server;
-const ho = await server.user('ho');
-const v4 = await server.model({code: 'V4'});
-const v6 = await server.model({code: 'V6'});
+const ho = await server.createUser('ho');
+const v4 = await server.createModel({code: 'V4'});
+const v6 = await server.createModel({code: 'V6'});
 
 const MODEL_HEADER = 'code,name,hp,stage,phase,category';
 const PART_HEADER = 'code,name,price,model_codes,active,hsn';
@@ -41,7 +41,7 @@ async function findPart(code: string) {
 }
 
 test('only head office can import', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   for (const path of ['parts', 'parts?dryRun=true', 'parts/refused-rows']) {
     await refused(
       postImport(dealer, path, [PART_HEADER, 'A0,Nut,5']),
@@ -124,7 +124,7 @@ test('an import is recorded in the audit log', async () => {
 });
 
 test("error messages are in the user's language", async () => {
-  const user = await server.user('ho', {language: 'gu'});
+  const user = await server.createUser('ho', {language: 'gu'});
   const {errors} = await ok(
     postImport(user, 'parts?dryRun=true', [PART_HEADER, 'G1,Nut,free']),
   );
@@ -150,7 +150,7 @@ test("a model's other columns become specs", async () => {
 });
 
 test('omitted model columns retain their stored values', async () => {
-  const stored = await server.model({
+  const stored = await server.createModel({
     code: 'H2',
     warrantyMonths: 24,
     specs: {Head: '90 m'},
@@ -175,7 +175,7 @@ test('omitted part columns retain their stored values', async () => {
 });
 
 test("model_codes replaces a part's models", async () => {
-  await server.part({code: 'J2', modelIds: [v4.id]});
+  await server.createPart({code: 'J2', modelIds: [v4.id]});
   await ok(postImport(ho, 'parts', [PART_HEADER, 'J2,Nut,5,V6']));
   assert.deepEqual((await findPart('J2')).modelIds, [v6.id]);
 });
@@ -190,7 +190,7 @@ test('a part with the same models in another order is unchanged', async () => {
 });
 
 test('an empty optional cell clears its stored value', async () => {
-  await server.part({code: 'J4', hsn: '8413'});
+  await server.createPart({code: 'J4', hsn: '8413'});
   await ok(postImport(ho, 'parts', [PART_HEADER, 'J4,Nut,5,,,']));
   assert.equal((await findPart('J4')).hsn, null);
 });

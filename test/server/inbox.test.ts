@@ -6,11 +6,11 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
-const station = await server.user('ss');
+const ho = await server.createUser('ho');
+const station = await server.createUser('ss');
 
 async function createCustomerWithNotices() {
-  const customer = await server.user('customer');
+  const customer = await server.createUser('customer');
   const complaint = await createComplaintAt(server, 'accepted', {
     ho,
     station,

@@ -14,9 +14,9 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
-const customer = await server.user('customer', {name: 'Sample Customer'});
-const station = await server.user('ss', {
+const ho = await server.createUser('ho');
+const customer = await server.createUser('customer', {name: 'Sample Customer'});
+const station = await server.createUser('ss', {
   name: 'Gondal Pump Care',
   address: 'Market Yard\nGondal',
   gstin: buildGstin('24'),
@@ -105,7 +105,7 @@ test('an amount below the estimate prints a discount', async () => {
 
 test('a station without a GSTIN gets a plain invoice', async () => {
   const plainInvoice = await createApprovedInvoice({
-    station: await server.user('ss'),
+    station: await server.createUser('ss'),
   });
   const text = await extractText(await downloadPdf(plainInvoice));
   assert.match(text, /INVOICE.*Total ₹1,300.00/);
@@ -113,7 +113,7 @@ test('a station without a GSTIN gets a plain invoice', async () => {
 });
 
 test('later settings and station details do not change the PDF', async context => {
-  const seller = await server.user('ss', {gstin: buildGstin('24')});
+  const seller = await server.createUser('ss', {gstin: buildGstin('24')});
   const payableInvoice = await createPayableInvoice(server, {
     ho,
     station: seller,
@@ -191,7 +191,7 @@ for (const user of [customer, station]) {
 
 for (const role of ['customer', 'dealer', 'mechanic', 'ss'] as const) {
   test(`an unrelated ${role} gets 403`, async () => {
-    const user = await server.user(role);
+    const user = await server.createUser(role);
     await refused(user.get(invoicePath), 403, 'not_allowed');
   });
 }

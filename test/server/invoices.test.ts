@@ -12,8 +12,8 @@ import {START_TIME, startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
-const station = await server.user('ss', {
+const ho = await server.createUser('ho');
+const station = await server.createUser('ss', {
   gstin: buildGstin('24'),
   address: 'Market Yard, Gondal',
 });
@@ -110,7 +110,7 @@ test('head office in another state pays IGST', async () => {
 });
 
 test("head office in the station's state pays CGST and SGST", async () => {
-  const localStation = await server.user('ss', {gstin: buildGstin('27')});
+  const localStation = await server.createUser('ss', {gstin: buildGstin('27')});
   const invoice = await createPayableInvoice(server, {
     ho,
     station: localStation,
@@ -125,7 +125,7 @@ test("head office in the station's state pays CGST and SGST", async () => {
 });
 
 test('a station without a GSTIN charges no tax', async () => {
-  const invoice = await createPendingInvoice(await server.user('ss'));
+  const invoice = await createPendingInvoice(await server.createUser('ss'));
   assert.deepEqual(pick(invoice, TAX_FIELDS), {
     cgst: 0,
     sgst: 0,
@@ -136,7 +136,7 @@ test('a station without a GSTIN charges no tax', async () => {
 });
 
 test("lines carry the part's HSN, the default HSN or the SAC", async () => {
-  const part = await server.part({hsn: '84821011'});
+  const part = await server.createPart({hsn: '84821011'});
   const line = {description: 'Bearing', qty: 1, rate: 100};
   const {invoice} = await createComplaintAt(server, 'closed', {
     ...staff,
@@ -224,7 +224,7 @@ test('of concurrent decisions, one succeeds', async () => {
 });
 
 test('50 concurrent approvals give consecutive numbers', async () => {
-  const newStation = await server.user('ss');
+  const newStation = await server.createUser('ss');
   const pending = await Promise.all(
     range(50).map(() => createPendingInvoice(newStation)),
   );
@@ -241,8 +241,8 @@ test('50 concurrent approvals give consecutive numbers', async () => {
 });
 
 test('each station has its own series', async () => {
-  const first = await createPendingInvoice(await server.user('ss'));
-  const second = await createPendingInvoice(await server.user('ss'));
+  const first = await createPendingInvoice(await server.createUser('ss'));
+  const second = await createPendingInvoice(await server.createUser('ss'));
   for (const invoice of [first, second]) {
     assert.match(
       (await ok(postDecision(invoice, 'approve'))).number,
@@ -252,7 +252,7 @@ test('each station has its own series', async () => {
 });
 
 test('the series restarts at midnight IST on 1 April', async () => {
-  const newStation = await server.user('ss');
+  const newStation = await server.createUser('ss');
   const suffixes: string[] = [];
   for (const time of [
     '03-31T12:00:00',

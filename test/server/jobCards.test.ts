@@ -13,15 +13,15 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
-const station = await server.user('ss');
-const customer = await server.user('customer');
+const ho = await server.createUser('ho');
+const station = await server.createUser('ss');
+const customer = await server.createUser('customer');
 const staff = {ho, station};
 
 const LINE = {description: 'Impeller', qty: 2, rate: 500};
 
 async function createCoveredInput() {
-  const {serial} = await server.pump();
+  const {serial} = await server.createPump();
   await createTestWarranty(customer, serial, {purchaseDate: server.today()});
   return {serial};
 }

@@ -14,8 +14,8 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
-const {serial} = await server.pump();
+const ho = await server.createUser('ho');
+const {serial} = await server.createPump();
 
 function postLabels(serials: string[], user = ho) {
   return user.post('/admin/labels', {serials});
@@ -29,7 +29,7 @@ test('a label prints the serial, model, HP, stage and phase', async () => {
 });
 
 test('each cell of a sheet decodes to its serial, in request order', async () => {
-  const pumps = await Promise.all(range(24).map(() => server.pump()));
+  const pumps = await Promise.all(range(24).map(() => server.createPump()));
   const serials = pumps.map(pump => pump.serial).reverse();
   const sheetImage = await rasterizeFirstPage(await ok(postLabels(serials)));
   for (const [index, expected] of serials.entries()) {
@@ -46,7 +46,7 @@ for (const expected of [
   'W_'.repeat(20),
 ]) {
   test(`serial ${expected} survives QR encoding`, async () => {
-    await server.pump({serial: expected});
+    await server.createPump({serial: expected});
     const sheetImage = await rasterizeFirstPage(
       await ok(postLabels([expected])),
     );
@@ -81,7 +81,7 @@ test('more than MAX_LABEL_COUNT serials are rejected', async () => {
 for (const role of ['customer', 'dealer', 'mechanic', 'ss'] as const) {
   test(`role ${role} cannot print labels`, async () => {
     await refused(
-      postLabels([serial], await server.user(role)),
+      postLabels([serial], await server.createUser(role)),
       403,
       'not_allowed',
     );

@@ -11,11 +11,11 @@ import {
 } from '../support/pumpRecords';
 import {holds} from '../support/seeded';
 import {startTestServer} from '../support/testServer';
-import type {TestUser} from '../support/world';
+import type {TestUser} from '../support/testBackend';
 
 const server = await startTestServer();
 after(() => server.stop());
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 await createTestRewardRules(ho);
 
 const PUMP_COUNT = 3;
@@ -49,12 +49,12 @@ type Operation =
 
 /** Each scenario has its own model category, so its schemes affect no other. */
 async function createScenario() {
-  const dealer = await server.user('dealer');
-  const mechanic = await server.user('mechanic', {dealerId: dealer.id});
-  const model = await server.model({category: randomUUID()});
+  const dealer = await server.createUser('dealer');
+  const mechanic = await server.createUser('mechanic', {dealerId: dealer.id});
+  const model = await server.createModel({category: randomUUID()});
   const pumps = await Promise.all(
     Array.from({length: PUMP_COUNT}, () =>
-      server.pump({dealerId: dealer.id, modelId: model.id}),
+      server.createPump({dealerId: dealer.id, modelId: model.id}),
     ),
   );
   return {dealer, mechanic, earners: [dealer, mechanic], model, pumps};

@@ -25,7 +25,7 @@ const server = await startTestServer(
 after(server.stop);
 beforeEach(() => (log = ''));
 const {anonymous} = server;
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 
 function assertNotLogged(...secrets: string[]) {
   assert.deepEqual(
@@ -35,7 +35,7 @@ function assertNotLogged(...secrets: string[]) {
 }
 
 test('sign-in and refresh log no password or token', async () => {
-  const user = await server.user('dealer');
+  const user = await server.createUser('dealer');
   await ok(user.get('/me'));
   await ok(anonymous.post('/auth/refresh', {refreshToken: user.refreshToken}));
   assert.match(log, /"route":"\/auth\/refresh"/);
@@ -51,7 +51,7 @@ test('a mobile number in a URL is not logged', async () => {
 });
 
 test('a delivery failure is logged without the code or recipient', async () => {
-  const {loginId, mobile} = await server.user('dealer');
+  const {loginId, mobile} = await server.createUser('dealer');
   await ok(anonymous.post('/auth/forgot-password', {loginId}));
   await ok(anonymous.get('/health'));
   const code = extractResetCode(smsText);

@@ -6,20 +6,20 @@ import {buildComplaintInput, buildJobCardInput} from '../support/complaints';
 import {createImage} from '../support/images';
 import {buildWarrantyInput, createTestSale} from '../support/pumpRecords';
 import {startTestServer} from '../support/testServer';
-import type {TestUser} from '../support/world';
+import type {TestUser} from '../support/testBackend';
 
 const server = await startTestServer();
 after(() => server.stop());
 
 const users = {
-  customer: await server.user('customer'),
-  otherCustomer: await server.user('customer'),
-  dealer: await server.user('dealer'),
-  otherDealer: await server.user('dealer'),
-  mechanic: await server.user('mechanic'),
-  station: await server.user('ss'),
-  otherStation: await server.user('ss'),
-  ho: await server.user('ho'),
+  customer: await server.createUser('customer'),
+  otherCustomer: await server.createUser('customer'),
+  dealer: await server.createUser('dealer'),
+  otherDealer: await server.createUser('dealer'),
+  mechanic: await server.createUser('mechanic'),
+  station: await server.createUser('ss'),
+  otherStation: await server.createUser('ss'),
+  ho: await server.createUser('ho'),
 };
 const {customer, otherCustomer, dealer, station, otherStation, ho} = users;
 
@@ -45,7 +45,7 @@ async function listReaders(url: string): Promise<string[]> {
 }
 
 async function sellPump(): Promise<string> {
-  const {serial} = await server.pump({dealerId: dealer.id});
+  const {serial} = await server.createPump({dealerId: dealer.id});
   await createTestSale(dealer, serial, {customerMobile: customer.mobile});
   return serial;
 }
@@ -132,7 +132,7 @@ test('reassignment moves access to a job card photo from its author to the new s
 });
 
 test('a model photo is readable by every signed-in user', async () => {
-  const model = await server.model();
+  const model = await server.createModel();
   const imageUrl = await uploadPhoto(ho);
   await ok(ho.patch(`/models/${model.id}`, {imageUrl}));
   assert.deepEqual(await listReaders(imageUrl), Object.keys(users));

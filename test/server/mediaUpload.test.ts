@@ -10,7 +10,7 @@ const MAX_BYTES = 5 * 2 ** 20;
 
 const server = await startTestServer();
 after(() => server.stop());
-const author = await server.user('customer');
+const author = await server.createUser('customer');
 
 function uploadFile(bytes: Uint8Array | string) {
   return author.upload('/media', bytes, 'photo.jpg');

@@ -3,7 +3,7 @@ import {after, beforeEach, test} from 'node:test';
 import {newsPosts} from '../../server/src/features/news/news.tables';
 import {ok, refused} from '../support/caller';
 import {START_TIME, startTestServer} from '../support/testServer';
-import type {TestUser} from '../support/world';
+import type {TestUser} from '../support/testBackend';
 
 const server = await startTestServer();
 after(server.stop);
@@ -11,9 +11,9 @@ beforeEach(async () => {
   server.setTime(START_TIME);
   await server.db.delete(newsPosts);
 });
-const ho = await server.user('ho');
-const dealer = await server.user('dealer');
-const customer = await server.user('customer');
+const ho = await server.createUser('ho');
+const dealer = await server.createUser('dealer');
+const customer = await server.createUser('customer');
 
 function buildPostInput(title: string, overrides: object = {}) {
   return {
@@ -115,8 +115,8 @@ test('a dealer cannot publish', async () => {
 });
 
 test("help contacts hold the user's branch and only head office's public fields", async () => {
-  const branch = await server.branch({name: 'Morbi'});
-  const mechanic = await server.user('mechanic', {branchId: branch.id});
+  const branch = await server.createBranch({name: 'Morbi'});
+  const mechanic = await server.createUser('mechanic', {branchId: branch.id});
   const headOffice = {
     companyName: 'Setu Pumps',
     phone: '1800 200 0000',

@@ -19,7 +19,7 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(() => server.stop());
-await createTestRewardRules(await server.user('ho'));
+await createTestRewardRules(await server.createUser('ho'));
 
 const FUTURE_DATE = {saleDate: '2099-01-01'};
 

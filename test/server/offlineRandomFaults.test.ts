@@ -38,8 +38,8 @@ const FAULT_NAMES = [
 
 const server = await startTestServer();
 after(() => server.stop());
-await createTestRewardRules(await server.user('ho'));
-const dealer = await server.user('dealer');
+await createTestRewardRules(await server.createUser('ho'));
+const dealer = await server.createUser('dealer');
 
 /** Returns a seeded generator of integers in `[0, limit)`. */
 function createRandom() {
@@ -51,7 +51,7 @@ function createRandom() {
 }
 
 async function createStock() {
-  const modelId = (await server.model()).id;
+  const modelId = (await server.createModel()).id;
   const serials = range(SALE_COUNT).map(index => `QUEUE${1000 + index}`);
   await server.db.insert(serialsTable).values(
     serials.map(serial => ({

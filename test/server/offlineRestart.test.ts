@@ -17,8 +17,8 @@ const JPEGS = await Promise.all(
 );
 
 async function queueComplaintWithPhotos(context: TestContext) {
-  const customer = await server.user('customer');
-  const {serial} = await server.pump();
+  const customer = await server.createUser('customer');
+  const {serial} = await server.createPump();
   const app = await startHeadlessApp(context, server.url, customer);
   app.network.setOnline(false);
   await app.submitForm(
@@ -118,8 +118,8 @@ test("a complaint written on the warranty's last day and sent two days later is 
   const lastDayEvening = '2027-03-01T23:30:00+05:30';
   const twoDaysLater = '2027-03-03T10:00:00+05:30';
   context.mock.timers.enable({apis: ['Date'], now: new Date(lastDayEvening)});
-  const customer = await server.user('customer');
-  const {serial} = await server.pump();
+  const customer = await server.createUser('customer');
+  const {serial} = await server.createPump();
   await createTestWarranty(customer, serial, {purchaseDate: '2026-03-01'});
   const app = await startHeadlessApp(context, server.url, customer);
   app.network.setOnline(false);
@@ -130,7 +130,7 @@ test("a complaint written on the warranty's last day and sent two days later is 
   await app.restartApp();
   await app.restoreConnection();
 
-  const ho = await server.user('ho');
+  const ho = await server.createUser('ho');
   const {items} = await ok(ho.get(`/complaints?serial=${serial}`));
   assert.deepEqual(map(items, 'inWarranty'), [true]);
   assert.ok((await listFlagReasons(ho, serial)).includes('backdated_cover'));

@@ -15,7 +15,7 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(() => server.stop());
-await createTestRewardRules(await server.user('ho'));
+await createTestRewardRules(await server.createUser('ho'));
 
 const HOUR_MS = 3_600_000;
 const SALES_REQUEST = {query: {}};
@@ -83,7 +83,7 @@ test("another user who signs in mid-send receives nothing of the first user's sa
   const submission = submitSale();
   const releaseResponse = await deferred;
   await signOut();
-  await app.signInAs(await server.user('dealer'));
+  await app.signInAs(await server.createUser('dealer'));
   releaseResponse();
 
   assert.deepEqual(await submission, {sent: false});
@@ -101,7 +101,7 @@ test("a queued item is not sent with the next user's token", async context => {
   await submitSale();
   await signOut();
   app.network.setOnline(true);
-  await app.signInAs(await server.user('dealer'));
+  await app.signInAs(await server.createUser('dealer'));
   await app.flushQueue();
 
   assert.deepEqual(app.network.listRequests('POST /sales'), []);
@@ -113,7 +113,7 @@ test("a late response does not enter the next user's cache", async context => {
   const lateRead = fetchAndCache(salesApi.list, SALES_REQUEST);
   const releaseResponse = await deferred;
   await signOut();
-  await app.signInAs(await server.user('dealer'));
+  await app.signInAs(await server.createUser('dealer'));
   releaseResponse();
 
   await assert.rejects(lateRead);

@@ -10,16 +10,16 @@ import {
 } from '../support/partnerRecords';
 import {listNoticeKinds} from '../support/pumpRecords';
 import {startTestServer} from '../support/testServer';
-import type {TestUser} from '../support/world';
+import type {TestUser} from '../support/testBackend';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 const plan = await createTestAmcPlan(ho);
 let dealer: TestUser;
 
 beforeEach(async () => {
-  dealer = await server.user('dealer');
+  dealer = await server.createUser('dealer');
 });
 
 /** Creates a due payout of 200. */
@@ -58,7 +58,7 @@ async function listLines(query = '') {
 test('one payment marks the payouts of several partners with its date and reference', async () => {
   const payouts = [
     await createPayout(),
-    await createPayout(await server.user('ss')),
+    await createPayout(await server.createUser('ss')),
   ];
   const {items, total} = await ok(payPayouts(payouts, {paidOn: '2027-02-27'}));
   const expected = ['paid', '2027-02-27', 'UTR 4471'];
@@ -137,7 +137,7 @@ test('cancelling a contract offsets its paid payout', async () => {
 test("a payment is refused if one partner's net amount is negative", async () => {
   const lines = [
     await createOffsettingLine(),
-    await createPayout(await server.user('ss')),
+    await createPayout(await server.createUser('ss')),
   ];
   await refused(payPayouts(lines), 422, 'payout_net_negative');
 });
@@ -175,12 +175,12 @@ test('the totals of a partner exclude withdrawn payouts', async () => {
 test('sumDuePayouts counts only the due lines of partnerId', async () => {
   await ok(payPayouts([await createPayout()]));
   await createPayout();
-  await createPayout(await server.user('ss'));
+  await createPayout(await server.createUser('ss'));
   assert.equal(await sumDuePayouts(server.db, dealer.id), 200);
 });
 
 test("a partner cannot read another partner's payouts", async () => {
-  const station = await server.user('ss');
+  const station = await server.createUser('ss');
   await createPayout(station);
   assert.deepEqual(await listLines(), []);
   for (const path of ['/payouts', '/payouts/totals', '/payouts/due']) {

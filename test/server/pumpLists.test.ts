@@ -12,28 +12,32 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(() => server.stop());
-const ho = await server.user('ho');
-const branch = await server.branch();
-const dealer = await server.user('dealer');
-const mechanic = await server.user('mechanic', {
+const ho = await server.createUser('ho');
+const branch = await server.createBranch();
+const dealer = await server.createUser('dealer');
+const mechanic = await server.createUser('mechanic', {
   dealerId: dealer.id,
   branchId: branch.id,
 });
-const owner = await server.user('customer', {
+const owner = await server.createUser('customer', {
   name: 'અંબિકા Farm',
   mobile: '9822200001',
 });
-const model = await server.model();
+const model = await server.createModel();
 
-await server.pump({serial: '000120'});
-await server.pump({
+await server.createPump({serial: '000120'});
+await server.createPump({
   serial: 'A/DISPATCHED',
   dealerId: dealer.id,
   status: 'in_stock',
 });
-await server.pump({serial: 'B-RECEIVED', dealerId: dealer.id});
-await server.pump({serial: 'C-SOLD', dealerId: dealer.id, modelId: model.id});
-await server.pump({serial: 'D-REGISTERED', dealerId: dealer.id});
+await server.createPump({serial: 'B-RECEIVED', dealerId: dealer.id});
+await server.createPump({
+  serial: 'C-SOLD',
+  dealerId: dealer.id,
+  modelId: model.id,
+});
+await server.createPump({serial: 'D-REGISTERED', dealerId: dealer.id});
 const receipt = await createTestSale(mechanic, 'C-SOLD', {
   customerName: 'Narmada Dairy',
   customerMobile: '9822200002',

@@ -15,15 +15,15 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(() => server.stop());
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 const LOCATION = 'Survey 42, Gondal';
 
 /** A pump with a sale, a warranty with a bill photo, and a closed repair. */
 async function createRepairedPump() {
   const {dealer, serial} = await createDealerWithPump(server);
-  const owner = await server.user('customer');
-  const mechanic = await server.user('mechanic', {dealerId: dealer.id});
-  const station = await server.user('ss');
+  const owner = await server.createUser('customer');
+  const mechanic = await server.createUser('mechanic', {dealerId: dealer.id});
+  const station = await server.createUser('ss');
   const photo = await createImage().jpeg().toBuffer();
   const {url: billPhotoUrl} = await ok(
     owner.upload('/media', photo, 'bill.jpg'),
@@ -47,7 +47,7 @@ async function createRepairedPump() {
 
 async function createTransferredPump() {
   const pump = await createRepairedPump();
-  const newOwner = await server.user('customer');
+  const newOwner = await server.createUser('customer');
   await ok(
     ho.post(`/warranties/${pump.warranty.id}/transfer`, {
       ...toOwnerInput(newOwner),
@@ -67,9 +67,9 @@ const AUTHORISED_VIEWERS = {
   'head office': ho,
 };
 const OTHER_VIEWERS = {
-  'another customer': await server.user('customer'),
-  'another dealer': await server.user('dealer'),
-  'another station': await server.user('ss'),
+  'another customer': await server.createUser('customer'),
+  'another dealer': await server.createUser('dealer'),
+  'another station': await server.createUser('ss'),
   'the helping mechanic': repaired.mechanic,
 };
 
@@ -154,7 +154,7 @@ test("the helping mechanic's list of sales masks the buyer's mobile", async () =
 
 test('a mechanic reads the mobile that they entered', async () => {
   const {serial} = await createDealerWithPump(server);
-  const mechanic = await server.user('mechanic');
+  const mechanic = await server.createUser('mechanic');
   const sale = await createTestSale(mechanic, serial);
   assert.equal(
     (await getPump(mechanic, serial)).holder.mobile,
@@ -196,7 +196,7 @@ test('the previous owner and their station get the new owner masked', async () =
 
 test("a pump's next dealer does not read a reversed sale", async () => {
   const {dealer, serial} = await createDealerWithPump(server);
-  const nextDealer = await server.user('dealer');
+  const nextDealer = await server.createUser('dealer');
   const sale = await createTestSale(dealer, serial);
   await ok(ho.post(`/sales/${sale.id}/reverse`, {reason: 'Returned'}));
   await ok(
@@ -216,7 +216,7 @@ test("a pump's next dealer does not read a reversed sale", async () => {
 
 test('a corrected buyer does not read the mobile that was replaced', async () => {
   const {dealer, serial} = await createDealerWithPump(server);
-  const buyer = await server.user('customer');
+  const buyer = await server.createUser('customer');
   const sale = await createTestSale(dealer, serial);
   await ok(
     ho.patch(`/sales/${sale.id}`, {
@@ -230,7 +230,7 @@ test('a corrected buyer does not read the mobile that was replaced', async () =>
 
 test('the selling dealer still reads the bill photo after a replacement', async () => {
   const {serial, dealer, warranty} = await createRepairedPump();
-  const {serial: newSerial} = await server.pump();
+  const {serial: newSerial} = await server.createPump();
   await ok(
     ho.post(`/serials/${serial}/replace`, {newSerial, reason: 'Beyond repair'}),
   );

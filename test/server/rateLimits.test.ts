@@ -12,7 +12,7 @@ const [directServer, proxiedServer] = await Promise.all([
 after(() => Promise.all([directServer.stop(), proxiedServer.stop()]));
 
 async function createRateLimitedUser() {
-  const user = await directServer.user('ho');
+  const user = await directServer.createUser('ho');
   for (const path of ['/me', '/admin/users', '/admin/branches']) {
     await ok(user.get(path));
   }
@@ -43,12 +43,12 @@ test("a user's limit spans all routes and responds with Retry-After", async () =
 
 test('users at the same IP address have separate limits', async () => {
   await createRateLimitedUser();
-  await ok((await directServer.user('ho')).get('/me'));
+  await ok((await directServer.createUser('ho')).get('/me'));
 });
 
 test('X-Forwarded-Proto marks cookies Secure only behind a trusted proxy', async () => {
   async function getCookies(server) {
-    const {loginId, password} = await server.user('ho');
+    const {loginId, password} = await server.createUser('ho');
     const {headers} = await server.anonymous.post(
       '/auth/login',
       {loginId, password, cookie: true},

@@ -12,16 +12,16 @@ import {
   listPoints,
 } from '../support/pumpRecords';
 import {startTestServer} from '../support/testServer';
-import type {TestUser} from '../support/world';
+import type {TestUser} from '../support/testBackend';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 await ok(ho.post('/reward-rules', {event: 'sale', role: 'dealer', points: 10}));
 let dealer: TestUser;
 
 beforeEach(async () => {
-  dealer = await server.user('dealer');
+  dealer = await server.createUser('dealer');
   await adjustPoints(ho, dealer, 100);
 });
 
@@ -37,7 +37,7 @@ async function listRequests() {
 
 /** The sale is flagged because the pump was never in the dealer's stock. */
 async function createFlaggedSale() {
-  return createTestSale(dealer, (await server.pump()).serial);
+  return createTestSale(dealer, (await server.createPump()).serial);
 }
 
 test('an open request does not change the balance', async () => {
@@ -109,7 +109,7 @@ test('a negative adjustment declines the newer requests that no longer fit', asy
 });
 
 test('reversing a sale declines a request that needed its points', async () => {
-  const {serial} = await server.pump({dealerId: dealer.id});
+  const {serial} = await server.createPump({dealerId: dealer.id});
   const sale = await createTestSale(dealer, serial);
   await ok(postRedemption(110));
   await ok(ho.post(`/sales/${sale.id}/reverse`, {reason: 'Pump returned'}));

@@ -9,8 +9,8 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(() => server.stop());
-const ho = await server.user('ho');
-const dealer = await server.user('dealer');
+const ho = await server.createUser('ho');
+const dealer = await server.createUser('dealer');
 
 async function createBatch(
   model,
@@ -19,7 +19,7 @@ async function createBatch(
   complaintCount: number,
 ) {
   for (let index = 0; index < soldCount; index++) {
-    const {serial} = await server.pump({
+    const {serial} = await server.createPump({
       modelId: model.id,
       mfgDate,
       dealerId: dealer.id,
@@ -31,11 +31,21 @@ async function createBatch(
   }
 }
 
-const alpha = await server.model({name: 'Alpha'});
+const alpha = await server.createModel({name: 'Alpha'});
 await createBatch(alpha, '2023-10-05', 10, 9);
 await createBatch(alpha, '2023-11-05', 30, 0);
-await createBatch(await server.model({name: 'Beta'}), '2023-10-05', 40, 5);
-await createBatch(await server.model({name: 'Gamma'}), '2023-10-05', 1, 1);
+await createBatch(
+  await server.createModel({name: 'Beta'}),
+  '2023-10-05',
+  40,
+  5,
+);
+await createBatch(
+  await server.createModel({name: 'Gamma'}),
+  '2023-10-05',
+  1,
+  1,
+);
 
 async function listRates(report: string) {
   const {rows} = await ok(ho.get(`/reports/${report}`));

@@ -12,10 +12,10 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 
 async function createDealerWithTwoMonths() {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   server.setTime('2027-01-31T23:59:59+05:30');
   await adjustPoints(ho, dealer, 1);
   server.setTime('2027-02-01T00:00:00+05:30');
@@ -24,20 +24,20 @@ async function createDealerWithTwoMonths() {
 }
 
 test('the balance is the sum of positive and negative adjustments', async () => {
-  const mechanic = await server.user('mechanic');
+  const mechanic = await server.createUser('mechanic');
   await adjustPoints(ho, mechanic, 100);
   await adjustPoints(ho, mechanic, -130);
   assert.equal(await getBalance(mechanic), -30);
 });
 
 test('an adjustment notifies the partner', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   await adjustPoints(ho, dealer, 5);
   assert.deepEqual(await listNoticeKinds(dealer), ['points_adjusted']);
 });
 
 test('an adjustment needs nonzero points and a note', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   const {fields} = await refused(
     ho.post('/rewards/adjustments', {userId: dealer.id, points: 0, note: ' '}),
     400,
@@ -50,7 +50,7 @@ test('an adjustment needs nonzero points and a note', async () => {
 });
 
 test('an adjustment for a role without points is refused', async () => {
-  const station = await server.user('ss');
+  const station = await server.createUser('ss');
   await refused(
     ho.post('/rewards/adjustments', {
       userId: station.id,
@@ -63,7 +63,7 @@ test('an adjustment for a role without points is refused', async () => {
 });
 
 test('a dealer cannot adjust points', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   await refused(
     dealer.post('/rewards/adjustments', {
       userId: dealer.id,
@@ -76,7 +76,7 @@ test('a dealer cannot adjust points', async () => {
 });
 
 test('20 concurrent adjustments with one idempotency key write one entry', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   const outcomes = await countConcurrentOutcomes(() =>
     ho.post(
       '/rewards/adjustments',
@@ -117,8 +117,8 @@ test('a malformed month is a validation error', async () => {
 });
 
 test("a partner cannot read another partner's points", async () => {
-  const dealer = await server.user('dealer');
-  const mechanic = await server.user('mechanic', {dealerId: dealer.id});
+  const dealer = await server.createUser('dealer');
+  const mechanic = await server.createUser('mechanic', {dealerId: dealer.id});
   for (const path of [
     '/rewards',
     '/rewards/summary',
@@ -134,7 +134,7 @@ test("a partner cannot read another partner's points", async () => {
 });
 
 test('head office finds a partner with their balance by mobile', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   await adjustPoints(ho, dealer, 40);
   const {items} = await ok(ho.get(`/rewards/balances?q=${dealer.mobile}`));
   assert.deepEqual(

@@ -9,18 +9,18 @@ import {ok, refused} from '../support/caller';
 import {countConcurrentOutcomes} from '../support/partnerRecords';
 import {createTestSale, listPoints} from '../support/pumpRecords';
 import {START_TIME, startTestServer} from '../support/testServer';
-import type {TestUser} from '../support/world';
+import type {TestUser} from '../support/testBackend';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 let dealer: TestUser;
 
 beforeEach(async () => {
   server.setTime(START_TIME);
   await server.db.update(rewardRules).set({active: false});
   await server.db.update(rewardSchemes).set({active: false});
-  dealer = await server.user('dealer');
+  dealer = await server.createUser('dealer');
 });
 
 function postRule(overrides: object = {}) {
@@ -44,8 +44,11 @@ function postScheme(overrides: object = {}) {
 }
 
 async function sellPump(category = 'Borewell') {
-  const model = await server.model({category});
-  const {serial} = await server.pump({dealerId: dealer.id, modelId: model.id});
+  const model = await server.createModel({category});
+  const {serial} = await server.createPump({
+    dealerId: dealer.id,
+    modelId: model.id,
+  });
   return createTestSale(dealer, serial);
 }
 

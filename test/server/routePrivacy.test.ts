@@ -196,7 +196,7 @@ test("a returned pump's next dealer gets nothing of its former owner", async () 
     former.serial,
     former.customer,
   );
-  const nextDealer = await server.user('dealer');
+  const nextDealer = await server.createUser('dealer');
   const reason = 'Returned';
   await ok(ho.post(`/sales/${former.sale.id}/reverse`, {reason}));
   await ok(
@@ -221,7 +221,7 @@ test("a returned pump's next dealer gets nothing of its former owner", async () 
 });
 
 test('after a warranty transfer', async context => {
-  const newOwner = await server.user('customer', {name: 'Sample Buyer'});
+  const newOwner = await server.createUser('customer', {name: 'Sample Buyer'});
   const {location} = await ok(
     ho.post(`/warranties/${warranty.id}/transfer`, {
       ...toOwnerInput(newOwner),

@@ -18,7 +18,7 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(() => server.stop());
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 await createTestRewardRules(ho);
 const reason = 'Confirmed by phone';
 
@@ -35,7 +35,7 @@ function addSale(serial: string, overrides: object) {
 
 async function createPumpRegisteredBeforeSale() {
   const {dealer, serial} = await createDealerWithPump(server);
-  await createTestWarranty(await server.user('customer'), serial);
+  await createTestWarranty(await server.createUser('customer'), serial);
   return {dealer, serial};
 }
 
@@ -103,8 +103,8 @@ for (const [expectedWhereabouts, status, hasDealer] of [
   ['with_dealer', 'with_dealer', true],
 ] as const) {
   test(`a reversal restores the whereabouts ${expectedWhereabouts}`, async () => {
-    const dealer = await server.user('dealer');
-    const {serial} = await server.pump({
+    const dealer = await server.createUser('dealer');
+    const {serial} = await server.createPump({
       status,
       dealerId: hasDealer ? dealer.id : null,
     });
@@ -125,7 +125,7 @@ test('a reversal voids the warranty', async () => {
 
 test('a reversal undoes the sale and warranty points of every earner', async () => {
   const {dealer, serial} = await createDealerWithPump(server);
-  const mechanic = await server.user('mechanic');
+  const mechanic = await server.createUser('mechanic');
   const sale = await createTestSale(dealer, serial, {
     mechanicMobile: mechanic.mobile,
     warranty: {location: 'Gondal'},
@@ -159,7 +159,7 @@ test('an added sale leaves the pump registered', async () => {
 
 test('an added sale awards the points of a sale recorded in time', async () => {
   const {dealer, serial} = await createPumpRegisteredBeforeSale();
-  const mechanic = await server.user('mechanic');
+  const mechanic = await server.createUser('mechanic');
   await ok(
     addSale(serial, {sellerId: dealer.id, mechanicMobile: mechanic.mobile}),
   );
@@ -173,7 +173,7 @@ test('an added sale awards the points of a sale recorded in time', async () => {
 
 test('a sale cannot be added for a dealer who did not hold the pump', async () => {
   const {serial} = await createPumpRegisteredBeforeSale();
-  const otherDealer = await server.user('dealer');
+  const otherDealer = await server.createUser('dealer');
   await refused(
     addSale(serial, {sellerId: otherDealer.id}),
     422,

@@ -18,7 +18,7 @@ import {START_TIME, startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(() => server.stop());
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 await createTestRewardRules(ho);
 
 test('a sale marks the pump as sold and starts no warranty', async () => {
@@ -98,7 +98,7 @@ test('a second sale returns 409 with the masked buyer', async () => {
 
 test("a dealer cannot sell a pump in another dealer's stock", async () => {
   const {serial} = await createDealerWithPump(server);
-  const otherDealer = await server.user('dealer');
+  const otherDealer = await server.createUser('dealer');
   await refused(
     otherDealer.post('/sales', buildSaleInput(serial)),
     403,
@@ -107,8 +107,8 @@ test("a dealer cannot sell a pump in another dealer's stock", async () => {
 });
 
 test("a dealer's sale of a factory pump is accepted and flagged", async () => {
-  const {serial} = await server.pump();
-  await createTestSale(await server.user('dealer'), serial);
+  const {serial} = await server.createPump();
+  await createTestSale(await server.createUser('dealer'), serial);
 
   assert.deepEqual(await listFlagReasons(ho, serial), ['not_from_stock']);
 });
@@ -116,7 +116,7 @@ test("a dealer's sale of a factory pump is accepted and flagged", async () => {
 test("an attached mechanic's sale from the dealer's stock is not flagged", async () => {
   const {dealer, serial} = await createDealerWithPump(server);
   await createTestSale(
-    await server.user('mechanic', {dealerId: dealer.id}),
+    await server.createUser('mechanic', {dealerId: dealer.id}),
     serial,
   );
 
@@ -125,21 +125,21 @@ test("an attached mechanic's sale from the dealer's stock is not flagged", async
 
 test("an unattached mechanic's sale is flagged", async () => {
   const {serial} = await createDealerWithPump(server);
-  await createTestSale(await server.user('mechanic'), serial);
+  await createTestSale(await server.createUser('mechanic'), serial);
 
   assert.deepEqual(await listFlagReasons(ho, serial), ['not_from_stock']);
 });
 
 test("the holding dealer is notified of another user's sale", async () => {
   const {dealer, serial} = await createDealerWithPump(server);
-  await createTestSale(await server.user('mechanic'), serial);
+  await createTestSale(await server.createUser('mechanic'), serial);
 
   assert.deepEqual(await listNoticeKinds(dealer), ['stock_sold_elsewhere']);
 });
 
 test('the dealer and the helping mechanic each earn under their own rule', async () => {
   const {dealer, serial} = await createDealerWithPump(server);
-  const mechanic = await server.user('mechanic');
+  const mechanic = await server.createUser('mechanic');
   await createTestSale(dealer, serial, {mechanicMobile: mechanic.mobile});
 
   assert.deepEqual(await listPoints(dealer), [TEST_POINTS.dealerSale]);
@@ -173,7 +173,7 @@ test('the warranty option registers the pump to the buyer from saleDate', async 
 
 test('a mechanic cannot use the warranty option', async () => {
   const {serial} = await createDealerWithPump(server);
-  const mechanic = await server.user('mechanic');
+  const mechanic = await server.createUser('mechanic');
   const input = buildSaleInput(serial, {warranty: {location: 'Gondal'}});
 
   await refused(mechanic.post('/sales', input), 403, 'not_allowed');
@@ -208,7 +208,7 @@ test('20 concurrent requests with one Idempotency-Key all get the first receipt'
 
 test('an Idempotency-Key reused with another body returns 422', async () => {
   const {dealer, serial} = await createDealerWithPump(server);
-  const otherPump = await server.pump({dealerId: dealer.id});
+  const otherPump = await server.createPump({dealerId: dealer.id});
   const headers = {'idempotency-key': randomUUID()};
   await ok(dealer.post('/sales', buildSaleInput(serial), headers));
 

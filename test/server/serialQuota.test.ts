@@ -22,7 +22,7 @@ const exhaustQuota = customer =>
   lookUpSerials(customer, buildSerials(DAILY_SERIAL_QUOTA.customer));
 
 test('concurrent lookups stop exactly at the quota', async () => {
-  const customer = await server.user('customer');
+  const customer = await server.createUser('customer');
   const responses = await lookUpSerials(
     customer,
     buildSerials(DAILY_SERIAL_QUOTA.customer + 20),
@@ -34,8 +34,8 @@ test('concurrent lookups stop exactly at the quota', async () => {
 });
 
 test('the quota also applies to a serial in a request body', async () => {
-  const customer = await server.user('customer');
-  const {serial} = await server.pump();
+  const customer = await server.createUser('customer');
+  const {serial} = await server.createPump();
   await exhaustQuota(customer);
   await refused(
     customer.post('/warranties', buildWarrantyInput(serial)),
@@ -45,7 +45,7 @@ test('the quota also applies to a serial in a request body', async () => {
 });
 
 test('one request cannot name more foreign serials than the quota', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   const serials = buildSerials(DAILY_SERIAL_QUOTA.dealer + 1);
   await refused(
     dealer.post('/serials/receive', {serials}),
@@ -55,14 +55,14 @@ test('one request cannot name more foreign serials than the quota', async () => 
 });
 
 test('a repeated serial counts once', async () => {
-  const customer = await server.user('customer');
+  const customer = await server.createUser('customer');
   await exhaustQuota(customer);
   assert.equal((await customer.get('/serials/unknown0')).status, 404);
 });
 
 test("a customer's own pump is exempt from the quota", async () => {
-  const customer = await server.user('customer');
-  const {serial} = await server.pump();
+  const customer = await server.createUser('customer');
+  const {serial} = await server.createPump();
   await createTestWarranty(customer, serial);
   server.setTime('2027-03-02T06:30:00Z');
   await exhaustQuota(customer);
@@ -70,8 +70,8 @@ test("a customer's own pump is exempt from the quota", async () => {
 });
 
 test('the quota resets at midnight in India', async () => {
-  const customer = await server.user('customer');
-  const {serial} = await server.pump();
+  const customer = await server.createUser('customer');
+  const {serial} = await server.createPump();
   await exhaustQuota(customer);
   server.setTime('2027-03-01T18:29:59Z');
   const {status, headers} = await customer.get(`/serials/${serial}`);
@@ -81,10 +81,10 @@ test('the quota resets at midnight in India', async () => {
 });
 
 test('a dealer looks up and receives 200 pumps one by one within the default limits', async () => {
-  const dealer = await server.user('dealer');
-  const {id: modelId} = await server.model();
+  const dealer = await server.createUser('dealer');
+  const {id: modelId} = await server.createModel();
   for (let index = 0; index < 200; index++) {
-    const {serial} = await server.pump({
+    const {serial} = await server.createPump({
       modelId,
       dealerId: dealer.id,
       status: 'in_stock',

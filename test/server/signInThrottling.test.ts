@@ -24,7 +24,7 @@ async function failSignIns(attemptCount, user, headers?) {
 }
 
 test('the lockout doubles from 1 minute to 15', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   await failSignIns(4, dealer);
   let nowMs = Date.parse(START_TIME);
   for (const expectedMinutes of [1, 2, 4, 8, 15, 15]) {
@@ -41,7 +41,7 @@ test('the lockout doubles from 1 minute to 15', async () => {
 });
 
 test('an unknown login ID is throttled like an existing one', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   const unknownUser = {loginId: 'unknown'};
   await failSignIns(5, dealer);
   await failSignIns(5, unknownUser);
@@ -52,21 +52,21 @@ test('an unknown login ID is throttled like an existing one', async () => {
 });
 
 test('a successful sign-in resets the failure count', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   await failSignIns(4, dealer);
   await ok(signIn(dealer));
   await failSignIns(5, dealer);
 });
 
 test('failures expire after two days', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   await failSignIns(5, dealer);
   server.setTime('2027-03-03T06:30:00Z');
   await failSignIns(5, dealer);
 });
 
 test('only 5 of 20 concurrent wrong passwords are evaluated', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   const responses = await Promise.all(
     Array.from({length: 20}, () => sendWrongPassword(dealer)),
   );
@@ -77,14 +77,16 @@ test('only 5 of 20 concurrent wrong passwords are evaluated', async () => {
 });
 
 test('concurrent correct passwords are not throttled', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   await Promise.all(Array.from({length: 8}, () => ok(signIn(dealer))));
 });
 
 test("another client's failures do not lock out a known device", async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   const ownDevice = await getDeviceHeaders(dealer);
-  const otherDevice = await getDeviceHeaders(await server.user('customer'));
+  const otherDevice = await getDeviceHeaders(
+    await server.createUser('customer'),
+  );
   await failSignIns(5, dealer, otherDevice);
 
   await ok(dealer.get('/me'));
@@ -93,21 +95,24 @@ test("another client's failures do not lock out a known device", async () => {
 });
 
 test('a known device is throttled by its own failures', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   const ownDevice = await getDeviceHeaders(dealer);
   await failSignIns(5, dealer, ownDevice);
   await refused(signIn(dealer, ownDevice), 429, 'sign_in_throttled');
 });
 
 test('a password reset by head office clears the lockout', async () => {
-  const [ho, dealer] = [await server.user('ho'), await server.user('dealer')];
+  const [ho, dealer] = [
+    await server.createUser('ho'),
+    await server.createUser('dealer'),
+  ];
   await failSignIns(5, dealer);
   await ok(ho.patch(`/admin/users/${dealer.id}`, {password: 'a new password'}));
   await ok(signIn({...dealer, password: 'a new password'}));
 });
 
 test('POST /me/password throttles wrong values of currentPassword', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   const changePassword = currentPassword =>
     dealer.post('/me/password', {currentPassword, newPassword: 'long enough'});
   for (let attempt = 0; attempt < 5; attempt++) {

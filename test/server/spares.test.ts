@@ -4,14 +4,14 @@ import {after, test} from 'node:test';
 import {ok, refused} from '../support/caller';
 import {createComplaintAt, listIds} from '../support/complaints';
 import {startTestServer} from '../support/testServer';
-import type {TestUser} from '../support/world';
+import type {TestUser} from '../support/testBackend';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
-const station = await server.user('ss');
-const otherStation = await server.user('ss');
-const impeller = await server.part({price: 500});
+const ho = await server.createUser('ho');
+const station = await server.createUser('ss');
+const otherStation = await server.createUser('ss');
+const impeller = await server.createPart({price: 500});
 const lines = [{partId: impeller.id, qty: 2}];
 
 function createOrder(overrides: object = {}, user = station) {
@@ -52,14 +52,14 @@ test('duplicate parts are merged into one line', async () => {
 });
 
 test('a later price change does not alter the total', async () => {
-  const part = await server.part({price: 10.1});
+  const part = await server.createPart({price: 10.1});
   const {id} = await createOrder({lines: [{partId: part.id, qty: 3}]});
   await ok(ho.patch(`/parts/${part.id}`, {price: 99}));
   assert.equal((await ok(station.get(`/spare-orders/${id}`))).total, 30.3);
 });
 
 test('a retired part is rejected on its line', async () => {
-  const part = await server.part({active: false});
+  const part = await server.createPart({active: false});
   const input = {lines: [...lines, {partId: part.id, qty: 1}]};
   const {fields} = await refused(
     station.post('/spare-orders', input),
@@ -184,7 +184,7 @@ test("an order cannot reference another station's complaint", async () => {
 });
 
 test('the station is notified of each decision and of dispatch', async () => {
-  const recipient = await server.user('ss');
+  const recipient = await server.createUser('ss');
   const dispatched = await createDispatchedOrder('LR-2', recipient);
   const rejected = await createOrder({}, recipient);
   await ok(
@@ -202,7 +202,7 @@ test('the station is notified of each decision and of dispatch', async () => {
 });
 
 test('waiting=true lists undecided orders, then undispatched ones', async () => {
-  const owner = await server.user('ss');
+  const owner = await server.createUser('ss');
   const approved = await createOrder({}, owner);
   await ok(ho.post(`/spare-orders/${approved.id}/approve`));
   await createDispatchedOrder('LR-3', owner);
@@ -214,7 +214,7 @@ test('waiting=true lists undecided orders, then undispatched ones', async () => 
 });
 
 test('head office searches by order number, docket number or station name', async () => {
-  const owner = await server.user('ss', {name: 'Deesa Rewinding'});
+  const owner = await server.createUser('ss', {name: 'Deesa Rewinding'});
   const {id, number} = await createDispatchedOrder('VRL-778899', owner);
   for (const q of [number.toLowerCase(), '778899', 'rewinding deesa']) {
     assert.deepEqual(await listOrderIds(ho, `q=${q}`), [id], `q=${q}`);
@@ -222,7 +222,7 @@ test('head office searches by order number, docket number or station name', asyn
 });
 
 test('a station searches by part name', async () => {
-  const part = await server.part({name: 'Thrust bearing set'});
+  const part = await server.createPart({name: 'Thrust bearing set'});
   const {id} = await createOrder({lines: [{partId: part.id, qty: 1}]});
   assert.deepEqual(await listOrderIds(station, 'q=thrust'), [id]);
 });

@@ -11,16 +11,16 @@ import {
 } from '../support/partnerRecords';
 import {listNoticeKinds} from '../support/pumpRecords';
 import {START_TIME, startTestServer} from '../support/testServer';
-import type {TestUser} from '../support/world';
+import type {TestUser} from '../support/testBackend';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 let station: TestUser;
 
 beforeEach(async () => {
   server.setTime(START_TIME);
-  station = await server.user('ss');
+  station = await server.createUser('ss');
 });
 
 function createInvoice(amount: number) {
@@ -50,7 +50,7 @@ test('a statement totals what was billed, paid and is owed', async () => {
 });
 
 test('the amount owed includes GST', async () => {
-  station = await server.user('ss', {
+  station = await server.createUser('ss', {
     gstin: '27AAPFU0939F1ZV',
     address: 'Market Yard, Pune',
   });
@@ -126,7 +126,7 @@ test('20 concurrent payments of one invoice leave exactly one', async () => {
 });
 
 test("head office lists each station's totals for the month", async () => {
-  station = await server.user('ss', {name: 'Deesa Rewinding'});
+  station = await server.createUser('ss', {name: 'Deesa Rewinding'});
   await ok(payInvoices([await createInvoice(1000)]));
   await createInvoice(300);
   const {items} = await ok(ho.get('/statements/2027-03/stations?q=deesa'));
@@ -143,7 +143,7 @@ test("head office lists each station's totals for the month", async () => {
 });
 
 test("a station cannot read another station's statement", async () => {
-  const otherStation = await server.user('ss');
+  const otherStation = await server.createUser('ss');
   await refused(
     otherStation.get(`/statements/2027-03?ssId=${station.id}`),
     403,

@@ -11,12 +11,12 @@ import {startTestServer} from '../support/testServer';
 const server = await startTestServer();
 after(() => server.stop());
 const {db} = server;
-const ho = await server.user('ho');
-const raiser = await server.user('customer');
+const ho = await server.createUser('ho');
+const raiser = await server.createUser('customer');
 
 /** Creates a station with one complaint, and reads its list once to cache it. */
 async function createCachedPage() {
-  const station = await server.user('ss');
+  const station = await server.createUser('ss');
   await createComplaintAt(server, 'assigned', {ho, station, raiser});
   const listItems = async () => (await ok(station.get('/complaints'))).items;
   const [{id}] = await listItems();
@@ -65,7 +65,7 @@ test('the page gains a newly assigned complaint', async () => {
 
 test('the page loses a reassigned complaint', async () => {
   const {complaint, listItems} = await createCachedPage();
-  const otherStation = await server.user('ss');
+  const otherStation = await server.createUser('ss');
   await ok(
     ho.post(`/complaints/${complaint.id}/assign`, {ssId: otherStation.id}),
   );

@@ -13,17 +13,19 @@ import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(() => server.stop());
-const ho = await server.user('ho');
-const model = await server.model();
+const ho = await server.createUser('ho');
+const model = await server.createModel();
 
 function dispatchPumps(serials: string[], dealerId: string | null) {
   return ho.post('/serials/dispatch', {serials, dealerId, reason: 'Order 17'});
 }
 
 async function createDelivery(pumpCount: number) {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   const pumps = await Promise.all(
-    Array.from({length: pumpCount}, () => server.pump({modelId: model.id})),
+    Array.from({length: pumpCount}, () =>
+      server.createPump({modelId: model.id}),
+    ),
   );
   const serials = pumps.map(pump => pump.serial);
   await ok(dispatchPumps(serials, dealer.id));
@@ -113,21 +115,21 @@ test('an unknown serial in a batch is named in the error', async () => {
 test("an attached mechanic lists only the dealer's unsold pumps", async () => {
   const {dealer, serials} = await createDelivery(2);
   await createTestSale(dealer, serials[0]);
-  const mechanic = await server.user('mechanic', {dealerId: dealer.id});
+  const mechanic = await server.createUser('mechanic', {dealerId: dealer.id});
   assert.deepEqual(await listSerials(mechanic, '/serials'), [serials[1]]);
 });
 
 test('an unattached mechanic lists no pumps', async () => {
-  await server.pump();
+  await server.createPump();
   assert.deepEqual(
-    await listSerials(await server.user('mechanic'), '/serials'),
+    await listSerials(await server.createUser('mechanic'), '/serials'),
     [],
   );
 });
 
 test('a moved pump must be received by its new dealer', async () => {
   const {dealer, serial} = await createDealerWithPump(server);
-  const newDealer = await server.user('dealer');
+  const newDealer = await server.createUser('dealer');
   await ok(dispatchPumps([serial], newDealer.id));
 
   assert.deepEqual(await listSerials(dealer, '/serials'), []);
@@ -163,6 +165,6 @@ test('a sold pump cannot be moved', async () => {
 });
 
 test('dealerId must be a dealer', async () => {
-  const {serial} = await server.pump();
+  const {serial} = await server.createPump();
   await refused(dispatchPumps([serial], ho.id), 422, 'dealer_not_active');
 });

@@ -4,12 +4,12 @@ import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {findOrCreateCustomer} from '../../server/src/features/users/customers';
 import {users} from '../../server/src/features/users/users.tables';
-import {caller, ok, refused} from '../support/caller';
+import {createApiClient, ok, refused} from '../support/caller';
 import {START_TIME, startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(server.stop);
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 
 let userCount = 0;
 const createUser = (values = {}) =>
@@ -62,8 +62,8 @@ test('a new user signs in with passwordIssued set', async () => {
 });
 
 test('each invalid value returns an error for its field', async () => {
-  const customer = await server.user('customer');
-  const dealer = await server.user('dealer');
+  const customer = await server.createUser('customer');
+  const dealer = await server.createUser('dealer');
   const cases = [
     [{loginId: dealer.loginId!.toUpperCase()}, 'loginId', 'login_id_taken'],
     [{loginId: 'two words'}, 'loginId', 'invalid_login_id'],
@@ -86,12 +86,12 @@ test('updating an unknown user returns 404', async () => {
 });
 
 test('a dealer cannot list users', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   await refused(dealer.get('/admin/users'), 403, 'not_allowed');
 });
 
 test('an update changes only the fields in its body', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   const mechanic = await ok(
     createUser({role: 'mechanic', dealerId: dealer.id, language: 'gu'}),
   );
@@ -124,9 +124,9 @@ test('a mobile identifies the same customer before and after a login is issued',
 });
 
 test("a customer cannot take another customer's mobile", async () => {
-  const {mobile} = await server.user('customer');
+  const {mobile} = await server.createUser('customer');
   await refused(
-    updateUser(await server.user('customer'), {mobile}),
+    updateUser(await server.createUser('customer'), {mobile}),
     422,
     'mobile_taken',
   );
@@ -148,7 +148,7 @@ test('a first login requires both loginId and password', async () => {
 });
 
 test('deactivation and reactivation apply to the next request', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   await ok(updateUser(dealer, {active: false}));
   await refused(dealer.get('/me'), 403, 'account_disabled');
   await ok(updateUser(dealer, {active: true}));
@@ -156,7 +156,7 @@ test('deactivation and reactivation apply to the next request', async () => {
 });
 
 test('a password reset revokes sessions and the old password', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   await ok(updateUser(dealer, {password: 'second password'}));
   await refused(dealer.get('/me'), 401, 'not_signed_in');
   await refused(signIn(dealer.loginId, dealer.password), 401, 'invalid_login');
@@ -164,19 +164,19 @@ test('a password reset revokes sessions and the old password', async () => {
 });
 
 test('a password reset revokes sessions created concurrently with it', async () => {
-  const dealer = await server.user('dealer');
+  const dealer = await server.createUser('dealer');
   const [, ...signInResponses] = await Promise.all([
     ok(updateUser(dealer, {password: 'second password'})),
     ...Array.from({length: 8}, () => signIn(dealer.loginId, dealer.password)),
   ]);
   for (const {body} of signInResponses) {
-    const {get} = caller(server.url, body.accessToken);
+    const {get} = createApiClient(server.url, body.accessToken);
     await refused(get('/me'), 401, 'not_signed_in');
   }
 });
 
 test('the user list', async context => {
-  const {id: branchId} = await server.branch();
+  const {id: branchId} = await server.createBranch();
   const details = {name: 'Shakti પંપ 100%', mobile: '9427055501', branchId};
   await ok(createUser({...details, loginId: 'skt'}));
   await ok(createUser({name: 'Shakti Motors', role: 'ss', active: false}));
@@ -211,7 +211,7 @@ test('the user list', async context => {
 
 test('the change log says who changed what, newest first, without the password', async () => {
   const user = await ok(createUser({name: 'Logged Agency'}));
-  const branch = await server.branch();
+  const branch = await server.createBranch();
   await ok(
     updateUser(user, {branchId: branch.id, password: 'second password'}),
   );
@@ -237,7 +237,7 @@ test('the last active head office user cannot be deactivated', async () => {
 });
 
 test('concurrent deactivations leave one head office user active', async () => {
-  const second = await server.user('ho');
+  const second = await server.createUser('ho');
   const headOffice = eq(users.role, 'ho');
   for (let iteration = 0; iteration < 10; iteration++) {
     await Promise.all([

@@ -22,8 +22,8 @@ import {START_TIME, startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
 after(() => server.stop());
-const ho = await server.user('ho');
-const customer = await server.user('customer');
+const ho = await server.createUser('ho');
+const customer = await server.createUser('customer');
 await createTestRewardRules(ho);
 
 for (const [purchaseDate, warrantyMonths, expectedEndDate] of [
@@ -32,8 +32,8 @@ for (const [purchaseDate, warrantyMonths, expectedEndDate] of [
   ['2026-08-31', 18, '2028-02-29'],
 ] as const) {
   test(`${warrantyMonths} months from ${purchaseDate} end on ${expectedEndDate}`, async () => {
-    const model = await server.model({warrantyMonths});
-    const {serial} = await server.pump({modelId: model.id});
+    const model = await server.createModel({warrantyMonths});
+    const {serial} = await server.createPump({modelId: model.id});
 
     const warranty = await createTestWarranty(customer, serial, {purchaseDate});
     assert.equal(warranty.endDate, expectedEndDate);
@@ -41,7 +41,7 @@ for (const [purchaseDate, warrantyMonths, expectedEndDate] of [
 }
 
 test('a warranty expires at midnight IST after its endDate', async t => {
-  const {serial} = await server.pump();
+  const {serial} = await server.createPump();
   await createTestWarranty(customer, serial, {purchaseDate: '2026-02-28'});
   t.after(() => server.setTime(START_TIME));
 
@@ -52,7 +52,7 @@ test('a warranty expires at midnight IST after its endDate', async t => {
 });
 
 test('an unsold pump can be registered', async () => {
-  const {serial} = await server.pump();
+  const {serial} = await server.createPump();
   await createTestWarranty(customer, serial);
 
   const pump = await getPump(customer, serial);
@@ -60,7 +60,7 @@ test('an unsold pump can be registered', async () => {
 });
 
 test('a future purchaseDate is rejected', async () => {
-  const {serial} = await server.pump();
+  const {serial} = await server.createPump();
   const input = buildWarrantyInput(serial, {purchaseDate: '2027-03-02'});
   await refused(customer.post('/warranties', input), 422, 'date_in_future');
 });
@@ -90,7 +90,7 @@ test('a pump that its owner registered first cannot be sold', async () => {
 });
 
 test('a customer cannot register a pump to another mobile', async () => {
-  const {serial} = await server.pump();
+  const {serial} = await server.createPump();
   const warranty = await createTestWarranty(customer, serial, {
     customerName: 'Other Farm',
     customerMobile: '9811100001',
@@ -113,7 +113,7 @@ test("a dealer must give the owner's name and mobile", async () => {
 
 test("a dealer's registration finds the customer with that mobile", async () => {
   const {dealer, serial} = await createDealerWithPump(server);
-  const owner = await server.user('customer');
+  const owner = await server.createUser('customer');
   await createTestWarranty(dealer, serial, {
     customerName: 'Other Spelling',
     customerMobile: owner.mobile,
@@ -141,7 +141,7 @@ test('a login issued for a dealer-entered mobile belongs to the same owner', asy
 
 test("a dealer cannot register a pump in another dealer's stock", async () => {
   const {serial} = await createDealerWithPump(server);
-  const otherDealer = await server.user('dealer');
+  const otherDealer = await server.createUser('dealer');
   const input = buildWarrantyInput(serial, toOwnerInput(customer));
   await refused(otherDealer.post('/warranties', input), 403, 'in_other_stock');
 });
@@ -156,7 +156,7 @@ test("the holding dealer is notified of a customer's registration", async () => 
 
 test("the sale's mechanic earns when the customer registers the pump", async () => {
   const {dealer, serial} = await createDealerWithPump(server);
-  const mechanic = await server.user('mechanic');
+  const mechanic = await server.createUser('mechanic');
   await createTestSale(dealer, serial, {mechanicMobile: mechanic.mobile});
   await createTestWarranty(customer, serial);
 
@@ -167,7 +167,7 @@ test("the sale's mechanic earns when the customer registers the pump", async () 
 });
 
 test('an unknown billPhotoUrl rolls the registration back', async () => {
-  const {serial} = await server.pump();
+  const {serial} = await server.createPump();
   const input = buildWarrantyInput(serial, {
     billPhotoUrl: `/media/${randomUUID()}`,
   });
@@ -192,7 +192,7 @@ test('20 concurrent registrations store one warranty and one reward entry', asyn
 });
 
 test('a repeated Idempotency-Key replays the first receipt', async () => {
-  const input = buildWarrantyInput((await server.pump()).serial);
+  const input = buildWarrantyInput((await server.createPump()).serial);
   const headers = {'idempotency-key': randomUUID()};
   const expected = await ok(customer.post('/warranties', input, headers));
 
@@ -203,7 +203,7 @@ test('a repeated Idempotency-Key replays the first receipt', async () => {
 });
 
 test('a purchase before manufacture is accepted and flagged', async () => {
-  const {serial} = await server.pump({mfgDate: '2025-01-01'});
+  const {serial} = await server.createPump({mfgDate: '2025-01-01'});
   await createTestWarranty(customer, serial, {purchaseDate: '2024-12-31'});
   assert.deepEqual(await listFlagReasons(ho, serial), ['before_manufacture']);
 });
@@ -231,8 +231,8 @@ test("an owner whose mobile differs from the buyer's is flagged", async () => {
 });
 
 test('both the sale and the warranty of a factory pump are flagged', async () => {
-  const {serial} = await server.pump();
-  await createTestSale(await server.user('dealer'), serial, {
+  const {serial} = await server.createPump();
+  await createTestSale(await server.createUser('dealer'), serial, {
     warranty: {location: 'Gondal'},
   });
   assert.deepEqual(await listFlagReasons(ho, serial), [

@@ -16,11 +16,11 @@ import {
   toOwnerInput,
 } from '../support/pumpRecords';
 import {startTestServer} from '../support/testServer';
-import type {TestUser} from '../support/world';
+import type {TestUser} from '../support/testBackend';
 
 const server = await startTestServer();
 after(() => server.stop());
-const ho = await server.user('ho');
+const ho = await server.createUser('ho');
 await createTestRewardRules(ho);
 const reason = 'Confirmed by phone';
 
@@ -53,7 +53,7 @@ async function createReplacedPump() {
     pump.customer,
   );
   const newPump = await ok(
-    replacePump(pump.serial, (await server.pump()).serial),
+    replacePump(pump.serial, (await server.createPump()).serial),
   );
   return {...pump, contract, newPump};
 }
@@ -101,7 +101,7 @@ test('voiding the warranty of a sold pump leaves it sold', async () => {
 test('voiding the warranty of an unsold pump returns it to stock', async () => {
   const {serial} = await createDealerWithPump(server);
   const warranty = await createTestWarranty(
-    await server.user('customer'),
+    await server.createUser('customer'),
     serial,
   );
   await ok(voidWarranty(warranty.id));
@@ -110,7 +110,7 @@ test('voiding the warranty of an unsold pump returns it to stock', async () => {
 
 test('a serial can be registered again after a void', async () => {
   const {serial, warranty} = await createRegisteredPump(server);
-  const newOwner = await server.user('customer');
+  const newOwner = await server.createUser('customer');
   await ok(voidWarranty(warranty.id));
   assert.equal(
     (await createTestWarranty(newOwner, serial)).customerId,
@@ -123,10 +123,10 @@ test('a void after a transfer undoes the original points', async () => {
   const warranty = await createTestWarranty(
     dealer,
     serial,
-    toOwnerInput(await server.user('customer')),
+    toOwnerInput(await server.createUser('customer')),
   );
   const {id} = await ok(
-    transferWarranty(warranty.id, await server.user('customer')),
+    transferWarranty(warranty.id, await server.createUser('customer')),
   );
   await ok(voidWarranty(id));
   assert.deepEqual(await listPoints(dealer), [5, -5]);
@@ -134,7 +134,7 @@ test('a void after a transfer undoes the original points', async () => {
 
 test('a transfer moves the pump to the new owner with the same endDate', async () => {
   const {customer, serial, warranty} = await createRegisteredPump(server);
-  const newOwner = await server.user('customer');
+  const newOwner = await server.createUser('customer');
   const {endDate} = await ok(transferWarranty(warranty.id, newOwner));
 
   assert.equal(endDate, warranty.endDate);
@@ -216,7 +216,10 @@ test('a pump cannot replace itself', async () => {
 });
 
 test('a pump without cover cannot be replaced', async () => {
-  const [oldPump, newPump] = [await server.pump(), await server.pump()];
+  const [oldPump, newPump] = [
+    await server.createPump(),
+    await server.createPump(),
+  ];
   await refused(
     replacePump(oldPump.serial, newPump.serial),
     422,

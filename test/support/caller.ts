@@ -8,7 +8,7 @@ export interface Reply {
 }
 
 /** Calls the API over HTTP by its documented paths, as a script would. */
-export function caller(url: string, accessToken?: string) {
+export function createApiClient(url: string, accessToken?: string) {
   async function send(
     method: string,
     path: string,

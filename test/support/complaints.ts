@@ -1,6 +1,6 @@
 import {gstinCheckCharacter, type ComplaintStatus} from '@pumpsetu/domain';
 import {ok} from './caller';
-import type {TestUser, World} from './world';
+import type {TestUser, TestBackend} from './testBackend';
 
 /** The two excluded statuses appear only in the timeline. */
 type TargetStatus = Exclude<
@@ -38,11 +38,11 @@ export function buildJobCardInput(overrides: object = {}) {
 
 /** Raises an open complaint as `raiser`, on a new unregistered pump unless `input.serial` is given. */
 export async function createTestComplaint(
-  world: World,
+  backend: TestBackend,
   raiser: TestUser,
   input: {serial?: string; [field: string]: unknown} = {},
 ) {
-  const serial = input.serial ?? (await world.pump()).serial;
+  const serial = input.serial ?? (await backend.createPump()).serial;
   return ok(raiser.post('/complaints', buildComplaintInput(serial, input)));
 }
 
@@ -100,12 +100,12 @@ export async function advanceComplaint(
 
 /** Raises a complaint as `options.raiser` (default: head office) and advances it to `status`. */
 export async function createComplaintAt(
-  world: World,
+  backend: TestBackend,
   status: TargetStatus,
   options: RepairOptions & {raiser?: TestUser; input?: Record<string, unknown>},
 ) {
   const {raiser = options.ho, input} = options;
-  const {id} = await createTestComplaint(world, raiser, input);
+  const {id} = await createTestComplaint(backend, raiser, input);
   return advanceComplaint(id, status, options);
 }
 

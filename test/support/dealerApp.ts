@@ -8,13 +8,16 @@ import {
   listSerials,
   TEST_POINTS,
 } from './pumpRecords';
-import type {World} from './world';
+import type {TestBackend} from './testBackend';
 
 /** Starts the headless app as a new dealer, whose stock holds the pump `serial`. */
-export async function startDealerApp(context: TestContext, server: World) {
-  const dealer = await server.user('dealer');
+export async function startDealerApp(
+  context: TestContext,
+  server: TestBackend,
+) {
+  const dealer = await server.createUser('dealer');
   const createSerial = async () =>
-    (await server.pump({dealerId: dealer.id})).serial;
+    (await server.createPump({dealerId: dealer.id})).serial;
   const serial = await createSerial();
   const sale = buildSaleInput(serial);
   const app = await startHeadlessApp(context, server.url, dealer);

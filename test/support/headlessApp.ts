@@ -13,7 +13,7 @@ import {
   trackReachability,
   useSession,
 } from './appModules';
-import type {TestUser} from './world';
+import type {TestUser} from './testBackend';
 
 const httpAdapter = axios.getAdapter('http');
 

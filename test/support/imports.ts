@@ -1,6 +1,6 @@
 import readWorkbook from 'read-excel-file/node';
 import writeWorkbook from 'write-excel-file/node';
-import type {TestUser} from './world';
+import type {TestUser} from './testBackend';
 
 /** Posts `content`, which is a file's bytes, CSV text or CSV lines, to an import route. */
 export function postImport(

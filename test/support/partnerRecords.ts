@@ -1,7 +1,7 @@
 import {countBy} from 'lodash-es';
 import {ok, type Reply} from './caller';
 import {createComplaintAt} from './complaints';
-import type {TestUser, World} from './world';
+import type {TestUser, TestBackend} from './testBackend';
 
 /** By default 12 months for 2,000 with a 10% payout. */
 export function createTestAmcPlan(ho: TestUser, overrides: object = {}) {
@@ -33,12 +33,12 @@ export function buildContractInput(
 
 /** Sells a contract as `seller`, on a new pump unless `overrides.serial` is given. */
 export async function createTestContract(
-  world: World,
+  backend: TestBackend,
   seller: TestUser,
   planId: string,
   overrides: {serial?: string; [field: string]: unknown} = {},
 ) {
-  const serial = overrides.serial ?? (await world.pump()).serial;
+  const serial = overrides.serial ?? (await backend.createPump()).serial;
   return ok(
     seller.post(
       '/amc-contracts',
@@ -49,12 +49,12 @@ export async function createTestContract(
 
 /** Closes a repair under AMC and returns its approved invoice, whose payer is head office. */
 export async function createPayableInvoice(
-  world: World,
+  backend: TestBackend,
   options: {ho: TestUser; station: TestUser; amount?: number},
 ) {
   const plan = await createTestAmcPlan(options.ho);
-  const {serial} = await createTestContract(world, options.station, plan.id);
-  const complaint = await createComplaintAt(world, 'closed', {
+  const {serial} = await createTestContract(backend, options.station, plan.id);
+  const complaint = await createComplaintAt(backend, 'closed', {
     ...options,
     input: {serial},
   });

@@ -1,5 +1,5 @@
 import {ok} from './caller';
-import type {TestUser, World} from './world';
+import type {TestUser, TestBackend} from './testBackend';
 
 /** Earlier than every test clock and later than the default manufacture date. */
 export const SALE_DATE = '2024-03-01';
@@ -24,16 +24,16 @@ export function buildWarrantyInput(serial: string, overrides: object = {}) {
   };
 }
 
-export async function createDealerWithPump(world: World) {
-  const dealer = await world.user('dealer');
-  const {serial} = await world.pump({dealerId: dealer.id});
+export async function createDealerWithPump(backend: TestBackend) {
+  const dealer = await backend.createUser('dealer');
+  const {serial} = await backend.createPump({dealerId: dealer.id});
   return {dealer, serial};
 }
 
 /** A pump that `dealer` sold to `customer`, who then registered it. */
-export async function createRegisteredPump(world: World) {
-  const {dealer, serial} = await createDealerWithPump(world);
-  const customer = await world.user('customer');
+export async function createRegisteredPump(backend: TestBackend) {
+  const {dealer, serial} = await createDealerWithPump(backend);
+  const customer = await backend.createUser('customer');
   const sale = await createTestSale(dealer, serial, toOwnerInput(customer));
   const warranty = await createTestWarranty(customer, serial);
   return {dealer, customer, serial, sale, warranty};

@@ -39,12 +39,15 @@ export async function createReportData(
   const setDay = (day: string) => server.setTime(`${day}T00:30:00+05:30`);
 
   async function createBranch(name: string, customerMobile: string) {
-    const {id: branchId} = await server.branch({name});
+    const {id: branchId} = await server.createBranch({name});
     return {
       branchId,
       customerMobile,
-      dealer: await server.user('dealer', {name: `${name} Dealer`, branchId}),
-      station: await server.user('ss', {
+      dealer: await server.createUser('dealer', {
+        name: `${name} Dealer`,
+        branchId,
+      }),
+      station: await server.createUser('ss', {
         name: `${name} Station`,
         branchId,
         gstin: buildGstin('24'),
@@ -52,13 +55,13 @@ export async function createReportData(
     };
   }
 
-  const ho = await server.user('ho');
+  const ho = await server.createUser('ho');
   const north = await createBranch('North', '9876500001');
   const south = await createBranch('South', '9876500002');
-  const alpha = await server.model({name: 'Alpha', code: 'A-1'});
-  const beta = await server.model({name: 'Beta', code: 'B-1'});
-  const impeller = await server.part({name: 'Impeller', price: 500});
-  const bearing = await server.part({name: 'Bearing', price: 200});
+  const alpha = await server.createModel({name: 'Alpha', code: 'A-1'});
+  const beta = await server.createModel({name: 'Beta', code: 'B-1'});
+  const impeller = await server.createPart({name: 'Impeller', price: 500});
+  const bearing = await server.createPart({name: 'Bearing', price: 200});
   const plan = await createTestAmcPlan(ho);
   await createTestRewardRules(ho);
   await ok(
@@ -75,7 +78,7 @@ export async function createReportData(
     {dealer, customerMobile},
     overrides = {},
   ) {
-    await server.pump({
+    await server.createPump({
       serial,
       modelId: model.id,
       mfgDate,
@@ -123,7 +126,7 @@ export async function createReportData(
   setDay('2027-01-10');
   await sellPump('001', alpha, '2026-10-01', north, withWarranty);
   await sellPump('002', alpha, '2026-10-31', north, withWarranty);
-  await server.pump({serial: '007', modelId: beta.id});
+  await server.createPump({serial: '007', modelId: beta.id});
   await ok(
     ho.post('/serials/002/replace', {newSerial: '007', reason: 'Cracked body'}),
   );

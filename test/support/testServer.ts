@@ -5,7 +5,7 @@ import {readConfig, ServerConfig} from '../../server/src/config';
 import {openDatabase} from '../../server/src/db/database';
 import type {Dependencies} from '../../server/src/http/context';
 import {throwawayDatabase} from './database';
-import {createWorld} from './world';
+import {createTestBackend} from './testBackend';
 
 export const START_TIME = '2027-03-01T06:30:00.000Z';
 
@@ -26,7 +26,7 @@ export async function startTestServer(
   const url = await app.listen({host: '127.0.0.1', port: 0});
 
   return {
-    ...createWorld(url, database.db),
+    ...createTestBackend(url, database.db),
     app,
     databaseUrl: throwaway.url,
     today: () => dayInIndia(now),

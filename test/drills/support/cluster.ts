@@ -3,7 +3,7 @@ import type {TestContext} from 'node:test';
 import {openDatabase, type Database} from '../../../server/src/db/database';
 import {startBuiltServer} from '../../support/builtServer';
 import {throwawayDatabase} from '../../support/database';
-import {createWorld} from '../../support/world';
+import {createTestBackend} from '../../support/testBackend';
 
 const TOKEN_SECRET = randomBytes(32).toString('hex');
 
@@ -29,9 +29,9 @@ export async function createCluster(context: TestContext) {
       servers.push(server);
       return server;
     },
-    async openWorld(serverUrl: string) {
+    async openBackend(serverUrl: string) {
       database ??= await openDatabase(databaseUrl);
-      return createWorld(serverUrl, database.db);
+      return createTestBackend(serverUrl, database.db);
     },
   };
 }

@@ -1,26 +1,29 @@
 import {sql} from 'drizzle-orm';
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
-import {caller} from '../../support/caller';
+import {createApiClient} from '../../support/caller';
 import {
   buildSaleInput,
   createTestRewardRules,
   TEST_POINTS,
 } from '../../support/pumpRecords';
 import {waitUntil} from '../../support/waitUntil';
-import type {World} from '../../support/world';
+import type {TestBackend} from '../../support/testBackend';
 
 const SALE_COUNT = 400;
 const CLIENT_COUNT = 16;
 
 /** Posts SALE_COUNT sales concurrently. Like the app, it retries network errors and 503s with the same idempotency key. */
-export async function startSalesLoad(world: World, serverUrls: string[]) {
-  await createTestRewardRules(await world.user('ho'));
-  const dealer = await world.user('dealer');
-  const {id: modelId} = await world.model();
+export async function startSalesLoad(
+  backend: TestBackend,
+  serverUrls: string[],
+) {
+  await createTestRewardRules(await backend.createUser('ho'));
+  const dealer = await backend.createUser('dealer');
+  const {id: modelId} = await backend.createModel();
   const queue = await Promise.all(
     Array.from({length: SALE_COUNT}, () =>
-      world.pump({modelId, dealerId: dealer.id}),
+      backend.createPump({modelId, dealerId: dealer.id}),
     ),
   );
   const acknowledgedIds: string[] = [];
@@ -30,7 +33,7 @@ export async function startSalesLoad(world: World, serverUrls: string[]) {
   /** Returns false if the request must be retried. */
   async function postSale(serial: string, idempotencyKey: string) {
     const serverUrl = serverUrls[requestCount++ % serverUrls.length];
-    const response = await caller(serverUrl, dealer.accessToken)
+    const response = await createApiClient(serverUrl, dealer.accessToken)
       .post('/sales', buildSaleInput(serial), {
         'idempotency-key': idempotencyKey,
       })
@@ -61,7 +64,7 @@ export async function startSalesLoad(world: World, serverUrls: string[]) {
 
 /** Asserts that the stored sales are exactly `acknowledgedIds`, each with a sold serial and one award of points. */
 export async function assertSalesStoredOnce(
-  {db}: World,
+  {db}: TestBackend,
   acknowledgedIds: string[],
 ) {
   const {rows: sales} = await db.execute(sql`select id from sales`);

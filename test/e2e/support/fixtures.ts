@@ -2,7 +2,7 @@ import {test as base, expect, type Page} from '@playwright/test';
 import {openDatabase} from '../../../server/src/db/database';
 import {startBuiltServer} from '../../support/builtServer';
 import {throwawayDatabase} from '../../support/database';
-import {createWorld, type World} from '../../support/world';
+import {createTestBackend, type TestBackend} from '../../support/testBackend';
 
 export {expect};
 
@@ -11,21 +11,21 @@ export const DESKTOP = {width: 1366, height: 768};
 /** Each test gets the production build on an empty database of its own. */
 export const test = base.extend<{
   serverSettings: Record<string, string>;
-  world: World;
+  backend: TestBackend;
   browserErrorCheck: void;
 }>({
   serverSettings: [{}, {option: true}],
 
-  world: async ({serverSettings}, provide) => {
+  backend: async ({serverSettings}, provide) => {
     const throwaway = await throwawayDatabase();
     const server = await startBuiltServer(throwaway.url, serverSettings);
     const database = await openDatabase(throwaway.url);
-    await provide(createWorld(server.url, database.db));
+    await provide(createTestBackend(server.url, database.db));
     await Promise.all([server.stop('SIGKILL'), database.close()]);
     await throwaway.drop();
   },
 
-  baseURL: ({world}, provide) => provide(world.url),
+  baseURL: ({backend}, provide) => provide(backend.url),
 
   // Fails any test on an uncaught error, a content policy violation or a cross-origin request.
   browserErrorCheck: [

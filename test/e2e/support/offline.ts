@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import type {TestUser} from '../../support/world';
+import type {TestUser} from '../../support/testBackend';
 import {expect, signIn, text} from './fixtures';
 
 /** Signs in as `user` and waits until the Sync screen reports the prefetch as complete. */

@@ -1,8 +1,8 @@
 import {expect, type Page, type Request} from '@playwright/test';
-import {ok, type caller} from '../../support/caller';
+import {ok, type createApiClient} from '../../support/caller';
 import type {ScreenCase} from '../../support/screenCases';
 
-type ApiClient = ReturnType<typeof caller>;
+type ApiClient = ReturnType<typeof createApiClient>;
 
 /** A customer or dealer may read only some invoices, and only through their complaints. */
 async function findInvoiceId(api: ApiClient, complaints: {id: string}[]) {

@@ -41,7 +41,7 @@ export const accountRequests: RequestBuilders = {
     body: {loginId: owners.customer.loginId},
   }),
   'POST /auth/reset-password': async ({server, codeMessages}) => {
-    const {loginId, mobile, password} = await server.user('customer');
+    const {loginId, mobile, password} = await server.createUser('customer');
     const [[message]] = await Promise.all([
       once(codeMessages, `+91${mobile}`),
       ok(server.anonymous.post('/auth/forgot-password', {loginId})),
@@ -67,13 +67,13 @@ export const accountRequests: RequestBuilders = {
   'POST /admin/users': scenario => ({body: buildUserInput(scenario)}),
   'PATCH /admin/users/:id': async scenario =>
     buildIdRequest(
-      await scenario.server.user('mechanic'),
+      await scenario.server.createUser('mechanic'),
       buildUserInput(scenario),
     ),
   'GET /admin/branches/:id': ({owners}) => ({params: {id: owners.ho.branchId}}),
   'POST /admin/branches': () => ({body: buildBranchInput()}),
   'PATCH /admin/branches/:id': async ({server}) =>
-    buildIdRequest(await server.branch(), buildBranchInput()),
+    buildIdRequest(await server.createBranch(), buildBranchInput()),
   'PATCH /admin/settings': () => ({
     body: {
       companyName: 'Sample Pumps',

@@ -14,7 +14,7 @@ function buildImportRequest() {
 export const catalogRequests: RequestBuilders = {
   'GET /models/:id': ({records}) => buildIdRequest(records.model),
   'PATCH /models/:id': async ({server}) =>
-    buildIdRequest(await server.model(), {
+    buildIdRequest(await server.createModel(), {
       name: 'V4 Borewell',
       hp: 1.5,
       stage: 12,
@@ -25,7 +25,7 @@ export const catalogRequests: RequestBuilders = {
     }),
   'GET /parts/:id': ({records}) => buildIdRequest(records.part),
   'PATCH /parts/:id': async ({server, records}) =>
-    buildIdRequest(await server.part(), {
+    buildIdRequest(await server.createPart(), {
       name: 'Bush',
       price: 120,
       modelIds: [records.model.id],

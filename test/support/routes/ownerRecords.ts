@@ -7,7 +7,7 @@ import {
   createTestContract,
 } from '../partnerRecords';
 import {createTestSale, createTestWarranty, toOwnerInput} from '../pumpRecords';
-import type {TestUser, World} from '../world';
+import type {TestUser, TestBackend} from '../testBackend';
 
 export const PHOTO_BYTES = await createImage().jpeg().toBuffer();
 
@@ -35,11 +35,11 @@ function uploadPhoto(author: TestUser) {
 
 /** Creates one record of each kind, around a pump that the dealer sold to the customer. */
 export async function createOwnerRecords(
-  world: World,
+  backend: TestBackend,
   {customer, dealer, mechanic, ss: station, ho}: Record<string, TestUser>,
 ) {
-  const model = await world.model();
-  const part = await world.part({modelIds: [model.id]});
+  const model = await backend.createModel();
+  const part = await backend.createPart({modelIds: [model.id]});
   const plan = await createTestAmcPlan(ho);
   const rule = await ok(
     ho.post('/reward-rules', {event: 'sale', role: 'dealer', points: 10}),
@@ -47,8 +47,14 @@ export async function createOwnerRecords(
   const scheme = await ok(ho.post('/reward-schemes', buildSchemeInput('Rabi')));
   const post = await ok(ho.post('/news', NEWS_INPUT));
 
-  const {serial} = await world.pump({modelId: model.id, dealerId: dealer.id});
-  const stockPump = await world.pump({modelId: model.id, dealerId: dealer.id});
+  const {serial} = await backend.createPump({
+    modelId: model.id,
+    dealerId: dealer.id,
+  });
+  const stockPump = await backend.createPump({
+    modelId: model.id,
+    dealerId: dealer.id,
+  });
   const buyer = toOwnerInput(customer);
   const sale = await createTestSale(dealer, serial, {
     ...buyer,
@@ -58,12 +64,12 @@ export async function createOwnerRecords(
   const warranty = await createTestWarranty(customer, serial, {
     billPhotoUrl: billPhoto.url,
   });
-  const dealerContract = await createTestContract(world, dealer, plan.id, {
+  const dealerContract = await createTestContract(backend, dealer, plan.id, {
     ...buyer,
     serial,
   });
   const stationContract = await createTestContract(
-    world,
+    backend,
     station,
     plan.id,
     buyer,
@@ -72,14 +78,14 @@ export async function createOwnerRecords(
   const faultPhoto = await uploadPhoto(customer);
   const jobPhoto = await uploadPhoto(station);
   const input = {serial, contact: customer.mobile};
-  const complaint = await createComplaintAt(world, 'closed', {
+  const complaint = await createComplaintAt(backend, 'closed', {
     ho,
     station,
     raiser: customer,
     input: {...input, photoUrls: [faultPhoto.url]},
     jobCard: {photoUrls: [jobPhoto.url]},
   });
-  const assignedComplaint = await createComplaintAt(world, 'assigned', {
+  const assignedComplaint = await createComplaintAt(backend, 'assigned', {
     ho,
     station,
     raiser: customer,

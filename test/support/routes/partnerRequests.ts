@@ -42,7 +42,7 @@ export const partnerRequests: RequestBuilders = {
   "GET /amc-contracts/:id (station's)": ({records}) =>
     buildIdRequest(records.stationContract),
   'POST /amc-contracts': async ({server, records}) => {
-    const {serial} = await server.pump({modelId: records.model.id});
+    const {serial} = await server.createPump({modelId: records.model.id});
     const startDate = server.today();
     return {body: buildContractInput(serial, records.plan.id, {startDate})};
   },

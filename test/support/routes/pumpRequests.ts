@@ -15,7 +15,7 @@ async function createStockSerial(
   {server, owners, records}: Scenario,
   status: 'in_stock' | 'with_dealer' = 'with_dealer',
 ) {
-  const {serial} = await server.pump({
+  const {serial} = await server.createPump({
     modelId: records.model.id,
     dealerId: owners.dealer.id,
     status,
@@ -45,7 +45,7 @@ export const pumpRequests: RequestBuilders = {
     body: {serials: [await createStockSerial(scenario, 'in_stock')]},
   }),
   'POST /serials/dispatch': async ({server, owners}) => {
-    const {serial} = await server.pump();
+    const {serial} = await server.createPump();
     return {body: {serials: [serial], dealerId: owners.dealer.id, reason}};
   },
   'POST /serials/:serial/sale': async scenario => {
@@ -98,7 +98,7 @@ export const pumpRequests: RequestBuilders = {
     }),
 
   'POST /flags/:id/clear': async ({server, owners}) => {
-    const {serial} = await server.pump();
+    const {serial} = await server.createPump();
     await createTestSale(owners.dealer, serial);
     const {items} = await ok(owners.ho.get(`/flags?q=${serial}`));
     return buildIdRequest(items[0], {note: 'Bill checked'});

@@ -1,4 +1,4 @@
-import type {caller} from '../caller';
+import type {createApiClient} from '../caller';
 import type {Scenario} from './scenario';
 
 export interface RouteRequest {
@@ -16,7 +16,7 @@ export type RequestBuilders = Record<
   (scenario: Scenario) => RouteRequest | Promise<RouteRequest>
 >;
 
-export type Caller = ReturnType<typeof caller>;
+export type Caller = ReturnType<typeof createApiClient>;
 
 export function buildIdRequest({id}: {id: string}, body?: object) {
   return {params: {id}, body};

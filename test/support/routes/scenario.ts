@@ -3,18 +3,18 @@ import {EventEmitter} from 'node:events';
 import type {CodeSender} from '../../../server/src/features/auth/codeSenders';
 import {fromRoot} from '../../../server/src/paths';
 import {startTestServer} from '../testServer';
-import type {TestUser, World} from '../world';
+import type {TestUser, TestBackend} from '../testBackend';
 import {createOwnerRecords} from './ownerRecords';
 import {recordRoutes} from './registeredRoutes';
 
 export type UsersByRole = Record<Role, TestUser>;
 
 /** Creates one user per role. The mechanic is attached to the dealer. */
-async function createUsersByRole(world: World) {
+async function createUsersByRole(backend: TestBackend) {
   const users = {} as UsersByRole;
   for (const role of ROLES) {
     const dealerId = role === 'mechanic' ? users.dealer.id : null;
-    users[role] = await world.user(role, {dealerId});
+    users[role] = await backend.createUser(role, {dealerId});
   }
   return users;
 }

@@ -11,7 +11,7 @@ import {
 } from '../../server/src/features/catalog/catalog.tables';
 import {serials} from '../../server/src/features/pumps/pumps.tables';
 import {users} from '../../server/src/features/users/users.tables';
-import {caller, ok} from './caller';
+import {createApiClient, ok} from './caller';
 
 const password = randomUUID();
 // Verification uses the cost stored in the hash, so a low cost keeps test sign-ins fast.
@@ -21,18 +21,20 @@ const passwordHash = argon2.hash(password, {
   parallelism: 1,
 });
 
-/** Makes the master data that a test starts from. Every call gives new records. */
-export function createWorld(url: string, db: Db) {
-  const anonymous = caller(url);
-  let made = 0;
-  let homeBranch: ReturnType<typeof branch> | undefined;
+/** Returns `url` and `db` with factories for master data. Every factory call inserts a new record. */
+export function createTestBackend(url: string, db: Db) {
+  const anonymous = createApiClient(url);
+  let recordCount = 0;
+  let homeBranch: ReturnType<typeof createBranch> | undefined;
 
-  async function branch(values: Partial<typeof branches.$inferInsert> = {}) {
+  async function createBranch(
+    values: Partial<typeof branches.$inferInsert> = {},
+  ) {
     const row = await onlyRow(
       db
         .insert(branches)
         .values({
-          name: `Branch ${++made}`,
+          name: `Branch ${++recordCount}`,
           phone: '0281 2000000',
           address: 'Gondal Road, Rajkot',
           ...values,
@@ -43,12 +45,12 @@ export function createWorld(url: string, db: Db) {
   }
 
   /** A signed-in user: their row, password and tokens, with `get`, `post` and so on. */
-  async function user(
+  async function createUser(
     role: Role,
     values: Partial<typeof users.$inferInsert> = {},
   ) {
-    const number = ++made;
-    homeBranch ??= branch();
+    const number = ++recordCount;
+    homeBranch ??= createBranch();
     const row = await onlyRow(
       db
         .insert(users)
@@ -73,16 +75,16 @@ export function createWorld(url: string, db: Db) {
       password,
       accessToken,
       refreshToken,
-      ...caller(url, accessToken),
+      ...createApiClient(url, accessToken),
     };
   }
 
-  async function model(values: Partial<typeof models.$inferInsert> = {}) {
+  async function createModel(values: Partial<typeof models.$inferInsert> = {}) {
     const row = await onlyRow(
       db
         .insert(models)
         .values({
-          code: `V6-${++made}`,
+          code: `V6-${++recordCount}`,
           name: 'V6 Borewell 7.5',
           hp: 7.5,
           stage: 10,
@@ -95,7 +97,7 @@ export function createWorld(url: string, db: Db) {
     return row;
   }
 
-  async function part({
+  async function createPart({
     modelIds = [],
     ...values
   }: Partial<typeof parts.$inferInsert> & {modelIds?: string[]} = {}) {
@@ -103,7 +105,7 @@ export function createWorld(url: string, db: Db) {
       db
         .insert(parts)
         .values({
-          code: `IMP-${6000 + ++made}`,
+          code: `IMP-${6000 + ++recordCount}`,
           name: 'Impeller, V6 radial',
           price: 500,
           ...values,
@@ -117,9 +119,9 @@ export function createWorld(url: string, db: Db) {
   }
 
   /** At the factory; with `dealerId`, received by that dealer. */
-  async function pump(values: Partial<typeof serials.$inferInsert> = {}) {
-    const serial = `PS20A${String(++made).padStart(6, '0')}`;
-    const modelId = values.modelId ?? (await model()).id;
+  async function createPump(values: Partial<typeof serials.$inferInsert> = {}) {
+    const serial = `PS20A${String(++recordCount).padStart(6, '0')}`;
+    const modelId = values.modelId ?? (await createModel()).id;
     const row = await onlyRow(
       db
         .insert(serials)
@@ -135,8 +137,17 @@ export function createWorld(url: string, db: Db) {
     return row;
   }
 
-  return {url, db, anonymous, branch, user, model, part, pump};
+  return {
+    url,
+    db,
+    anonymous,
+    createBranch,
+    createUser,
+    createModel,
+    createPart,
+    createPump,
+  };
 }
 
-export type World = ReturnType<typeof createWorld>;
-export type TestUser = Awaited<ReturnType<World['user']>>;
+export type TestBackend = ReturnType<typeof createTestBackend>;
+export type TestUser = Awaited<ReturnType<TestBackend['createUser']>>;
