@@ -163,9 +163,9 @@ test('a station corrects and resubmits a rejected invoice', async ({
   expect(items).toMatchObject([{total: 1100}]);
 });
 
-test("a pump's details open the station's job", async ({page, world}) => {
-  const users = await createUsers(world);
-  const {serial, number} = await createComplaintAt(world, 'assigned', users);
+test("a pump's details open the station's job", async ({page, backend}) => {
+  const users = await createUsers(backend);
+  const {serial, number} = await createComplaintAt(backend, 'assigned', users);
   await signIn(page, users.station, `pump/${serial}`);
 
   await button(page, `Open job ${number}`).click();

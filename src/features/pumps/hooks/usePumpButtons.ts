@@ -77,7 +77,7 @@ export function usePumpButtons(
       buttons.unshift({
         label: t('pumps.openJob', {number: openComplaint.number}),
         icon: 'construct-outline',
-        onPress: () => go.to('Complaint', {id: openComplaint.id}),
+        onPress: () => router.openScreen('Complaint', {id: openComplaint.id}),
       });
     }
     return buttons;
