@@ -171,3 +171,19 @@ test('opening a queue refreshes the counts', async ({page, backend}) => {
 
   await expect(page.getByRole('radio', {name: 'To assign 1'})).toBeVisible();
 });
+
+test('an empty queue shows a new estimate without user input', async ({
+  page,
+  world,
+}) => {
+  const staff = await createStaff(world);
+  await page.clock.install();
+  await signIn(page, staff.ho, 'approvals');
+  await expect(text(page, 'Nothing is waiting here')).toBeVisible();
+
+  const {number} = await createComplaintAt(world, 'estimate_pending', staff);
+  await page.clock.fastForward(30_000);
+
+  await expect(text(page, `${number} · No water`)).toBeVisible();
+  await expect(page.getByRole('radio', {name: 'Estimates 1'})).toBeVisible();
+});

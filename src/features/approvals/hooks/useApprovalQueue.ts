@@ -5,6 +5,7 @@ import type {
   QueueItem,
   QueueReviewProps,
 } from '../approvals.types';
+import {usePolling} from './usePolling';
 
 interface ApprovalQueueState extends QueueReviewProps {
   rows: LoadingRows<QueueItem>;
@@ -38,6 +39,8 @@ export function useApprovalQueue(
   const selected = items[selectedIndex];
   const next =
     items[selectedIndex + 1] ?? items.find(item => item !== selected);
+  // Only an empty queue polls, so that a poll never replaces the record under review.
+  usePolling(rows.reload, items.length === 0);
 
   function handleDecided(): void {
     if (selected) {

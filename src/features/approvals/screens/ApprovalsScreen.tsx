@@ -17,6 +17,7 @@ import {
 } from '../../../shared';
 import {Spacing} from '../../../theme';
 import {QueueView} from '../components/QueueView';
+import {usePolling} from '../hooks/usePolling';
 import {parseQueue} from '../queueDefinitions';
 
 export function ApprovalsScreen(
@@ -30,6 +31,7 @@ export function ApprovalsScreen(
     approvalsApi.getCounts,
     {},
   );
+  usePolling(reloadCounts);
   const nextQueue = APPROVAL_QUEUES.find(
     name => name !== queue && counts?.[name],
   );
