@@ -174,14 +174,14 @@ test('opening a queue refreshes the counts', async ({page, backend}) => {
 
 test('an empty queue shows a new estimate without user input', async ({
   page,
-  world,
+  backend,
 }) => {
-  const staff = await createStaff(world);
+  const staff = await createStaff(backend);
   await page.clock.install();
   await signIn(page, staff.ho, 'approvals');
   await expect(text(page, 'Nothing is waiting here')).toBeVisible();
 
-  const {number} = await createComplaintAt(world, 'estimate_pending', staff);
+  const {number} = await createComplaintAt(backend, 'estimate_pending', staff);
   await page.clock.fastForward(30_000);
 
   await expect(text(page, `${number} · No water`)).toBeVisible();
