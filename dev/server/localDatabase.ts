@@ -50,13 +50,20 @@ async function onServerOf(
   }
 }
 
+async function hasDatabase(
+  client: pg.Client,
+  databaseName: string,
+): Promise<boolean> {
+  const {rowCount} = await client.query(
+    'select from pg_database where datname = $1',
+    [databaseName],
+  );
+  return rowCount === 1;
+}
+
 export function createDatabaseIfMissing(url: string): Promise<void> {
   return onServerOf(url, async (client, quotedName) => {
-    const {rowCount} = await client.query(
-      'select from pg_database where datname = $1',
-      [databaseNameOf(url)],
-    );
-    if (rowCount === 0) {
+    if (!(await hasDatabase(client, databaseNameOf(url)))) {
       await client
         .query(
           `create database ${quotedName} template template0 encoding 'UTF8'`,
@@ -86,8 +93,13 @@ export async function terminateOwnConnections(
 
 export function dropDatabase(url: string): Promise<void> {
   return onServerOf(url, async (client, quotedName) => {
+    if (!(await hasDatabase(client, databaseNameOf(url)))) {
+      return;
+    }
+    // A running server would otherwise reconnect before the drop.
+    await client.query(`alter database ${quotedName} allow_connections false`);
     // For a non-superuser, `with (force)` fails while an autovacuum worker is connected.
     await terminateOwnConnections(client, databaseNameOf(url));
-    await client.query(`drop database if exists ${quotedName}`);
+    await client.query(`drop database ${quotedName}`);
   });
 }

@@ -1,5 +1,13 @@
 import {extractResetCode, startSmsGateway} from '../support/smsGateway';
-import {button, expect, field, tab, test, text} from './support/fixtures';
+import {
+  button,
+  expect,
+  field,
+  provideServer,
+  tab,
+  test,
+  text,
+} from './support/fixtures';
 
 const testWithGateway = test.extend<{
   gateway: Awaited<ReturnType<typeof startSmsGateway>>;
@@ -9,8 +17,8 @@ const testWithGateway = test.extend<{
     await provide(gateway);
     gateway.stop();
   },
-  serverSettings: ({gateway}, provide) =>
-    provide({SMS_GATEWAY_URL: gateway.url}),
+  server: ({gateway}, provide) =>
+    provideServer(provide, {SMS_GATEWAY_URL: gateway.url}),
 });
 
 testWithGateway(

@@ -1,4 +1,8 @@
 import {test as base, expect, type Page} from '@playwright/test';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+} from '../../../dev/server/localDatabase';
 import {openDatabase} from '../../../server/src/db/database';
 import {startBuiltServer} from '../../support/builtServer';
 import {throwawayDatabase} from '../../support/database';
@@ -8,21 +12,38 @@ export {expect};
 
 export const DESKTOP = {width: 1366, height: 768};
 
-/** Each test gets the production build on an empty database of its own. */
-export const test = base.extend<{
-  serverSettings: Record<string, string>;
-  backend: TestBackend;
-  browserErrorCheck: void;
-}>({
-  serverSettings: [{}, {option: true}],
+interface TestServer {
+  url: string;
+  databaseUrl: string;
+}
 
-  backend: async ({serverSettings}, provide) => {
-    const throwaway = await throwawayDatabase();
-    const server = await startBuiltServer(throwaway.url, serverSettings);
-    const database = await openDatabase(throwaway.url);
+/** Provides the production build, started with `settings`, to a fixture. */
+export async function provideServer(
+  provide: (server: TestServer) => Promise<void>,
+  settings: Record<string, string> = {},
+) {
+  const database = await throwawayDatabase();
+  const server = await startBuiltServer(database.url, settings);
+  await provide({url: server.url, databaseUrl: database.url});
+  await server.stop('SIGKILL');
+  await database.drop();
+}
+
+/** A worker's tests share one server process, and each test gets an empty database. */
+export const test = base.extend<
+  {server: TestServer; backend: TestBackend; browserErrorCheck: void},
+  {workerServer: TestServer}
+>({
+  workerServer: [({}, provide) => provideServer(provide), {scope: 'worker'}],
+
+  server: ({workerServer}, provide) => provide(workerServer),
+
+  backend: async ({server}, provide) => {
+    await dropDatabase(server.databaseUrl);
+    await createDatabaseIfMissing(server.databaseUrl);
+    const database = await openDatabase(server.databaseUrl);
     await provide(createTestBackend(server.url, database.db));
-    await Promise.all([server.stop('SIGKILL'), database.close()]);
-    await throwaway.drop();
+    await database.close();
   },
 
   baseURL: ({backend}, provide) => provide(backend.url),
