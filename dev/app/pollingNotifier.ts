@@ -7,7 +7,7 @@ import type {
   NotifierMessage,
 } from '../../src/services/notifier/notifier.types';
 
-const POLL_INTERVAL_MS = 15_000;
+export const POLL_INTERVAL_MS = 15_000;
 
 interface PolledMessage extends NotifierMessage {
   id: string;
