@@ -97,12 +97,10 @@ test('deliver shares the bytes from the cache directory', async () => {
 });
 
 test('pickSpreadsheet returns undefined when the user cancels', async () => {
-  jest
-    .mocked(pick)
-    .mockRejectedValue(
-      Object.assign(new Error('Cancelled'), {
-        code: errorCodes.OPERATION_CANCELED,
-      }),
-    );
+  jest.mocked(pick).mockRejectedValue(
+    Object.assign(new Error('Cancelled'), {
+      code: errorCodes.OPERATION_CANCELED,
+    }),
+  );
   expect(await phoneFiles.pickSpreadsheet()).toBeUndefined();
 });

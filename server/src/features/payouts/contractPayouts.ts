@@ -30,13 +30,11 @@ export async function takeBackPayout(
       .set({status: 'withdrawn'})
       .where(eq(payouts.id, payout.id));
   } else if (payout && payout.amount > 0) {
-    await db
-      .insert(payouts)
-      .values({
-        amcContractId,
-        partnerId: payout.partnerId,
-        amount: -payout.amount,
-        createdAt: now,
-      });
+    await db.insert(payouts).values({
+      amcContractId,
+      partnerId: payout.partnerId,
+      amount: -payout.amount,
+      createdAt: now,
+    });
   }
 }
