@@ -10,9 +10,12 @@ const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(
 
 export const id = () => uuid().primaryKey().defaultRandom();
 
-/** Counts up, so that rows written in one instant keep their order. */
+/**
+ * An identity column that orders rows with equal timestamps. It is `by default`
+ * because PostgreSQL 13 rejects `default` for `always` in a multi-row insert.
+ */
 export const position = () =>
-  bigint({mode: 'number'}).generatedAlwaysAsIdentity();
+  bigint({mode: 'number'}).generatedByDefaultAsIdentity();
 
 export const day = () => date({mode: 'string'});
 

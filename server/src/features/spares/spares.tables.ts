@@ -18,7 +18,7 @@ export const spareOrders = pgTable(
   {
     id: id(),
     number: integer()
-      .generatedAlwaysAsIdentity({startWith: 1001})
+      .generatedByDefaultAsIdentity({startWith: 1001})
       .unique('spare_orders_one_per_number'),
     ssId: uuid()
       .notNull()
