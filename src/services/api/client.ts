@@ -7,7 +7,7 @@ import {
 } from '@pumpsetu/domain';
 import {mapValues} from 'lodash-es';
 import {useSession} from '../session/session.store';
-import {queryClient} from './queryClient';
+import {refreshQueries} from './queryClient';
 import {createHttp, exchange, type Call} from './transport';
 
 export interface ApiCall<E extends Endpoint> {
@@ -28,7 +28,7 @@ export function subscribeToWrites(
 
 function publishWrite({path}: Endpoint): void {
   writeListeners.forEach(listener => listener(path));
-  queryClient.invalidateQueries();
+  refreshQueries();
 }
 
 async function callAsUser<E extends Endpoint>(

@@ -11,3 +11,13 @@ export const queryClient = new QueryClient({
     },
   },
 });
+
+/** Marks every query stale and refetches those on screen. */
+export async function refreshQueries(): Promise<void> {
+  // `invalidateQueries` alone reuses an in-flight first fetch, which may predate the change.
+  await queryClient.cancelQueries({
+    predicate: ({queryKey: [kind], state}) =>
+      (kind === 'record' || kind === 'pages') && state.data === undefined,
+  });
+  await queryClient.invalidateQueries();
+}

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {queryClient} from '../../../services/api/queryClient';
+import {refreshQueries} from '../../../services/api/queryClient';
 import {services} from '../../../services/services';
 import {showToast} from '../../../shared';
 
@@ -9,7 +9,7 @@ export function useNotifier(): void {
     const {notifier} = services();
     const unsubscribe = notifier?.onMessage(({text}) => {
       showToast(text);
-      queryClient.invalidateQueries();
+      refreshQueries();
     });
     notifier?.register();
     return unsubscribe;
