@@ -6,7 +6,7 @@ import {
 } from '@pumpsetu/domain';
 import {useState} from 'react';
 import {importsApi} from '../../../services/api/endpoints/imports.api';
-import {queryClient} from '../../../services/api/queryClient';
+import {refreshQueries} from '../../../services/api/queryClient';
 import type {LocalFile} from '../../../services/device/localFile';
 import {services} from '../../../services/services';
 import {useAction, type Action} from '../../../shared';
@@ -81,7 +81,7 @@ export function useImport(kind: ImportKind): ImportFlow {
     previewAgain: useAction(() => runAttempt(attempt?.file, {dryRun: true})),
     confirmImport: useAction(async () => {
       await runAttempt(attempt?.file, {dryRun: false});
-      queryClient.invalidateQueries();
+      refreshQueries();
     }),
     downloadRefusedRows: useAction(async () => {
       if (attempt) {

@@ -6,7 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import {subscribeToSyncTriggers} from '../../../services/api/connection';
-import {queryClient} from '../../../services/api/queryClient';
+import {refreshQueries} from '../../../services/api/queryClient';
 import {createOutbox, type Outbox} from '../../../services/outbox';
 import {services} from '../../../services/services';
 import {useProfile, useSession} from '../../../services/session';
@@ -37,7 +37,7 @@ export function OutboxProvider({
       () => {
         outbox.loadItems();
         // The other tab may have sent an item that belongs in a list shown here.
-        queryClient.invalidateQueries();
+        refreshQueries();
       },
     );
     const unsubscribeTriggers = subscribeToSyncTriggers(outbox.flushQueue);
